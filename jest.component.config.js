@@ -1,0 +1,22 @@
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@noble',
+  'gifted-charts-core',
+  'kysely',
+  'uuid',
+];
+
+// `*.test.tsx`: components, screens and native adapters under the React Native preset.
+export default {
+  preset: '@react-native/jest-preset',
+  roots: ['mobile/src'],
+  testMatch: ['**/*.test.tsx'],
+  transform: {
+    '^.+\\.(js|ts|tsx)$': ['babel-jest', {configFile: './mobile/babel.config.js'}],
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  testTimeout: 60_000,
+};
