@@ -1,0 +1,4 @@
+export * from './documentState.ts';
+export * from './effects.ts';
+export * from './postTransaction.ts';
+export * from './stockMoves.ts';

@@ -1,0 +1,2 @@
+export * from './createProductLine.ts';
+export * from './selectPrice.ts';

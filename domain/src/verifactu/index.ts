@@ -1,0 +1,3 @@
+export * from './hash.ts';
+export * from './qrPayload.ts';
+export * from './records.ts';
