@@ -9,6 +9,7 @@ export * from './oauthClient.ts';
 export * from './taxId.ts';
 export * from './documents/index.ts';
 export * from './ledger/index.ts';
+export * from './payments/index.ts';
 export * from './permissions/index.ts';
 export * from './pricing/index.ts';
 export * from './schemas/index.ts';

@@ -1,1 +1,2 @@
 export * from './masterData.ts';
+export * from './transactions.ts';

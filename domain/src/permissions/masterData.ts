@@ -39,7 +39,10 @@ export function canEditField(access: AccessContext, table: MasterTable, field: s
 
 /** A seller cannot lift a restriction by editing the customer that it applies to. */
 function isAdminOnlyCustomerField({user, config}: AccessContext, field: string): boolean {
-  const isRestricted = field === 'deleted' || (field === 'creditLimit' && config.blockOverCreditLimit) || (field === 'priceListId' && !config.sellersCanChangePrices);
+  const isRestricted =
+    field === 'deleted' ||
+    (field === 'creditLimit' && config.blockOverCreditLimit) ||
+    (field === 'priceListId' && !config.sellersCanChangePrices);
   return user.role !== 'admin' && isRestricted;
 }
 
@@ -50,8 +53,13 @@ function listErpEditableFields(config: Config, table: MasterTable): string[] {
   return table === 'products' ? config.erpEditableProductFields : [];
 }
 
-/** Throws DomainError `forbidden` or `readOnlyField` unless the user can replace `storedRow` (null if new) with `row`. */
-export function assertCanSaveRow<Table extends MasterTable>(access: AccessContext, table: Table, row: SyncedRows[Table], storedRow: SyncedRows[Table] | null): void {
+/** Throws DomainError `forbidden` unless the user can replace `storedRow` (null if new) with `row`. */
+export function assertCanWriteRow<Table extends MasterTable>(
+  access: AccessContext,
+  table: Table,
+  row: SyncedRows[Table],
+  storedRow: SyncedRows[Table] | null,
+): void {
   const {role, id: userId} = access.user;
   const isAllowed = storedRow ? canWriteTable(access, table) : canCreateRow(access, table);
   if (!isAllowed) {
@@ -60,9 +68,22 @@ export function assertCanSaveRow<Table extends MasterTable>(access: AccessContex
   if (table === 'drafts' && [row, storedRow].some(draft => draft && 'userId' in draft && draft.userId !== userId)) {
     throw new DomainError('forbidden', `userId of draft ${row.id} must be ${userId}`);
   }
-  const field = storedRow && listChangedFields(row, storedRow).find(name => !canEditField(access, table, name));
+}
+
+/** Throws DomainError `readOnlyField` if `row` differs from `storedRow` in a field that the user cannot edit. */
+export function assertCanChangeFields<Table extends MasterTable>(
+  access: AccessContext,
+  table: Table,
+  row: SyncedRows[Table],
+  storedRow: SyncedRows[Table],
+): void {
+  const field = listChangedFields(row, storedRow).find(name => !canEditField(access, table, name));
   if (field) {
-    throw new DomainError('readOnlyField', `role ${role} cannot change ${table}.${field} in mode ${access.company.mode}`, {field});
+    throw new DomainError(
+      'readOnlyField',
+      `role ${access.user.role} cannot change ${table}.${field} in mode ${access.company.mode}`,
+      {field},
+    );
   }
 }
 

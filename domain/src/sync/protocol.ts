@@ -46,7 +46,8 @@ export const pullResponseSchema = v.object({
   rowSets: v.array(rowSetSchema),
   /** The opaque `since` of the next request. */
   cursor: v.string(),
-  hasMore: v.boolean(),
+  /** On the last page, the version up to which the device now holds every change. Null while more pages follow. */
+  completeVersion: v.nullable(counterSchema),
   /** What the next page holds. Selling can start at `history`; `changes` follows the first pull. */
   phase: v.picklist(['masterData', 'openDocuments', 'history', 'changes']),
   /** The approximate number of rows of the whole first pull; only on its first page. */
@@ -58,7 +59,11 @@ export type PullResponse = v.InferOutput<typeof pullResponseSchema>;
 export type PullPhase = PullResponse['phase'];
 
 export const submitRequestSchema = v.object({
-  records: v.pipe(v.array(invoiceRecordSchema), v.minLength(1, 'required'), v.maxLength(LIMITS.recordsPerSubmission, 'tooManyItems')),
+  records: v.pipe(
+    v.array(invoiceRecordSchema),
+    v.minLength(1, 'required'),
+    v.maxLength(LIMITS.recordsPerSubmission, 'tooManyItems'),
+  ),
 });
 export type SubmitRequest = v.InferOutput<typeof submitRequestSchema>;
 

@@ -1,0 +1,2 @@
+export * from './verifyPayment.ts';
+export * from './takings.ts';

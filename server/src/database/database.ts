@@ -1,0 +1,24 @@
+import {Sequelize} from 'sequelize';
+import {defineSyncedModels, type SyncedModels} from './models/syncedModels.ts';
+import {defineSyncStateModels, type SyncStateModels} from './models/syncStateModels.ts';
+
+const POOL_SIZE = 10;
+
+export interface Database extends SyncStateModels {
+  sequelize: Sequelize;
+  /** Read and write these through syncedRows.ts, which scopes them by company and stamps their version. */
+  syncedModels: SyncedModels;
+}
+
+export function createDatabase(databaseUrl: string): Database {
+  const sequelize = new Sequelize(databaseUrl, {
+    logging: false,
+    pool: {max: POOL_SIZE},
+    define: {underscored: true, timestamps: false},
+  });
+  return {
+    sequelize,
+    syncedModels: defineSyncedModels(sequelize),
+    ...defineSyncStateModels(sequelize),
+  };
+}

@@ -1,0 +1,101 @@
+import {addDays, getLocalDate, HISTORY_DAYS, type PullResponse} from '@trajin/domain';
+import {selectRows, type CompanyScope} from '../../database/companyScope.ts';
+import type {ServerContext} from '../../dependencies.ts';
+import type {Actor} from '../../http/actor.ts';
+import {assertSameEpoch} from '../epoch.ts';
+import {decodeCursor, encodeCursor, type Cursor, type Pass} from './cursor.ts';
+import {countFirstPullRows, readChunk, type PassContext} from './readChunk.ts';
+import {CHANGE_STEPS, FIRST_PULL_STEPS, type PullStep} from './steps.ts';
+import {serializeRowSets, type WireRow} from './wireRows.ts';
+
+// Even without compression, a 1 Mbit/s link carries this within the device's 15 s timeout.
+const PAGE_CHARACTER_BUDGET = 1_200_000;
+
+interface SyncPosition extends Pick<PullResponse, 'lastItem'> {
+  epoch: string;
+  version: number;
+}
+
+interface Page {
+  rows: WireRow[];
+  /** Where the next page starts; null if the pass has ended. */
+  nextPass: Pass | null;
+}
+
+/** Returns the JSON text of the PullResponse that follows `since`. */
+export async function pullChanges(
+  {database, clock}: ServerContext,
+  actor: Actor,
+  since: string | undefined,
+): Promise<string> {
+  const now = clock.getCurrentTime();
+  const scope = {database, companyId: actor.companyId};
+  const position = await recordSync(scope, actor, now);
+  const cursor = resolveCursor(since, actor, position.epoch);
+  const historyStartDate = addDays(getLocalDate(now, 'UTC'), -HISTORY_DAYS);
+  const pass = cursor.pass ?? {targetVersion: position.version, historyStartDate, stepIndex: 0, lastRow: null};
+
+  const context = {scope, actor, cursor};
+  const steps = cursor.version === 0 ? FIRST_PULL_STEPS : CHANGE_STEPS;
+  const isUpToDate = cursor.restrictedVersion === position.version;
+  const {rows, nextPass} = isUpToDate ? {rows: [], nextPass: null} : await readPage(context, pass, steps);
+
+  const reachedVersions = nextPass ? {} : {version: pass.targetVersion, restrictedVersion: pass.targetVersion};
+  const envelope: Omit<PullResponse, 'rowSets'> = {
+    cursor: encodeCursor({...cursor, ...reachedVersions, pass: nextPass}),
+    completeVersion: nextPass ? null : pass.targetVersion,
+    phase: nextPass ? steps[nextPass.stepIndex].phase : 'changes',
+    totalRowCount: since === undefined && nextPass ? await countFirstPullRows(context, pass) : null,
+    lastItem: position.lastItem,
+  };
+  const envelopeMembers = JSON.stringify(envelope).slice(1, -1);
+  return `{${envelopeMembers},"rowSets":${serializeRowSets(rows)}}`;
+}
+
+/** Stores the installation's last sync time and returns where the company and the installation stand. */
+async function recordSync(scope: CompanyScope, {installationId}: Actor, now: Date): Promise<SyncPosition> {
+  const sql = `
+    WITH updated_installation AS (
+      UPDATE installations SET last_sync_at = $now WHERE company_id = $companyId AND id = $installationId
+    ), last_item AS (
+      SELECT id, sequence FROM sync_items WHERE company_id = $companyId AND installation_id = $installationId
+      ORDER BY sequence DESC LIMIT 1
+    )
+    SELECT epoch, version, (SELECT to_json(last_item) FROM last_item) AS "lastItem"
+    FROM company_versions WHERE company_id = $companyId`;
+  const [position] = await selectRows<SyncPosition>(scope, sql, {installationId, now});
+  return position;
+}
+
+function resolveCursor(since: string | undefined, actor: Actor, epoch: string): Cursor {
+  const audience = `${actor.role}:${actor.userId}`;
+  if (since === undefined) {
+    return {epoch, version: 0, audience, restrictedVersion: 0, pass: null};
+  }
+  const cursor = decodeCursor(since);
+  assertSameEpoch(cursor.epoch, epoch);
+  return cursor.audience === audience ? cursor : {...cursor, audience, restrictedVersion: 0, pass: null};
+}
+
+async function readPage(context: PassContext, startPass: Pass, steps: PullStep[]): Promise<Page> {
+  const rows: WireRow[] = [];
+  const pass = {...startPass};
+  let characterCount = 0;
+  while (pass.stepIndex < steps.length) {
+    const step = steps[pass.stepIndex];
+    const groups = await readChunk(context, pass, step);
+    for (const group of groups) {
+      if (characterCount >= PAGE_CHARACTER_BUDGET) {
+        return {rows, nextPass: pass};
+      }
+      rows.push(...group);
+      characterCount += group.reduce((length, row) => length + row.json.length, 0);
+      pass.lastRow = {version: group[0].version, id: group[0].id};
+    }
+    if (groups.length < step.chunkSize) {
+      pass.stepIndex += 1;
+      pass.lastRow = null;
+    }
+  }
+  return {rows, nextPass: null};
+}

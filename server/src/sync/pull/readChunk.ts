@@ -1,0 +1,81 @@
+import {groupByKey} from '@trajin/domain';
+import {selectRows, type CompanyScope} from '../../database/companyScope.ts';
+import type {Actor} from '../../http/actor.ts';
+import type {Cursor, Pass} from './cursor.ts';
+import {FIRST_PULL_STEPS, type PullStep} from './steps.ts';
+import {selectWireRows, type WireRow} from './wireRows.ts';
+
+export interface PassContext {
+  scope: CompanyScope;
+  actor: Actor;
+  cursor: Cursor;
+}
+
+/** A row of the step's table, followed by the rows that must arrive in the same page. */
+export type RowGroup = [WireRow, ...WireRow[]];
+
+function getParameters({actor, cursor}: PassContext, pass: Pass, step: PullStep): Record<string, unknown> {
+  return {
+    userId: actor.userId,
+    isAdmin: actor.role === 'admin',
+    sinceVersion: step.audienceCondition ? cursor.restrictedVersion : cursor.version,
+    targetVersion: pass.targetVersion,
+    historyStartDate: pass.historyStartDate,
+    lastVersion: pass.lastRow?.version,
+    lastId: pass.lastRow?.id,
+  };
+}
+
+function joinConditions(conditions: (string | null | undefined)[]): string {
+  return conditions.map(condition => `(${condition ?? 'true'})`).join(' AND ');
+}
+
+/** A first pull reads in key order, in which SQLite inserts fastest. Later pulls read in version order. */
+function buildClauses(cursor: Cursor, {lastRow}: Pass, step: PullStep): string {
+  if (cursor.version === 0) {
+    return `${joinConditions([step.audienceCondition, step.firstPullCondition, lastRow && 'id > $lastId'])} ORDER BY id`;
+  }
+  const position = lastRow ? '(version, id) > ($lastVersion, $lastId)' : 'version > $sinceVersion';
+  return `${joinConditions([step.audienceCondition, position])} ORDER BY version, id`;
+}
+
+export async function readChunk(context: PassContext, pass: Pass, step: PullStep): Promise<RowGroup[]> {
+  const parameters = getParameters(context, pass, step);
+  const clauses = `${buildClauses(context.cursor, pass, step)} LIMIT ${step.chunkSize}`;
+  const rows = await selectWireRows(context.scope, step.table, clauses, parameters);
+  return step.table === 'documentStates' && rows.length > 0
+    ? attachDocuments(context, rows, parameters)
+    : rows.map(row => [row]);
+}
+
+/** A state travels with its document and records if the device may lack them: they are new, or older than its history. */
+async function attachDocuments(
+  {scope}: PassContext,
+  states: WireRow[],
+  parameters: Record<string, unknown>,
+): Promise<RowGroup[]> {
+  const documents = await selectWireRows(
+    scope,
+    'documents',
+    'id = ANY($ids) AND (version > $sinceVersion OR date < $historyStartDate)',
+    {...parameters, ids: states.map(state => state.id)},
+  );
+  const records = await selectWireRows(scope, 'invoiceRecords', 'invoice_id = ANY($ids)', {
+    ids: documents.map(document => document.id),
+  });
+  const attachments = groupByKey([...documents, ...records], row => row.groupId);
+  return states.map(state => [state, ...(attachments.get(state.id) ?? [])]);
+}
+
+export async function countFirstPullRows(context: PassContext, pass: Pass): Promise<number> {
+  const counts = FIRST_PULL_STEPS.map(step => {
+    const {tableName} = context.scope.database.syncedModels[step.table];
+    return `(SELECT count(*) FROM ${tableName} WHERE company_id = $companyId AND ${joinConditions([step.audienceCondition, step.firstPullCondition])})`;
+  });
+  const [{rowCount}] = await selectRows<{rowCount: number}>(
+    context.scope,
+    `SELECT (${counts.join(' + ')})::integer AS "rowCount"`,
+    getParameters(context, pass, FIRST_PULL_STEPS[0]),
+  );
+  return rowCount;
+}

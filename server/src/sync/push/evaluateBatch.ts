@@ -1,0 +1,180 @@
+import {
+  buildConfig,
+  createRowKeys,
+  DEFAULT_CONFIG,
+  DomainError,
+  getAlertId,
+  isMasterChange,
+  isMasterTable,
+  type Change,
+  type Installation,
+  type ItemResult,
+} from '@trajin/domain';
+import type {ItemReceipt} from '../../database/models/syncStateModels.ts';
+import type {Actor} from '../../http/actor.ts';
+import {loadTransactionRows} from '../applyTransaction.ts';
+import type {WorkingSet} from '../workingSet.ts';
+import type {ItemContext} from './checkTransaction.ts';
+import type {ParsedItem} from './parseItem.ts';
+import {updateQuarantineAlert} from './quarantine.ts';
+import {CONFLICT_CODES, listMasterKeys, receiveMasterChange} from './receiveMasterChange.ts';
+import {receiveTransaction} from './receiveTransaction.ts';
+
+export interface UploadContext {
+  workingSet: WorkingSet;
+  actor: Actor;
+  /** The company's installations that the items name, by ID. */
+  installations: Map<string, Installation>;
+}
+
+export interface BatchContext extends UploadContext {
+  /** The stored receipts of the batch's items, by item ID. */
+  receipts: Map<string, ItemReceipt>;
+  hasProductionRecords: boolean;
+}
+
+export interface BatchOutcome {
+  results: ItemResult[];
+  newReceipts: ItemReceipt[];
+}
+
+/** Applies `items` to the working set in order. An item that fails changes nothing and blocks no other. */
+export async function evaluateBatch(context: BatchContext, items: readonly ParsedItem[]): Promise<BatchOutcome> {
+  await loadBatchRows(context, items);
+  const newReceipts = new Map<string, ItemReceipt>();
+  const results = items.map((item): ItemResult => {
+    const storedReceipt = newReceipts.get(item.id) ?? context.receipts.get(item.id);
+    if (storedReceipt && storedReceipt.payloadHash !== item.payloadHash) {
+      return {
+        id: item.id,
+        status: 'failed',
+        errorCode: 'duplicateId',
+        error: `item ${item.id} was received with other content`,
+      };
+    }
+    if (storedReceipt && storedReceipt.status !== 'failed') {
+      return buildResult(context.workingSet, item, storedReceipt);
+    }
+    const receipt = evaluateItem(context, item);
+    updateQuarantineAlert(context.workingSet, item, receipt, storedReceipt !== undefined);
+    newReceipts.set(item.id, receipt);
+    return buildResult(context.workingSet, item, receipt);
+  });
+  return {results, newReceipts: [...newReceipts.values()]};
+}
+
+/** Loads the rows that getItemContext reads. */
+export async function loadAccessRows({workingSet, actor}: UploadContext, authorIds: string[]): Promise<void> {
+  await workingSet.loadKeys([
+    {table: 'companies', id: actor.companyId},
+    ...createRowKeys('configEntries', Object.keys(DEFAULT_CONFIG)),
+    ...createRowKeys('users', authorIds),
+  ]);
+}
+
+async function loadBatchRows(context: BatchContext, items: readonly ParsedItem[]): Promise<void> {
+  const changes = items.flatMap(({change}) => (change instanceof DomainError ? [] : [change]));
+  const failedReceipts = [...context.receipts.values()].filter(receipt => receipt.status === 'failed');
+  await loadAccessRows(
+    context,
+    items.map(item => item.userId),
+  );
+  await context.workingSet.loadKeys([
+    ...changes.filter(isMasterChange).flatMap(listMasterKeys),
+    ...createRowKeys(
+      'alerts',
+      failedReceipts.map(receipt => getAlertId('quarantinedItem', receipt.id)),
+    ),
+  ]);
+  await loadTransactionRows(
+    context.workingSet,
+    changes.flatMap(change => (isMasterChange(change) ? [] : [change.payload])),
+  );
+}
+
+/** An item runs with the rights of its author. Only an admin uploads the items of another user. */
+export function getItemContext(
+  {workingSet, actor, installations}: UploadContext,
+  {userId, installationId}: {userId: string; installationId: string},
+): ItemContext {
+  const user = workingSet.findRow('users', userId);
+  const installation = installations.get(installationId);
+  if (!user || !installation || (userId !== actor.userId && actor.role !== 'admin')) {
+    throw new DomainError(
+      'ownershipMismatch',
+      `user ${actor.userId} cannot upload for userId ${userId} and installationId ${installationId}`,
+    );
+  }
+  const configEntries = Object.keys(DEFAULT_CONFIG).flatMap(key => workingSet.findRow('configEntries', key) ?? []);
+  return {
+    workingSet,
+    installation,
+    user,
+    company: workingSet.getRow('companies', actor.companyId),
+    config: buildConfig(configEntries),
+  };
+}
+
+function evaluateItem(context: BatchContext, item: ParsedItem): ItemReceipt {
+  const {id, installationId, sequence, userId, entity, payloadHash} = item;
+  const {version: commitVersion, now: receivedAt} = context.workingSet;
+  const receipt = {
+    id,
+    installationId,
+    sequence,
+    userId,
+    entity,
+    payloadHash,
+    commitVersion,
+    receivedAt,
+    quarantinedPayload: null,
+  };
+
+  const error = item.change instanceof DomainError ? item.change : tryApplyChange(context, item, item.change);
+  if (!error) {
+    return {...receipt, status: 'sent', errorCode: null, error: null};
+  }
+  const refusal = {...receipt, errorCode: error.code, error: error.message};
+  if (isMasterTable(entity)) {
+    return {...refusal, status: CONFLICT_CODES.includes(error.code) ? 'conflict' : 'failed'};
+  }
+  return {...refusal, status: 'failed', quarantinedPayload: JSON.stringify(item.payload ?? null)};
+}
+
+/** Returns the rule that `change` broke, or null if it was applied. */
+function tryApplyChange(context: BatchContext, item: ParsedItem, change: Change): DomainError | null {
+  try {
+    const itemContext = getItemContext(context, item);
+    if (isMasterChange(change)) {
+      receiveMasterChange({...itemContext, hasProductionRecords: context.hasProductionRecords}, change);
+    } else {
+      receiveTransaction(itemContext, change.payload);
+    }
+    return null;
+  } catch (error) {
+    if (error instanceof DomainError) {
+      return error;
+    }
+    throw error;
+  }
+}
+
+function buildResult(workingSet: WorkingSet, {id, change}: ParsedItem, receipt: ItemReceipt): ItemResult {
+  if (receipt.status === 'sent') {
+    return {id, status: 'sent', commitVersion: receipt.commitVersion};
+  }
+  const refusal = {id, errorCode: receipt.errorCode!, error: receipt.error!};
+  if (receipt.status === 'failed' || change instanceof DomainError || !isMasterChange(change)) {
+    return {...refusal, status: 'failed'};
+  }
+  // A refused user may not read these rows: drafts belong to their author and alerts to admins.
+  const isPrivate = receipt.errorCode === 'forbidden' && (change.entity === 'drafts' || change.entity === 'alerts');
+  const storedRows = isPrivate
+    ? []
+    : change.payload.edits.flatMap(({row}) => workingSet.findRow(change.entity, row.id) ?? []);
+  return {
+    ...refusal,
+    status: 'conflict',
+    serverRows: storedRows.map(({writerInstallationId: _writerId, ...row}) => row),
+  };
+}

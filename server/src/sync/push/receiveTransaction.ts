@@ -1,0 +1,33 @@
+import {assertFieldsMatch, listTransactionRows, type BusinessTransaction, type TableRow} from '@trajin/domain';
+import {applyTransaction} from '../applyTransaction.ts';
+import type {WorkingSet} from '../workingSet.ts';
+import {checkTransaction, type ItemContext} from './checkTransaction.ts';
+
+/** Checks and applies a device's transaction. It is idempotent: a transaction that is already stored has no effect. */
+export function receiveTransaction(context: ItemContext, transaction: BusinessTransaction): void {
+  const {workingSet} = context;
+  checkTransaction(context, transaction);
+  const rows = listTransactionRows(transaction);
+  const storedRows = rows.filter(({table, row}) => workingSet.findRow(table, row.id));
+  storedRows.forEach(tableRow => assertSameAction(workingSet, tableRow));
+
+  if (storedRows.length === 0) {
+    applyTransaction(workingSet, transaction);
+    return;
+  }
+  assertFieldsMatch('duplicateId', {isMainRowStored: storedRows[0] === rows[0]}, {isMainRowStored: true});
+  // The record of a repeated cancellation is a link of its installation's chain, so it is kept.
+  const newRecord = rows.find(tableRow => tableRow.table === 'invoiceRecords' && !storedRows.includes(tableRow));
+  if (newRecord) {
+    workingSet.putRow(newRecord.table, newRecord.row);
+  }
+}
+
+function assertSameAction(workingSet: WorkingSet, {table, row}: TableRow): void {
+  // Two devices derive one ID for a cancellation or a reversal. The first to arrive stands for both.
+  const hasDerivedId = table === 'cancellations' || (table === 'payments' && row.kind === 'reversal');
+  if (!hasDerivedId) {
+    const expectedFields = table === 'invoiceRecords' ? {hash: row.hash} : row;
+    assertFieldsMatch<object>('duplicateId', workingSet.getRow(table, row.id), expectedFields);
+  }
+}

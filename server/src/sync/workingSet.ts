@@ -1,0 +1,87 @@
+import {
+  createAlert,
+  groupByKey,
+  listDistinct,
+  type AlertDetails,
+  type AlertKind,
+  type DocumentWithState,
+  DomainError,
+  type RowKey,
+  type StockMove,
+  type SyncedRows,
+  type SyncedTable,
+} from '@trajin/domain';
+import type {StoredRow} from '../database/models/syncedModels.ts';
+
+export type RowLoader = (table: SyncedTable, ids: string[]) => Promise<StoredRow<SyncedTable>[]>;
+export type ChangedRows = {[Table in SyncedTable]?: StoredRow<Table>[]};
+
+/**
+ * The rows that one database transaction reads and changes. They are loaded in bulk, changed in memory item by item
+ * and saved in bulk, so the number of queries does not depend on the number of items.
+ */
+export class WorkingSet {
+  readonly stockMoves: StockMove[] = [];
+  readonly version: number;
+  readonly now: Date;
+  private readonly loadRows: RowLoader;
+  /** A null value records that the row does not exist. */
+  private readonly rowsByKey = new Map<string, StoredRow<SyncedTable> | null>();
+  private readonly changedIdsByTable = new Map<SyncedTable, Set<string>>();
+
+  constructor(loadRows: RowLoader, {version, now}: {version: number; now: Date}) {
+    this.loadRows = loadRows;
+    this.version = version;
+    this.now = now;
+  }
+
+  async loadKeys(keys: readonly RowKey[]): Promise<void> {
+    const newKeys = keys.filter(({table, id}) => !this.rowsByKey.has(`${table}/${id}`));
+    for (const [table, tableKeys] of groupByKey(newKeys, key => key.table)) {
+      const ids = listDistinct(tableKeys.map(key => key.id));
+      const rows = await this.loadRows(table, ids);
+      ids.forEach(id => this.rowsByKey.set(`${table}/${id}`, null));
+      rows.forEach(row => this.rowsByKey.set(`${table}/${row.id}`, row));
+    }
+  }
+
+  findRow<Table extends SyncedTable>(table: Table, id: string): StoredRow<Table> | null {
+    const row = this.rowsByKey.get(`${table}/${id}`);
+    if (row === undefined) {
+      throw new Error(`${table}/${id} was read before loadKeys loaded it`);
+    }
+    return row as StoredRow<Table> | null;
+  }
+
+  /** Throws DomainError `missingReference` if the company has no such row. */
+  getRow<Table extends SyncedTable>(table: Table, id: string): StoredRow<Table> {
+    const row = this.findRow(table, id);
+    if (!row) {
+      throw new DomainError('missingReference', `${table} has no row with id ${id}`);
+    }
+    return row;
+  }
+
+  getDocument(documentId: string): DocumentWithState {
+    return {document: this.getRow('documents', documentId), state: this.getRow('documentStates', documentId)};
+  }
+
+  putRow<Table extends SyncedTable>(
+    table: Table,
+    row: SyncedRows[Table],
+    writerInstallationId: string | null = null,
+  ): void {
+    this.rowsByKey.set(`${table}/${row.id}`, {...row, version: this.version, writerInstallationId});
+    this.changedIdsByTable.set(table, (this.changedIdsByTable.get(table) ?? new Set<string>()).add(row.id));
+  }
+
+  raiseAlert<Kind extends AlertKind>(kind: Kind, subjectId: string, details: AlertDetails[Kind]): void {
+    this.putRow('alerts', createAlert(kind, subjectId, details, this.now));
+  }
+
+  getChangedRows(): ChangedRows {
+    return Object.fromEntries(
+      [...this.changedIdsByTable].map(([table, ids]) => [table, [...ids].map(id => this.getRow(table, id))]),
+    );
+  }
+}
