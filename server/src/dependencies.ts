@@ -14,4 +14,6 @@ export interface ServerContext {
   clock: Clock;
   logger: Logger;
   environment: Environment;
+  /** The key for `encryptSecret`, `decryptSecret` and `deriveKey`. */
+  secretKey: Buffer;
 }

@@ -1,5 +1,11 @@
 import type {Role} from '@trajin/domain';
-import type {Response} from 'express';
+
+/** The signed-in account behind a request. It may have no company yet. */
+export interface AccountActor {
+  accountId: string;
+  /** The OAuth grant of the access token: one sign-in on one device. */
+  grantId: string;
+}
 
 /** The active company member behind a request. */
 export interface Actor {
@@ -8,9 +14,4 @@ export interface Actor {
   role: Role;
   /** A registered, unrevoked installation of the company. */
   installationId: string;
-}
-
-/** Only for routes mounted behind the middleware that sets `response.locals.actor`. */
-export function getActor(response: Response): Actor {
-  return response.locals.actor;
 }

@@ -1,22 +1,46 @@
-import {parseInput, pullQuerySchema, pushRequestSchema, submitRequestSchema} from '@trajin/domain';
-import {Router} from 'express';
-import {getActor} from '../http/actor.ts';
+import {
+  LIMITS,
+  pullQuerySchema,
+  pullResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+  submitRequestSchema,
+  submitResponseSchema,
+} from '@trajin/domain';
+import {defineRoute, SerializedJson} from '../http/route.ts';
 import {pullChanges} from './pull/pullChanges.ts';
 import {pushItems, type SyncContext} from './push/pushItems.ts';
 import {submitRecords} from './push/submitRecords.ts';
 
-export function createSyncRouter(context: SyncContext): Router {
-  const router = Router();
-  router.post('/sync/push', async (request, response) => {
-    response.json(await pushItems(context, getActor(response), parseInput(pushRequestSchema, request.body)));
-  });
-  router.get('/sync/pull', async (request, response) => {
-    const {since} = parseInput(pullQuerySchema, request.query);
-    response.type('json').send(await pullChanges(context, getActor(response), since));
-  });
-  router.post('/verifactu/submit', async (request, response) => {
-    const {records} = parseInput(submitRequestSchema, request.body);
-    response.json(await submitRecords(context, getActor(response), records));
-  });
-  return router;
-}
+export const SYNC_ROUTES = [
+  defineRoute({
+    method: 'post',
+    path: '/sync/push',
+    access: 'member',
+    summary: 'Upload a batch of sync items',
+    body: pushRequestSchema,
+    bodyLimitBytes: LIMITS.requestBodyBytes,
+    response: pushResponseSchema,
+    handle: (context: SyncContext, {actor, body}) => pushItems(context, actor, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/sync/pull',
+    access: 'member',
+    summary: 'Download a page of changes',
+    query: pullQuerySchema,
+    response: pullResponseSchema,
+    handle: async (context: SyncContext, {actor, query}) =>
+      new SerializedJson(await pullChanges(context, actor, query.since)),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/verifactu/submit',
+    access: 'member',
+    summary: 'Queue invoice records for AEAT and return their statuses',
+    body: submitRequestSchema,
+    bodyLimitBytes: LIMITS.requestBodyBytes,
+    response: submitResponseSchema,
+    handle: (context: SyncContext, {actor, body}) => submitRecords(context, actor, body.records),
+  }),
+];

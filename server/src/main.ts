@@ -1,0 +1,26 @@
+import {once} from 'node:events';
+import {ConfigError, parseDeploymentConfig} from './config.ts';
+import {createLogger} from './logger.ts';
+import {createSmtpMailer} from './mail/mailer.ts';
+import {startServer} from './startServer.ts';
+
+async function runServer(): Promise<void> {
+  const config = parseDeploymentConfig(process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const server = await startServer(config, {
+    clock: {getCurrentTime: () => new Date()},
+    logger,
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+  });
+  logger.info({url: server.url, environment: config.TRAJIN_ENVIRONMENT}, 'Server started');
+
+  await stopSignal;
+  await server.stop();
+  logger.info('Server stopped');
+}
+
+runServer().catch((error: Error) => {
+  console.error(error instanceof ConfigError ? error.message : error.stack);
+  process.exitCode = 1;
+});
