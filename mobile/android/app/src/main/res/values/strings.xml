@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Trajin</string>
+    <string name="app_name">Trajín</string>
 </resources>
