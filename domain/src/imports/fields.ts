@@ -1,0 +1,51 @@
+export const IMPORT_KINDS = ['products', 'prices', 'customers', 'stock'] as const;
+export type ImportKind = (typeof IMPORT_KINDS)[number];
+
+export const IMPORT_LIMITS = {
+  fileBytes: 20 * 1024 * 1024,
+  unzippedBytes: 200 * 1024 * 1024,
+  rowCount: 100_000,
+  columnCount: 200,
+} as const;
+
+/** The fields that a column can be matched to. */
+export const IMPORT_FIELDS = {
+  customers: [
+    'code',
+    'name',
+    'tradeName',
+    'taxId',
+    'address',
+    'postalCode',
+    'city',
+    'province',
+    'deliveryAddress',
+    'phone',
+    'email',
+    'priceList',
+    'paymentDays',
+    'creditLimit',
+    'appliesSurcharge',
+    'notes',
+  ],
+  products: ['sku', 'name', 'basePrice', 'vatRate', 'unit', 'family', 'barcode', 'packSize', 'active', 'tracksStock'],
+  prices: ['priceList', 'sku', 'price', 'discountPct', 'minQty', 'validFrom', 'validTo', 'buyQty', 'freeQty'],
+  stock: ['sku', 'qty', 'warehouse'],
+} as const satisfies Record<ImportKind, readonly string[]>;
+export type ImportField<Kind extends ImportKind = ImportKind> = (typeof IMPORT_FIELDS)[Kind][number];
+
+/** Every row needs these fields. */
+export const REQUIRED_IMPORT_FIELDS: Record<ImportKind, ImportField[]> = {
+  customers: ['code'],
+  products: ['sku'],
+  prices: ['priceList', 'sku'],
+  stock: ['sku', 'qty'],
+};
+
+/** A row needs these fields to create a record, but not to update one. */
+export const CREATION_IMPORT_FIELDS: Record<ImportKind, ImportField[]> = {
+  customers: ['name'],
+  products: ['name', 'basePrice'],
+  prices: ['price'],
+  stock: [],
+};
