@@ -1,0 +1,8 @@
+import type {ScreenTable} from '../../navigation/types.ts';
+
+export type PricesParams = {
+  PriceLists: undefined;
+  PriceListDetail: {priceListId: string};
+};
+
+export const PRICES_SCREENS: ScreenTable<keyof PricesParams> = {};
