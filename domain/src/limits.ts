@@ -1,7 +1,8 @@
 /** Limits that the app enforces before it confirms anything and the server enforces on arrival. */
 export const LIMITS = {
   requestBodyBytes: 4 * 1024 * 1024,
-  syncItemBytes: 3 * 1024 * 1024,
+  /** Characters of JSON. At three bytes each, the largest item still fits `requestBodyBytes`. */
+  syncItemLength: 1_300_000,
   itemsPerBatch: 250,
   editsPerItem: 250,
   recordsPerSubmission: 100,

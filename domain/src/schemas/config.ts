@@ -2,10 +2,33 @@ import * as v from 'valibot';
 import {LIMITS} from '../limits.ts';
 import {masterRowEntries, noteSchema, percentageSchema} from './fields.ts';
 
-export const REQUIRABLE_CUSTOMER_FIELDS = ['taxId', 'address', 'phone', 'email', 'priceListId', 'creditLimit', 'location'] as const;
+export const REQUIRABLE_CUSTOMER_FIELDS = [
+  'taxId',
+  'address',
+  'phone',
+  'email',
+  'priceListId',
+  'creditLimit',
+  'location',
+] as const;
 export type RequirableCustomerField = (typeof REQUIRABLE_CUSTOMER_FIELDS)[number];
 
-export const ERP_EDITABLE_CUSTOMER_FIELDS = ['name', 'tradeName', 'taxId', 'address', 'deliveryAddress', 'phone', 'email', 'notes', 'location', 'priceListId', 'paymentDays', 'creditLimit', 'appliesSurcharge', 'invoicingMode'] as const;
+export const ERP_EDITABLE_CUSTOMER_FIELDS = [
+  'name',
+  'tradeName',
+  'taxId',
+  'address',
+  'deliveryAddress',
+  'phone',
+  'email',
+  'notes',
+  'location',
+  'priceListId',
+  'paymentDays',
+  'creditLimit',
+  'appliesSurcharge',
+  'invoicingMode',
+] as const;
 export const ERP_EDITABLE_PRODUCT_FIELDS = ['name', 'unit', 'basePrice', 'barcode', 'family', 'packSize'] as const;
 
 const configSchema = v.object({
@@ -19,7 +42,11 @@ const configSchema = v.object({
   invoiceFooter: v.nullable(noteSchema),
   /** A PNG or JPEG data URL. */
   invoiceLogo: v.nullable(
-    v.pipe(v.string(), v.maxLength(LIMITS.logoLength, 'tooLong'), v.regex(/^data:image\/(png|jpeg);base64,[\w+/]+=*$/, 'invalidValue')),
+    v.pipe(
+      v.string(),
+      v.maxLength(LIMITS.logoLength, 'tooLong'),
+      v.regex(/^data:image\/(png|jpeg);base64,[\w+/]+=*$/, 'invalidValue'),
+    ),
   ),
   erpEditableCustomerFields: v.array(v.picklist(ERP_EDITABLE_CUSTOMER_FIELDS)),
   erpEditableProductFields: v.array(v.picklist(ERP_EDITABLE_PRODUCT_FIELDS)),
@@ -55,6 +82,9 @@ export const configEntrySchema = v.pipe(
 );
 export type ConfigEntry = v.InferOutput<typeof configEntrySchema>;
 
-export function buildConfig(entries: readonly Pick<ConfigEntry, 'id' | 'value'>[]): Config {
-  return {...DEFAULT_CONFIG, ...Object.fromEntries(entries.map(entry => [entry.id, entry.value]))};
+export function buildConfig(entries: readonly {id: string; value: unknown; deleted?: boolean}[]): Config {
+  return {
+    ...DEFAULT_CONFIG,
+    ...Object.fromEntries(entries.filter(entry => !entry.deleted).map(entry => [entry.id, entry.value])),
+  };
 }

@@ -12,7 +12,7 @@ export type SyncedModels = Record<SyncedTable, ModelStatic<Model>>;
 export function defineSyncedModels(sequelize: Sequelize): SyncedModels {
   const entries = Object.entries(SYNCED_COLUMNS).map(([table, columns]) => [
     table,
-    sequelize.define(table, {
+    sequelize.define<Model, Record<string, unknown>>(table, {
       companyId: {type: DataTypes.UUID, primaryKey: true},
       ...columns,
       id: {type: columns.id, primaryKey: true},

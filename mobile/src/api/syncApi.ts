@@ -1,0 +1,23 @@
+import {
+  pullResponseSchema,
+  pushResponseSchema,
+  submitResponseSchema,
+  type PullResponse,
+  type PushRequest,
+  type PushResponse,
+  type SubmitRequest,
+  type SubmitResponse,
+} from '@trajin/domain';
+import type {ApiClient} from './client.ts';
+
+export function postSyncItems(api: ApiClient, request: PushRequest): Promise<PushResponse> {
+  return api.request(pushResponseSchema, {method: 'POST', url: '/sync/push', data: request});
+}
+
+export function fetchChanges(api: ApiClient, since: string | null): Promise<PullResponse> {
+  return api.request(pullResponseSchema, {method: 'GET', url: '/sync/pull', params: {since}});
+}
+
+export function postRecords(api: ApiClient, request: SubmitRequest): Promise<SubmitResponse> {
+  return api.request(submitResponseSchema, {method: 'POST', url: '/verifactu/submit', data: request});
+}

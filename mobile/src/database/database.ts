@@ -1,0 +1,27 @@
+import {Kysely} from 'kysely';
+import type {SqliteConnection} from '../platform/types.ts';
+import {createDialect} from './dialect.ts';
+import {migrateDatabase} from './migrate.ts';
+import {createRepositories, type Repositories} from './repositories/index.ts';
+import type {Tables} from './tables.ts';
+
+export interface AppDatabase {
+  /** For reads outside a transaction. Using them inside runTransaction waits for that transaction forever. */
+  repositories: Repositories;
+  runTransaction<Result>(work: (repositories: Repositories) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+export async function openDatabase(connection: SqliteConnection): Promise<AppDatabase> {
+  await connection.execute('PRAGMA journal_mode = WAL');
+  // FULL: a printed invoice must survive a power loss.
+  await connection.execute('PRAGMA synchronous = FULL');
+  const executor = new Kysely<Tables>({dialect: createDialect(connection)});
+  await migrateDatabase(executor);
+  return {
+    repositories: createRepositories(executor),
+    runTransaction: work => executor.transaction().execute(transaction => work(createRepositories(transaction))),
+    // Taking the connection first lets a running transaction finish.
+    close: () => executor.connection().execute(() => connection.close()),
+  };
+}

@@ -1,0 +1,21 @@
+import {getStockLevelId, type StockMove} from '@trajin/domain';
+import {insertRows} from '../bulkInsert.ts';
+import {fromThousandths, toSqlList} from '../sqlFragments.ts';
+import {Repository} from './repository.ts';
+
+export class StockRepository extends Repository {
+  /** Returns the current quantity by product ID. A product that never moved in the warehouse has no entry. */
+  async getQuantities(warehouseId: string, productIds: readonly string[]): Promise<Map<string, string>> {
+    const levelIds = productIds.map(productId => getStockLevelId({warehouseId, productId}));
+    const levels = await this.executor
+      .selectFrom('currentStock')
+      .select(['productId', 'qtyThousandths'])
+      .where('id', 'in', toSqlList(levelIds))
+      .execute();
+    return new Map(levels.map(level => [level.productId, fromThousandths(level.qtyThousandths)]));
+  }
+
+  insertMoves(moves: readonly StockMove[]): Promise<void> {
+    return insertRows(this.executor, 'stockMoves', moves);
+  }
+}

@@ -1,0 +1,41 @@
+import {createId, type InstallationRequest} from '@trajin/domain';
+import {postInstallation} from '../../api/accountApi.ts';
+import type {Repositories} from '../../database/repositories/index.ts';
+import type {SyncContext} from './syncContext.ts';
+
+/** Registers this database's installation, or its first one. The server answers with a new one if it was revoked. */
+export async function registerInstallation(context: SyncContext): Promise<void> {
+  const registration = await context.database.repositories.localState.getValue('registration');
+  await register(context, {
+    id: registration?.installation.id ?? createId(),
+    assigned: registration?.installation ?? null,
+  });
+}
+
+/** Gives a cloned device its own sub-series and chain. Its queued items keep the installation that created them. */
+export function registerNewInstallation(context: SyncContext): Promise<void> {
+  return register(context, {id: createId(), assigned: null});
+}
+
+async function register(
+  {api, database, deviceName}: SyncContext,
+  request: Omit<InstallationRequest, 'deviceName'>,
+): Promise<void> {
+  const registration = await postInstallation(api, {...request, deviceName});
+  await database.runTransaction(async repositories => {
+    const previousRegistration = await repositories.localState.getValue('registration');
+    if (previousRegistration && previousRegistration.epoch !== registration.epoch) {
+      await prepareResend(repositories);
+    }
+    await repositories.localState.setValues({registration});
+  });
+  api.installationId = registration.installation.id;
+}
+
+/** The server was restored from a backup: push every kept item again, which it deduplicates, and pull from the start. */
+async function prepareResend({syncItems, pendingEffects, localState}: Repositories): Promise<void> {
+  await syncItems.requeueSentItems();
+  await pendingEffects.clearCommitVersions();
+  await pendingEffects.clearTargetVersions();
+  await localState.setValues({pullCursor: null});
+}
