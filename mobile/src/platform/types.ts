@@ -1,4 +1,5 @@
 // The device features that the app uses. `mobile/index.js` hands in the native implementations.
+import type {AxiosAdapter} from 'axios';
 import type {ComponentType} from 'react';
 
 export type SqlValue = string | number | null;
@@ -157,6 +158,8 @@ export interface CorePlatformServices {
   authorization: AuthorizationService;
   network: NetworkService;
   clock: Clock;
+  /** The transport of every server request. axios selects XMLHttpRequest when it is absent. */
+  httpAdapter?: AxiosAdapter;
 }
 
 export interface PlatformServices extends CorePlatformServices {
