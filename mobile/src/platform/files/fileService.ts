@@ -1,10 +1,10 @@
 import {readFile, stat, unlink} from '@dr.pogodin/react-native-fs';
 import {errorCodes, isErrorWithCode, keepLocalCopy, pick, saveDocuments, types} from '@react-native-documents/picker';
-import {DomainError} from '@trajin/domain';
 import {Platform} from 'react-native';
 
 import type {FileKind, FileService} from '../types.ts';
 import {writeCacheFile} from './cacheFile.ts';
+import {assertFileSize} from './fileSize.ts';
 
 const BINARY_MIME_TYPE = 'application/octet-stream';
 
@@ -21,12 +21,6 @@ function ignoreCancellation(error: unknown): null {
     return null;
   }
   throw error;
-}
-
-function assertFileSize(byteCount: number, maxBytes: number): void {
-  if (byteCount > maxBytes) {
-    throw new DomainError('fileTooLarge', `file size must be at most ${maxBytes} bytes, got ${byteCount}`, {maxBytes});
-  }
 }
 
 async function readPickedFile(uri: string, maxBytes: number): Promise<string> {
