@@ -38,6 +38,10 @@ function forbidLayers(...layerNames) {
 export default [
   {ignores: ['mobile/android', 'mobile/ios', '**/dist', '**/test-results', '**/playwright-report']},
   ...reactNativeConfig,
+  {
+    files: ['**/*.js'],
+    languageOptions: {parserOptions: {requireConfigFile: false, babelOptions: {parserOpts: {plugins: ['jsx']}}}},
+  },
   {rules: {'no-void': ['error', {allowAsStatement: true}]}},
   {
     files: ['**/*.{ts,tsx}'],
