@@ -7,6 +7,7 @@ import {createDatabase} from './database/database.ts';
 import {migrateDatabase} from './database/migrate.ts';
 import type {Clock} from './dependencies.ts';
 import {startListening, stopListening} from './http/httpServer.ts';
+import {createImportQueues, startImportWorkers} from './imports/jobs.ts';
 import type {Mailer} from './mail/mailer.ts';
 import type {AppDependencies} from './routes.ts';
 
@@ -26,9 +27,13 @@ export interface RunningServer {
 }
 
 /** Runs in every process, because a process without workers still sends jobs. */
-async function createQueues(jobs: PgBoss): Promise<void> {}
+async function createQueues(jobs: PgBoss): Promise<void> {
+  await createImportQueues(jobs);
+}
 
-async function startWorkers(context: AppDependencies): Promise<void> {}
+async function startWorkers(context: AppDependencies): Promise<void> {
+  await startImportWorkers(context);
+}
 
 export async function startServer(
   config: ServerConfig,

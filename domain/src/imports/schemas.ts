@@ -7,8 +7,13 @@ import {IMPORT_FIELDS, IMPORT_KINDS, IMPORT_LIMITS} from './fields.ts';
 export const importKindSchema = v.picklist(IMPORT_KINDS);
 const importFieldSchema = v.picklist([...new Set(Object.values(IMPORT_FIELDS).flat())]);
 
-export const importUploadQuerySchema = v.object({kind: importKindSchema, fileName: descriptionSchema});
-export type ImportUploadQuery = v.InferOutput<typeof importUploadQuerySchema>;
+export const importUploadSchema = v.object({
+  kind: importKindSchema,
+  fileName: descriptionSchema,
+  /** React Native reads files as base64, so the app sends them without converting them. */
+  base64: v.pipe(v.string(), v.regex(/^[A-Za-z\d+/]*={0,2}$/, 'invalidValue')),
+});
+export type ImportUpload = v.InferOutput<typeof importUploadSchema>;
 
 /** What the admin has stated about a file. Null leaves the choice to the parser, which reports ambiguous values. */
 export const importOptionsSchema = v.object({
@@ -86,6 +91,8 @@ export const importRunSchema = v.object({
   createdAt: instantSchema,
 });
 export type ImportRun = v.InferOutput<typeof importRunSchema>;
+
+export const importRunListSchema = v.array(importRunSchema);
 
 export function isImportRunning({status}: Pick<ImportRun, 'status'>): boolean {
   return status === 'queued' || status === 'checking' || status === 'saving';

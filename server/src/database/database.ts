@@ -1,10 +1,11 @@
 import {Sequelize} from 'sequelize';
+import {defineImportModels, type ImportModels} from './models/importModels.ts';
 import {defineSyncedModels, type SyncedModels} from './models/syncedModels.ts';
 import {defineSyncStateModels, type SyncStateModels} from './models/syncStateModels.ts';
 
 const POOL_SIZE = 10;
 
-export interface Database extends SyncStateModels {
+export interface Database extends SyncStateModels, ImportModels {
   sequelize: Sequelize;
   /** Read and write these through syncedRows.ts, which scopes them by company and stamps their version. */
   syncedModels: SyncedModels;
@@ -20,5 +21,6 @@ export function createDatabase(databaseUrl: string): Database {
     sequelize,
     syncedModels: defineSyncedModels(sequelize),
     ...defineSyncStateModels(sequelize),
+    ...defineImportModels(sequelize),
   };
 }
