@@ -7,7 +7,7 @@ import {
   type ImportOptions,
   type ImportPreview,
 } from '@trajin/domain';
-import {countFilledCells, type Cell, type Sheet} from './cells.ts';
+import {countFilledCells, getCellText, type Cell, type Sheet} from './cells.ts';
 import {getColumnDefinitions} from './columnDefinitions.ts';
 import {findHeaderRow, matchHeaders, selectBestTable} from './headers.ts';
 import {assertWithinLimit, createUnreadableFileError} from './limits.ts';
