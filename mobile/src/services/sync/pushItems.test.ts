@@ -1,0 +1,160 @@
+import {addCustomer, addProduct, confirmSale, saveRow} from '../../../../dev/testing/deviceActions.ts';
+import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
+import {dismissConflict, reapplyConflict, retryItem} from './queueActions.ts';
+
+function listQueue(device) {
+  return device.repositories.syncItems.listUnsentItems({offset: 0, limit: 50});
+}
+
+describe('request failures', () => {
+  test.each([
+    ['unreachable', 'offline'],
+    [500, 'serverUnavailable'],
+    [503, 'serverUnavailable'],
+    [408, 'serverUnavailable'],
+    [429, 'rateLimited'],
+    [426, 'updateRequired'],
+  ])('keeps an item pending after the failure %s', async (failure, errorCode) => {
+    const {backend, device} = await createFakeCompany();
+    await addCustomer(device);
+    backend.failure = failure;
+
+    await expect(device.syncNow()).rejects.toMatchObject({code: errorCode});
+
+    expect(device.syncStatus).toMatchObject({pendingCount: 1, failedCount: 0, errorCode});
+  });
+
+  test('keeps an item pending when the server takes 15 s', async () => {
+    const {backend, device} = await createFakeCompany();
+    await addCustomer(device);
+    backend.delayMs = 15_000;
+
+    await expect(device.syncNow()).rejects.toMatchObject({code: 'offline'});
+
+    expect(device.syncStatus.pendingCount).toBe(1);
+  });
+
+  test('marks an item failed with the message of another 4xx', async () => {
+    const {backend, device} = await createFakeCompany();
+    await addCustomer(device);
+    backend.failure = 422;
+
+    await Promise.allSettled([device.syncNow()]);
+
+    expect(await listQueue(device)).toMatchObject([{status: 'failed', error: 'Simulated status 422'}]);
+  });
+
+  test('does not pull while the result of a push is unknown', async () => {
+    const {device} = await createFakeCompany();
+    await addCustomer(device);
+    device.lostResponsePath = '/sync/push';
+
+    await Promise.allSettled([device.syncNow()]);
+
+    expect(device.requestLog.at(-1)).toBe('POST /sync/push');
+  });
+});
+
+describe('failed items', () => {
+  async function failCustomerAndSell() {
+    const company = await createFakeCompany();
+    const {backend, device} = company;
+    const customer = await addCustomer(device);
+    backend.failure = 422;
+    await Promise.allSettled([device.syncNow()]);
+    backend.failure = null;
+    await confirmSale(device, {customer, product: await addProduct(device)});
+    await device.syncNow();
+    return {...company, customer};
+  }
+
+  test('blocks only the items that depend on the failed one', async () => {
+    const {device} = await failCustomerAndSell();
+
+    expect((await listQueue(device)).map(item => `${item.entity} ${item.status}`)).toEqual([
+      'customers failed',
+      'documents failed',
+    ]);
+  });
+
+  test('retries a failed item together with its dependants', async () => {
+    const {device, store} = await failCustomerAndSell();
+    const [customerItem] = await listQueue(device);
+
+    await retryItem(device.context, customerItem.id);
+    await device.syncNow();
+
+    expect(store.listRows('documents')).toHaveLength(1);
+  });
+
+  test('drops a failed edit once a later edit of the row is sent', async () => {
+    const {device, customer} = await failCustomerAndSell();
+
+    await saveRow(device, 'customers', {...customer, name: 'Bar Nuevo'});
+    await device.syncNow();
+
+    expect(await listQueue(device)).toEqual([]);
+  });
+});
+
+describe('conflicts', () => {
+  async function createConflict() {
+    const {device: winner, addDevice, store} = await createFakeCompany();
+    const customer = await addCustomer(winner);
+    await winner.syncNow();
+    const loser = await addDevice();
+    await saveRow(winner, 'customers', {...customer, name: 'Bar Primero'});
+    await saveRow(loser, 'customers', {...customer, name: 'Bar Segundo'});
+    await winner.syncNow();
+    await loser.syncNow();
+    const [item] = await listQueue(loser);
+    return {loser, customer, item, store};
+  }
+
+  test("replaces the edit that lost with the server's row", async () => {
+    const {loser, customer} = await createConflict();
+
+    expect((await loser.repositories.rows.getById('customers', customer.id)).name).toBe('Bar Primero');
+  });
+
+  test('keeps the edit that lost for the Sync screen', async () => {
+    const {item} = await createConflict();
+
+    expect(item).toMatchObject({status: 'conflict', payload: {edits: [{row: {name: 'Bar Segundo'}}]}});
+  });
+
+  test('applies the edit again on request', async () => {
+    const {loser, customer, item, store} = await createConflict();
+
+    await reapplyConflict(loser.context, item.id);
+    await loser.syncNow();
+
+    expect(store.findRow('customers', customer.id).name).toBe('Bar Segundo');
+  });
+
+  test('forgets a dismissed conflict', async () => {
+    const {loser, item} = await createConflict();
+
+    await dismissConflict(loser.context, item.id);
+
+    expect(loser.syncStatus.conflictCount).toBe(0);
+  });
+});
+
+test('stores the status that /verifactu/submit returns for a pushed record', async () => {
+  const {device} = await createFakeCompany();
+  const invoice = await confirmSale(device, {customer: await addCustomer(device), product: await addProduct(device)});
+
+  await device.syncNow();
+
+  expect(await device.repositories.records.listByInvoice(invoice.id)).toMatchObject([{submitStatus: 'accepted'}]);
+});
+
+test('sends one request when nothing has changed', async () => {
+  const {device} = await createFakeCompany();
+  device.requestLog.length = 0;
+
+  await device.syncNow();
+
+  expect(device.requestLog).toEqual(['GET /sync/pull']);
+});
