@@ -79,7 +79,6 @@ export const common = {
   },
   menu: {
     label: 'Menu',
-    company: 'Company',
     sections: {
       PaymentList: 'Payments',
       Stock: 'Stock',

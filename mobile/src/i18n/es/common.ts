@@ -83,7 +83,6 @@ export const common = {
   },
   menu: {
     label: 'Menú',
-    company: 'Empresa',
     sections: {
       PaymentList: 'Cobros',
       Stock: 'Existencias',

@@ -1,0 +1,36 @@
+import type {ReactNode, Ref} from 'react';
+import {StyleSheet, TextInput, type TextInputInstance, type TextInputProps} from 'react-native';
+import {FONTS, TEXT_VARIANTS} from '../../constants/fonts.ts';
+import {SPACING, TOUCH_TARGET} from '../../constants/spacing.ts';
+import {useColors} from '../theme/useColors.ts';
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInputInstance>;
+}
+
+/** A themed TextInput. The box around it draws the border and the focus state. */
+export function Input({style, ...inputProps}: InputProps): ReactNode {
+  const colors = useColors();
+  return (
+    <TextInput
+      placeholderTextColor={colors.secondaryText}
+      cursorColor={colors.primary}
+      style={[styles.input, {color: colors.text}, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    fontFamily: FONTS.regular,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

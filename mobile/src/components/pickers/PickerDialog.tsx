@@ -1,0 +1,46 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {DialogFrame} from '../dialogs/DialogFrame.tsx';
+import type {EmptyStateProps} from '../feedback/EmptyState.tsx';
+import {SearchField} from '../fields/SearchField.tsx';
+import {ListRow, type ListRowProps} from '../rows/ListRow.tsx';
+import {PagedList, type ListQuery} from '../rows/PagedList.tsx';
+
+export interface PickerDialogProps<Row> {
+  title: string;
+  searchText: string;
+  onSearchTextChange(searchText: string): void;
+  query: ListQuery<Row>;
+  getKey(row: Row): string;
+  getRowProps(row: Row): ListRowProps;
+  onSelect(row: Row): void;
+  onDismiss(): void;
+  /** Rows above the results, such as "All customers". */
+  header?: ReactElement;
+  empty?: EmptyStateProps;
+}
+
+/** A searchable, paged list to choose one row from. */
+export function PickerDialog<Row>({
+  title,
+  searchText,
+  onSearchTextChange,
+  getRowProps,
+  onSelect,
+  onDismiss,
+  empty,
+  ...listProps
+}: PickerDialogProps<Row>): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <DialogFrame title={title} onDismiss={onDismiss} isTall>
+      <SearchField label={t('actions.search')} value={searchText} onChange={onSearchTextChange} />
+      <PagedList
+        {...listProps}
+        searchText={searchText}
+        empty={empty ?? {icon: 'tray', title: t('picker.empty')}}
+        renderRow={row => <ListRow {...getRowProps(row)} onPress={() => onSelect(row)} />}
+      />
+    </DialogFrame>
+  );
+}

@@ -1,0 +1,15 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Screen, ScrollBody} from '../../components/index.ts';
+import {SyncBanner} from '../sync/SyncBanner.tsx';
+
+export function TodayScreen(): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <Screen title={t('tabs.Today')}>
+      <ScrollBody>
+        <SyncBanner />
+      </ScrollBody>
+    </Screen>
+  );
+}
