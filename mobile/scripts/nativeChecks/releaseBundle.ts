@@ -13,6 +13,10 @@ import {
   runReactNativeCli,
 } from './workspace.ts';
 
+interface IndexSourceMap {
+  sections: {map: {sources: string[]}}[];
+}
+
 const HERMESC_DIRECTORIES: Record<string, string> = {linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin'};
 
 /** Writes the bundle to `bundlePath` and returns the absolute paths of its modules. */
@@ -28,7 +32,8 @@ function buildBundle(platform: NativePlatform, bundlePath: string): string[] {
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
-  return JSON.parse(readText(sourceMapPath)).sources;
+  const sourceMap: IndexSourceMap = JSON.parse(readText(sourceMapPath));
+  return sourceMap.sections.flatMap(section => section.map.sources);
 }
 
 function assertProductionModules(modulePaths: string[]): void {
