@@ -15,4 +15,5 @@ export * from './permissions/index.ts';
 export * from './pricing/index.ts';
 export * from './schemas/index.ts';
 export * from './sync/index.ts';
+export * from './team/index.ts';
 export * from './verifactu/index.ts';

@@ -1,5 +1,6 @@
 import {once} from 'node:events';
 import {ConfigError, parseDeploymentConfig} from './config.ts';
+import {createNominatimGeocoder} from './geocoding/geocoder.ts';
 import {createLogger} from './logger.ts';
 import {createSmtpMailer} from './mail/mailer.ts';
 import {startServer} from './startServer.ts';
@@ -12,6 +13,7 @@ async function runServer(): Promise<void> {
     clock: {getCurrentTime: () => new Date()},
     logger,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    geocoder: config.GEOCODER_URL ? createNominatimGeocoder(config.GEOCODER_URL, config.PUBLIC_URL) : null,
   });
   logger.info({url: server.url, environment: config.TRAJIN_ENVIRONMENT}, 'Server started');
 

@@ -1,12 +1,23 @@
 import type {AuthContext} from './auth/context.ts';
+import {COMPANY_ROUTES} from './companies/routes.ts';
+import {GEOCODING_ROUTES} from './geocoding/routes.ts';
+import type {GeocodingContext} from './geocoding/searchAddress.ts';
 import {HEALTH_ROUTES} from './http/healthRoutes.ts';
 import type {Route} from './http/route.ts';
 import {IMPORT_ROUTES} from './imports/routes.ts';
 import type {SyncContext} from './sync/push/pushItems.ts';
 import {SYNC_ROUTES} from './sync/routes.ts';
+import {TEAM_ROUTES} from './team/routes.ts';
 
 /** The contexts of all features. startServer.ts builds it. */
-export type AppDependencies = AuthContext & SyncContext;
+export type AppDependencies = AuthContext & GeocodingContext & SyncContext;
 
 /** The API. Express, the OpenAPI description and the access test all read this list. */
-export const ROUTES: Route<AppDependencies>[] = [...HEALTH_ROUTES, ...SYNC_ROUTES, ...IMPORT_ROUTES];
+export const ROUTES: Route<AppDependencies>[] = [
+  ...HEALTH_ROUTES,
+  ...COMPANY_ROUTES,
+  ...TEAM_ROUTES,
+  ...GEOCODING_ROUTES,
+  ...SYNC_ROUTES,
+  ...IMPORT_ROUTES,
+];

@@ -1,4 +1,5 @@
 import {createServer} from 'node:http';
+import {OAUTH_CLIENT} from '@trajin/domain';
 import {PgBoss} from 'pg-boss';
 import type {Logger} from 'pino';
 import {createApp} from './app.ts';
@@ -6,9 +7,11 @@ import type {ServerConfig} from './config.ts';
 import {createDatabase} from './database/database.ts';
 import {migrateDatabase} from './database/migrate.ts';
 import type {Clock} from './dependencies.ts';
+import type {Geocoder} from './geocoding/geocoder.ts';
 import {startListening, stopListening} from './http/httpServer.ts';
 import {createImportQueues, startImportWorkers} from './imports/jobs.ts';
 import type {Mailer} from './mail/mailer.ts';
+import {startCleanupWorker} from './maintenance/deleteExpiredRows.ts';
 import type {AppDependencies} from './routes.ts';
 
 const JOB_POOL_SIZE = 4;
@@ -17,6 +20,13 @@ export interface OutsideServices {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  geocoder: Geocoder | null;
+}
+
+export interface StartOptions {
+  runsWorkers?: boolean;
+  /** Where a sign-in may return, besides the app's own redirect URI. */
+  extraRedirectUris?: string[];
 }
 
 export interface RunningServer {
@@ -32,13 +42,14 @@ async function createQueues(jobs: PgBoss): Promise<void> {
 }
 
 async function startWorkers(context: AppDependencies): Promise<void> {
+  await startCleanupWorker(context);
   await startImportWorkers(context);
 }
 
 export async function startServer(
   config: ServerConfig,
   services: OutsideServices,
-  {runsWorkers = true} = {},
+  {runsWorkers = true, extraRedirectUris = []}: StartOptions = {},
 ): Promise<RunningServer> {
   const database = createDatabase(config.DATABASE_URL);
   const jobs = new PgBoss({connectionString: config.DATABASE_URL, max: JOB_POOL_SIZE});
@@ -61,6 +72,8 @@ export async function startServer(
       database,
       jobs,
       publicUrl,
+      redirectUris: [OAUTH_CLIENT.redirectUri, ...extraRedirectUris],
+      trustedProxyCount: config.TRUSTED_PROXY_COUNT,
       environment: config.TRAJIN_ENVIRONMENT,
       secretKey: config.SECRET_KEY,
       pushListeners: [],

@@ -6,6 +6,7 @@ export * from './config.ts';
 export * from './customer.ts';
 export * from './document.ts';
 export * from './fields.ts';
+export * from './geocoding.ts';
 export * from './invoiceRecord.ts';
 export * from './parseInput.ts';
 export * from './payment.ts';

@@ -1,11 +1,12 @@
 import {Sequelize} from 'sequelize';
+import {defineAccountModels, type AccountModels} from './models/accountModels.ts';
 import {defineImportModels, type ImportModels} from './models/importModels.ts';
 import {defineSyncedModels, type SyncedModels} from './models/syncedModels.ts';
 import {defineSyncStateModels, type SyncStateModels} from './models/syncStateModels.ts';
 
 const POOL_SIZE = 10;
 
-export interface Database extends SyncStateModels, ImportModels {
+export interface Database extends SyncStateModels, AccountModels, ImportModels {
   sequelize: Sequelize;
   /** Read and write these through syncedRows.ts, which scopes them by company and stamps their version. */
   syncedModels: SyncedModels;
@@ -21,6 +22,7 @@ export function createDatabase(databaseUrl: string): Database {
     sequelize,
     syncedModels: defineSyncedModels(sequelize),
     ...defineSyncStateModels(sequelize),
+    ...defineAccountModels(sequelize),
     ...defineImportModels(sequelize),
   };
 }

@@ -1,0 +1,19 @@
+import type {RequestHandler} from 'express';
+import helmet from 'helmet';
+
+export function createSecurityHeaders(redirectUris: string[]): RequestHandler {
+  // Browsers apply `form-action` to the redirects after a form, and the last one of a sign-in leads to the app.
+  const appSources = redirectUris.map(uri => new URL(uri)).map(url => (url.host ? url.origin : url.protocol));
+  return helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        scriptSrc: ["'none'"],
+        baseUri: ["'none'"],
+        frameAncestors: ["'none'"],
+        formAction: ["'self'", ...appSources],
+      },
+    },
+  });
+}
