@@ -41,7 +41,7 @@ export class FakeCompanyStore {
   listRows<Table extends SyncedTable>(table: Table): StoredRow<Table>[] {
     return [...this.entriesByKey.values()]
       .filter(entry => entry.table === table)
-      .map(entry => entry.row as StoredRow<Table>);
+      .map(entry => entry.row as unknown as StoredRow<Table>);
   }
 
   /** Stores a change by the server, which devices receive with their next pull. */
