@@ -1,0 +1,36 @@
+import {getDisplayName, type Customer} from '@trajin/domain';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCustomerSearch} from '../../hooks/catalog/useCustomerSearch.ts';
+import {PickerDialog} from '../pickers/PickerDialog.tsx';
+import {ListRow, type ListRowProps} from '../rows/ListRow.tsx';
+
+export interface CustomerPickerProps {
+  /** The caller closes the picker. */
+  onSelect(customer: Customer): void;
+  onDismiss(): void;
+  /** A row above the results that stands for no customer, such as "All customers". */
+  firstRow?: ListRowProps;
+}
+
+export function CustomerPicker({firstRow, ...dialogProps}: CustomerPickerProps): ReactNode {
+  const {t} = useTranslation('editor');
+  const [searchText, setSearchText] = useState('');
+  const query = useCustomerSearch({searchText});
+  return (
+    <PickerDialog<Customer>
+      {...dialogProps}
+      title={t('pickers.chooseCustomer')}
+      searchText={searchText}
+      onSearchTextChange={setSearchText}
+      query={query}
+      getKey={customer => customer.id}
+      getRowProps={customer => ({
+        title: getDisplayName(customer),
+        details: [customer.code, customer.tradeName && customer.name, customer.taxId],
+      })}
+      header={firstRow && <ListRow {...firstRow} />}
+      empty={{icon: 'account-outline', title: t('pickers.noCustomers'), message: t('pickers.noCustomersHint')}}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export {CustomerPicker} from './CustomerPicker.tsx';
+export {FamilyRow} from './FamilyRow.tsx';
+export {ProductPicker} from './ProductPicker.tsx';
+export {ScannerDialog} from './ScannerDialog.tsx';
