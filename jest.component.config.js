@@ -18,5 +18,8 @@ export default {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  // FlashList's own setup gives lists a size, without which they draw no rows.
+  setupFiles: ['@shopify/flash-list/jestSetup.js'],
+  setupFilesAfterEnv: ['./dev/testing/renderSetup.ts'],
   testTimeout: 60_000,
 };

@@ -1,0 +1,76 @@
+import {DomainError} from '@trajin/domain';
+import {assertFileSize} from '../../../mobile/src/platform/files/fileSize.ts';
+import type {
+  CorePlatformServices,
+  FileService,
+  PlatformServices,
+  PrinterService,
+} from '../../../mobile/src/platform/types.ts';
+import type {FakeDeviceState} from './deviceState.ts';
+import {FakeDatePicker} from './FakeDatePicker.tsx';
+import {FakeMapView} from './FakeMapView.tsx';
+import {FakePdfView} from './FakePdfView.tsx';
+import {FakeScannerView} from './FakeScannerView.tsx';
+
+function createFakeFiles(state: FakeDeviceState): FileService {
+  return {
+    async pickFile({maxBytes}) {
+      assertFileSize(atob(state.pickedFile?.base64 ?? '').length, maxBytes);
+      return state.pickedFile;
+    },
+    async saveFile(file) {
+      state.savedFiles.push(file);
+      return 'saved';
+    },
+  };
+}
+
+function createFakePrinter(state: FakeDeviceState): PrinterService {
+  function throwProblem(problem: string): never {
+    throw new DomainError(problem, `printerProblem is ${problem}`);
+  }
+  return {
+    async scanPrinters(onDiscover) {
+      if (state.printerProblem !== null && state.printerProblem !== 'printerUnreachable') {
+        throwProblem(state.printerProblem);
+      }
+      state.printers.forEach(printer => onDiscover(printer));
+    },
+    async printBytes(printerId, bytes) {
+      if (state.printerProblem !== null) {
+        throwProblem(state.printerProblem);
+      }
+      state.printJobs.push({printerId, bytes: [...bytes]});
+    },
+  };
+}
+
+/** Stand-ins for the device features. They use only React Native primitives, so they run in Jest and in the preview. */
+export function createFakeDeviceServices(state: FakeDeviceState): Omit<PlatformServices, keyof CorePlatformServices> {
+  return {
+    // The OS never backgrounds the app here, so the task never runs.
+    backgroundScheduler: {schedulePeriodicTask: async () => {}},
+    location: {
+      getCurrentPosition: async () => state.position,
+      async openDirections(destination) {
+        state.openedDirections.push(destination);
+        return state.hasNavigationApp;
+      },
+    },
+    files: createFakeFiles(state),
+    share: {
+      async shareFile(file) {
+        if (!state.canShare) {
+          return 'unavailable';
+        }
+        state.sharedFiles.push(file);
+        return 'shared';
+      },
+    },
+    printer: createFakePrinter(state),
+    MapView: viewProps => <FakeMapView {...viewProps} areTilesReachable={state.areTilesReachable} />,
+    PdfView: viewProps => <FakePdfView {...viewProps} canDrawPdf={state.canDrawPdf} />,
+    ScannerView: viewProps => <FakeScannerView {...viewProps} cameraProblem={state.cameraProblem} />,
+    DatePicker: FakeDatePicker,
+  };
+}
