@@ -32,7 +32,7 @@ export function createOidcProvider(context: AuthContext): Provider {
         redirect_uris: context.redirectUris,
       },
     ],
-    clientBasedCORS: (_ctx, origin) => origin === context.publicUrl,
+    clientBasedCORS: (_ctx, origin) => context.redirectUris.some(uri => uri.startsWith(`${origin}/`)),
     cookies: {keys: [deriveKey(context.secretKey, 'cookies')]},
     jwks: {keys: [deriveSigningKey(context.secretKey)]},
     features: {

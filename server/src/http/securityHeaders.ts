@@ -5,6 +5,8 @@ export function createSecurityHeaders(redirectUris: string[]): RequestHandler {
   // Browsers apply `form-action` to the redirects after a form, and the last one of a sign-in leads to the app.
   const appSources = redirectUris.map(uri => new URL(uri)).map(url => (url.host ? url.origin : url.protocol));
   return helmet({
+    // A client that opens the sign-in pages in a window must be able to see that window close.
+    crossOriginOpenerPolicy: false,
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
