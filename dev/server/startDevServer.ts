@@ -8,6 +8,7 @@ import {
   type RunningServer,
   type StartOptions,
 } from '../../server/src/startServer.ts';
+import {startFakeAeat, type FakeAeat} from '../aeat/fakeAeat.ts';
 import {createFakeGeocoder, type FakeGeocoder} from '../fakes/geocoder.ts';
 import {createFakeMailer, type FakeMailer} from '../fakes/mail.ts';
 
@@ -28,6 +29,7 @@ export interface DevServerOptions extends StartOptions {
 }
 
 export interface DevServer extends RunningServer {
+  aeat: FakeAeat;
   mailer: FakeMailer;
   geocoder: FakeGeocoder;
 }
@@ -51,10 +53,14 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const clock = options.services?.clock ?? {getCurrentTime: () => new Date()};
   const mailer = createFakeMailer(options.printsMail ? printMail : undefined);
   const geocoder = createFakeGeocoder();
+  const aeat = await startFakeAeat({clock});
   const server = await startServer(
     config,
-    {clock, logger: createLogger('warn'), mailer, geocoder, ...options.services},
+    {clock, logger: createLogger('warn'), aeat: aeat.settings, mailer, geocoder, ...options.services},
     options,
-  );
-  return {...server, mailer, geocoder};
+  ).catch(async error => {
+    await aeat.close();
+    throw error;
+  });
+  return {...server, aeat, mailer, geocoder, stop: () => server.stop().finally(aeat.close)};
 }

@@ -53,7 +53,10 @@ export class ConfigError extends Error {
 }
 
 /** Throws ConfigError, which names every invalid variable and never quotes a value. An empty variable is unset. */
-function parseVariables<Schema extends v.GenericSchema>(schema: Schema, variables: Variables): v.InferOutput<Schema> {
+export function parseVariables<Schema extends v.GenericSchema>(
+  schema: Schema,
+  variables: Variables,
+): v.InferOutput<Schema> {
   const setVariables = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
   const result = v.safeParse(schema, setVariables, {abortPipeEarly: true, message: 'is invalid'});
   if (!result.success) {

@@ -4,6 +4,7 @@ import {createNominatimGeocoder} from './geocoding/geocoder.ts';
 import {createLogger} from './logger.ts';
 import {createSmtpMailer} from './mail/mailer.ts';
 import {startServer} from './startServer.ts';
+import {readAeatSettings} from './verifactu/settings.ts';
 
 async function runServer(): Promise<void> {
   const config = parseDeploymentConfig(process.env);
@@ -12,6 +13,7 @@ async function runServer(): Promise<void> {
   const server = await startServer(config, {
     clock: {getCurrentTime: () => new Date()},
     logger,
+    aeat: readAeatSettings(process.env, config.TRAJIN_ENVIRONMENT),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     geocoder: config.GEOCODER_URL ? createNominatimGeocoder(config.GEOCODER_URL, config.PUBLIC_URL) : null,
   });

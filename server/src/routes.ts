@@ -8,9 +8,11 @@ import {IMPORT_ROUTES} from './imports/routes.ts';
 import type {SyncContext} from './sync/push/pushItems.ts';
 import {SYNC_ROUTES} from './sync/routes.ts';
 import {TEAM_ROUTES} from './team/routes.ts';
+import type {VerifactuContext} from './verifactu/context.ts';
+import {VERIFACTU_ROUTES} from './verifactu/routes.ts';
 
 /** The contexts of all features. startServer.ts builds it. */
-export type AppDependencies = AuthContext & GeocodingContext & SyncContext;
+export type AppDependencies = AuthContext & GeocodingContext & SyncContext & VerifactuContext;
 
 /** The API. Express, the OpenAPI description and the access test all read this list. */
 export const ROUTES: Route<AppDependencies>[] = [
@@ -19,5 +21,6 @@ export const ROUTES: Route<AppDependencies>[] = [
   ...TEAM_ROUTES,
   ...GEOCODING_ROUTES,
   ...SYNC_ROUTES,
+  ...VERIFACTU_ROUTES,
   ...IMPORT_ROUTES,
 ];

@@ -13,6 +13,8 @@ import {createImportQueues, startImportWorkers} from './imports/jobs.ts';
 import type {Mailer} from './mail/mailer.ts';
 import {startCleanupWorker} from './maintenance/deleteExpiredRows.ts';
 import type {AppDependencies} from './routes.ts';
+import type {AeatSettings} from './verifactu/context.ts';
+import {createRecordListener, createSubmissionQueues, startSubmissionWorkers} from './verifactu/submission/jobs.ts';
 
 const JOB_POOL_SIZE = 4;
 
@@ -20,6 +22,7 @@ export interface OutsideServices {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  aeat: AeatSettings;
   geocoder: Geocoder | null;
 }
 
@@ -39,11 +42,13 @@ export interface RunningServer {
 /** Runs in every process, because a process without workers still sends jobs. */
 async function createQueues(jobs: PgBoss): Promise<void> {
   await createImportQueues(jobs);
+  await createSubmissionQueues(jobs);
 }
 
 async function startWorkers(context: AppDependencies): Promise<void> {
   await startCleanupWorker(context);
   await startImportWorkers(context);
+  await startSubmissionWorkers(context);
 }
 
 export async function startServer(
@@ -76,7 +81,7 @@ export async function startServer(
       trustedProxyCount: config.TRUSTED_PROXY_COUNT,
       environment: config.TRAJIN_ENVIRONMENT,
       secretKey: config.SECRET_KEY,
-      pushListeners: [],
+      pushListeners: [createRecordListener(jobs)],
     };
     httpServer.on('request', createApp(context));
     if (runsWorkers) {

@@ -5,9 +5,20 @@ import {DomainError} from '../errors.ts';
 import type {Installation} from '../schemas/account.ts';
 import type {Company} from '../schemas/company.ts';
 import type {Customer} from '../schemas/customer.ts';
-import {salesDocumentSchema, type DocumentContent, type DocumentWithState, type SalesDocument} from '../schemas/document.ts';
+import {
+  salesDocumentSchema,
+  type DocumentContent,
+  type DocumentWithState,
+  type SalesDocument,
+} from '../schemas/document.ts';
 import {parseInput} from '../schemas/parseInput.ts';
-import {assertAllowedTaxRates, assertSourceAvailable, assertValidContent, getConsumedQuantities} from './contentRules.ts';
+import {assertAcceptableToAeat} from '../verifactu/acceptanceRules.ts';
+import {
+  assertAllowedTaxRates,
+  assertSourceAvailable,
+  assertValidContent,
+  getConsumedQuantities,
+} from './contentRules.ts';
 import {hasNegativeLines} from './kinds.ts';
 import {formatDocumentNumber, getSeries, getSeriesYear} from './numbering.ts';
 import {listRecipientProblems} from './recipientRules.ts';
@@ -44,7 +55,7 @@ export function issueDocument(content: DocumentContent, context: IssueContext): 
   const series = getSeries(installation.subSeries, content);
   const isCollectable = content.invoiceType === 'F1' || content.invoiceType === 'F2';
   // Parsing reduces `issuer`, `recipient` and `sources` to their snapshot fields, and applies the server's limits.
-  return parseInput(salesDocumentSchema, {
+  const salesDocument = parseInput(salesDocumentSchema, {
     ...content,
     ...totals,
     userId: context.userId,
@@ -65,12 +76,19 @@ export function issueDocument(content: DocumentContent, context: IssueContext): 
     lines: content.lines.map(line => ({...line, lineNet: calculateLineNet(line)})),
     addedSalesTotal: subtractAmounts(totals.grossTotal, calculateCountedTotal(content, sources)),
   } satisfies SalesDocument);
+  if (salesDocument.type === 'invoice' && company.verifactu) {
+    assertAcceptableToAeat(salesDocument);
+  }
+  return salesDocument;
 }
 
 function assertValidRecipient(content: DocumentContent, {customer, installation}: IssueContext): void {
   const problem = listRecipientProblems(content, customer, installation.environment).find(({isBlocking}) => isBlocking);
   if (problem) {
-    throw new DomainError(problem.code, `customer.${problem.field} is invalid on ${content.invoiceType}, got ${customer?.[problem.field]}`);
+    throw new DomainError(
+      problem.code,
+      `customer.${problem.field} is invalid on ${content.invoiceType}, got ${customer?.[problem.field]}`,
+    );
   }
 }
 
@@ -91,7 +109,10 @@ function calculateCountedTotal(content: DocumentContent, sources: readonly Docum
   }
   const countedLines = sources.flatMap(({document, state}) => {
     const quantities = getConsumedQuantities(content, document.id);
-    return listRemainingLines(document, state).map(line => ({...line, qty: getMinimum(line.qty, quantities[line.id] ?? '0')}));
+    return listRemainingLines(document, state).map(line => ({
+      ...line,
+      qty: getMinimum(line.qty, quantities[line.id] ?? '0'),
+    }));
   });
   return calculateDocumentTotals(countedLines).grossTotal;
 }

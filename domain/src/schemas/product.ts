@@ -1,8 +1,17 @@
 import * as v from 'valibot';
-import {codeSchema, descriptionSchema, externalIdSchema, masterRowEntries, nameSchema, percentageSchema, positiveQuantitySchema, unitPriceSchema} from './fields.ts';
+import {
+  codeSchema,
+  descriptionSchema,
+  externalIdSchema,
+  masterRowEntries,
+  nameSchema,
+  percentageSchema,
+  positiveQuantitySchema,
+  unitPriceSchema,
+} from './fields.ts';
 
-/** AEAT's `OperacionExenta` codes. */
-export const EXEMPTION_CODES = ['E1', 'E2', 'E3', 'E4', 'E5', 'E6'] as const;
+/** AEAT's `OperacionExenta` codes. E5 is left out: it needs a foreign VAT number, which no customer can have. */
+export const EXEMPTION_CODES = ['E1', 'E2', 'E3', 'E4', 'E6'] as const;
 export type ExemptionCode = (typeof EXEMPTION_CODES)[number];
 
 export const productSchema = v.object({

@@ -6,7 +6,7 @@ import {DomainError} from '../errors.ts';
 import {createId} from '../ids.ts';
 import type {SalesDocument} from '../schemas/document.ts';
 import type {InvoiceRecord} from '../schemas/invoiceRecord.ts';
-import {computeCancellationHash, computeRegistrationHash} from './hash.ts';
+import {computeCancellationHash, computeRegistrationHash, type RegistrationHashInput} from './hash.ts';
 import {buildQrPayload} from './qrPayload.ts';
 
 export interface ChainContext {
@@ -20,10 +20,17 @@ export interface ChainContext {
 
 export type RecordOptions = Partial<Pick<InvoiceRecord, 'kind' | 'recipient' | 'isUnknownToAeat' | 'followsRejection'>>;
 
-type InvoiceFields = Pick<InvoiceRecord, 'invoiceId' | 'issuerTaxId' | 'invoiceNumber' | 'issueDate' | 'invoiceType' | 'taxTotal' | 'grossTotal' | 'qrPayload'>;
+type InvoiceFields = Pick<
+  InvoiceRecord,
+  'invoiceId' | 'issuerTaxId' | 'invoiceNumber' | 'issueDate' | 'invoiceType' | 'taxTotal' | 'grossTotal' | 'qrPayload'
+>;
 
 /** Returns the next record of the chain for `invoice`: its registration, unless `options.kind` says otherwise. */
-export function createInvoiceRecord(invoice: SalesDocument, chain: ChainContext, options: RecordOptions = {}): InvoiceRecord {
+export function createInvoiceRecord(
+  invoice: SalesDocument,
+  chain: ChainContext,
+  options: RecordOptions = {},
+): InvoiceRecord {
   const {previousRecord} = chain;
   const record: Omit<InvoiceRecord, 'hash'> = {
     id: createId(),
@@ -34,7 +41,10 @@ export function createInvoiceRecord(invoice: SalesDocument, chain: ChainContext,
     followsRejection: false,
     installationId: chain.installationId,
     chainIndex: (previousRecord?.chainIndex ?? 0) + 1,
-    previousInvoice: previousRecord && {invoiceNumber: previousRecord.invoiceNumber, issueDate: previousRecord.issueDate},
+    previousInvoice: previousRecord && {
+      invoiceNumber: previousRecord.invoiceNumber,
+      issueDate: previousRecord.issueDate,
+    },
     prevHash: previousRecord?.hash ?? null,
     generatedAt: formatRecordTimestamp(chain.now, chain.timeZone),
     appVersion: chain.appVersion,
@@ -43,7 +53,9 @@ export function createInvoiceRecord(invoice: SalesDocument, chain: ChainContext,
   return {...record, hash: computeRecordHash(record)};
 }
 
-export function computeRecordHash(record: Omit<InvoiceRecord, 'hash'>): string {
+export function computeRecordHash(
+  record: Omit<RegistrationHashInput, 'previousHash'> & Pick<InvoiceRecord, 'kind' | 'prevHash'>,
+): string {
   const computeHash = record.kind === 'cancellation' ? computeCancellationHash : computeRegistrationHash;
   return computeHash({...record, previousHash: record.prevHash});
 }
@@ -63,7 +75,12 @@ function getInvoiceFields(invoice: SalesDocument): InvoiceFields {
   if (invoice.invoiceType === null) {
     throw new DomainError('invalidDocument', `type of ${invoice.number} must be invoice, got ${invoice.type}`);
   }
-  const qrFields = {issuerTaxId: invoice.issuer.taxId, invoiceNumber: invoice.number, issueDate: invoice.date, grossTotal: invoice.grossTotal};
+  const qrFields = {
+    issuerTaxId: invoice.issuer.taxId,
+    invoiceNumber: invoice.number,
+    issueDate: invoice.date,
+    grossTotal: invoice.grossTotal,
+  };
   return {
     ...qrFields,
     invoiceId: invoice.id,

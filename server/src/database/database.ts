@@ -3,10 +3,11 @@ import {defineAccountModels, type AccountModels} from './models/accountModels.ts
 import {defineImportModels, type ImportModels} from './models/importModels.ts';
 import {defineSyncedModels, type SyncedModels} from './models/syncedModels.ts';
 import {defineSyncStateModels, type SyncStateModels} from './models/syncStateModels.ts';
+import {defineVerifactuModels, type VerifactuModels} from './models/verifactuModels.ts';
 
 const POOL_SIZE = 10;
 
-export interface Database extends SyncStateModels, AccountModels, ImportModels {
+export interface Database extends SyncStateModels, AccountModels, ImportModels, VerifactuModels {
   sequelize: Sequelize;
   /** Read and write these through syncedRows.ts, which scopes them by company and stamps their version. */
   syncedModels: SyncedModels;
@@ -24,5 +25,6 @@ export function createDatabase(databaseUrl: string): Database {
     ...defineSyncStateModels(sequelize),
     ...defineAccountModels(sequelize),
     ...defineImportModels(sequelize),
+    ...defineVerifactuModels(sequelize),
   };
 }

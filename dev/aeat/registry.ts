@@ -1,0 +1,88 @@
+import type {Cancellation, InvoiceKey, Registration} from './messages.ts';
+import {
+  convertToIsoDate,
+  findFirstError,
+  findRejection,
+  findWarning,
+  type RecordError,
+  type ValidationContext,
+} from './validations.ts';
+
+/** AEAT keeps only the latest record of each invoice. */
+export interface HeldInvoice {
+  key: InvoiceKey;
+  /** `YYYY-MM` of the operation date, or of the issue date if there is none. */
+  period: string;
+  record: Registration | Cancellation;
+  isCancelled: boolean;
+  warning: RecordError | null;
+}
+
+export interface RecordResult {
+  key: InvoiceKey;
+  record: Registration | Cancellation;
+  status: 'Correcto' | 'AceptadoConErrores' | 'Incorrecto';
+  error: RecordError | null;
+  duplicate?: HeldInvoice;
+}
+
+export function getInvoiceKey(record: Registration | Cancellation): InvoiceKey {
+  const [IDEmisorFactura, NumSerieFactura, FechaExpedicionFactura] = Object.values(record.IDFactura);
+  return {IDEmisorFactura, NumSerieFactura, FechaExpedicionFactura};
+}
+
+/** What AEAT holds for one issuer. */
+export class Registry {
+  readonly invoices = new Map<string, HeldInvoice>();
+  /** When the wait time of the latest response ends. */
+  waitUntil = new Date(0);
+  private readonly startedChains = new Set<string>();
+
+  /** Validates `record` and stores it unless it is rejected. `forcedError` stands for a check that the fake lacks. */
+  receiveRecord(
+    record: Registration | Cancellation,
+    context: ValidationContext,
+    forcedError: RecordError | null,
+  ): RecordResult {
+    const key = getInvoiceKey(record);
+    const keyText = Object.values(key).join('/');
+    const heldInvoice = this.invoices.get(keyText);
+    const forcedWarning = forcedError && Math.floor(forcedError.code / 1000) === 2 ? forcedError : null;
+    const rejection =
+      findRejection(record, key, context) ??
+      findStateError(record, heldInvoice) ??
+      (forcedWarning ? null : forcedError);
+    if (rejection) {
+      return {
+        key,
+        record,
+        status: 'Incorrecto',
+        error: rejection,
+        duplicate: rejection.code === 3000 ? heldInvoice : undefined,
+      };
+    }
+
+    const chainName = record.SistemaInformatico.NumeroInstalacion;
+    // Sending a record again, as after a lost response, does not start its chain a second time.
+    const isChainStarted = this.startedChains.has(chainName) && heldInvoice?.record.Huella !== record.Huella;
+    const warning = findWarning(record, context, isChainStarted) ?? forcedWarning;
+    const isCancelled = !('TipoFactura' in record);
+    const operationDate = (isCancelled ? undefined : record.FechaOperacion) ?? key.FechaExpedicionFactura;
+    const period = heldInvoice?.period ?? convertToIsoDate(operationDate).slice(0, 7);
+    this.startedChains.add(chainName);
+    this.invoices.set(keyText, {key, period, record, isCancelled, warning});
+    return {key, record, status: warning ? 'AceptadoConErrores' : 'Correcto', error: warning};
+  }
+}
+
+function findStateError(record: Registration | Cancellation, heldInvoice: HeldInvoice | undefined): RecordError | null {
+  const isCancellation = !('TipoFactura' in record);
+  const expectsHeldInvoice = isCancellation
+    ? record.SinRegistroPrevio !== 'S'
+    : record.Subsanacion === 'S' && record.RechazoPrevio !== 'X';
+  return findFirstError([
+    [3000, !expectsHeldInvoice && heldInvoice !== undefined, 'Ya hay un registro con ese número y esa fecha.'],
+    [3002, expectsHeldInvoice && heldInvoice === undefined, 'No hay ningún registro de esa factura.'],
+    [3001, isCancellation && heldInvoice?.isCancelled === true, 'La factura ya está anulada.'],
+  ]);
+}

@@ -1,0 +1,84 @@
+import {RESPONSE_CODES} from '@trajin/domain';
+import {selectRows} from '../../database/companyScope.ts';
+import {findRows} from '../../database/syncedRows.ts';
+import {queryHeldRecords, type HeldRecord} from '../aeat/recordQuery.ts';
+import {AeatRequestError} from '../aeat/soap.ts';
+import type {RecordOutcome, ResponseLine} from '../aeat/submissionResponse.ts';
+import type {VerifactuContext} from '../context.ts';
+import type {PendingEntry} from './pendingRecords.ts';
+import type {Sender} from './sender.ts';
+
+const ACCEPTED: RecordOutcome = {submitStatus: 'accepted', responseCode: null, responseMessage: null};
+
+export interface AnsweredEntry extends PendingEntry {
+  line: ResponseLine;
+}
+
+/** Returns the state that AEAT's answer implies if it is about an earlier delivery of this same record. */
+export function getStoredOutcome({record, line: {outcome, duplicate}}: AnsweredEntry): RecordOutcome | null {
+  if (record.kind === 'cancellation') {
+    return duplicate?.isCancelled || outcome.responseCode === RESPONSE_CODES.alreadyCancelled ? ACCEPTED : null;
+  }
+  return duplicate?.outcome ?? null;
+}
+
+/**
+ * Returns those of `duplicates` that AEAT already held, as after a lost response or a restore from backup. In the
+ * others, a different invoice has taken the number. AEAT's error does not tell them apart, so this asks what it holds.
+ */
+export async function selectOwnDuplicates(
+  context: VerifactuContext,
+  sender: Sender,
+  duplicates: AnsweredEntry[],
+): Promise<AnsweredEntry[]> {
+  try {
+    return await selectByQuery(context, sender, duplicates);
+  } catch (error) {
+    // A certificate can be authorised to submit but not to query (error 4140).
+    if (error instanceof AeatRequestError && error.reason === 'requestRefused') {
+      return selectByAttempts(context, sender, duplicates);
+    }
+    throw error;
+  }
+}
+
+async function selectByQuery(
+  {aeat, database}: VerifactuContext,
+  {companyId, certificate}: Sender,
+  duplicates: AnsweredEntry[],
+): Promise<AnsweredEntry[]> {
+  const heldRecords: HeldRecord[] = [];
+  const entriesByQuery = Map.groupBy(duplicates, entry => `${getPeriod(entry)}/${entry.record.issueDate}`);
+  for (const [entry] of entriesByQuery.values()) {
+    const query = {issuer: entry.invoice.issuer, issueDate: entry.record.issueDate, period: getPeriod(entry)};
+    heldRecords.push(...(await queryHeldRecords(aeat.client, certificate, query)));
+  }
+
+  // AEAT returns the latest record of an invoice, which can be a correction of the one that was sent again.
+  const heldKeys = new Set(heldRecords.map(held => held.recordId ?? held.hash));
+  const invoiceRecords = await findRows({database, companyId}, 'invoiceRecords', {
+    invoiceId: duplicates.map(({record}) => record.invoiceId),
+  });
+  const heldInvoiceIds = new Set(
+    invoiceRecords.filter(({id, hash}) => heldKeys.has(id) || heldKeys.has(hash)).map(record => record.invoiceId),
+  );
+  return duplicates.filter(({record}) => heldInvoiceIds.has(record.invoiceId));
+}
+
+function getPeriod({record, invoice}: PendingEntry): string {
+  return (invoice.operationDate ?? record.issueDate).slice(0, 7);
+}
+
+async function selectByAttempts(
+  {database}: VerifactuContext,
+  {companyId}: Sender,
+  duplicates: AnsweredEntry[],
+): Promise<AnsweredEntry[]> {
+  const rows = await selectRows<{number: string}>(
+    {database, companyId},
+    'SELECT number FROM documents WHERE company_id = $companyId AND number = ANY($numbers) GROUP BY number HAVING count(*) > 1',
+    {numbers: duplicates.map(({record}) => record.invoiceNumber)},
+  );
+  const repeatedNumbers = new Set(rows.map(row => row.number));
+  return duplicates.filter(({record}) => record.attempts > 1 && !repeatedNumbers.has(record.invoiceNumber));
+}

@@ -1,0 +1,88 @@
+import {createAlert, getAlertId, type SubmissionStatus} from '@trajin/domain';
+import {runCompanyTransaction} from '../../database/companyScope.ts';
+import {findRow, saveRows} from '../../database/syncedRows.ts';
+import type {VerifactuContext} from '../context.ts';
+import {acquireLease, saveIssuerState} from './issuerState.ts';
+import {listPendingIssuers, loadEntries, planBatch} from './pendingRecords.ts';
+import {sendBatch, type Batch} from './sendBatch.ts';
+import {loadSender, type Sender} from './sender.ts';
+import {findWait, needsIntervention} from './submissionStatus.ts';
+import {rejectUnsendableRecords} from './unsendableRecords.ts';
+
+/**
+ * Sends every batch of the company that is due. Returns when the next batch is due, or null if there is none or it
+ * waits for a certificate. Any number of processes can call this at once.
+ */
+export async function submitCompanyRecords(context: VerifactuContext, companyId: string): Promise<Date | null> {
+  await rejectUnsendableRecords(context, companyId);
+  let earliestDueAt: Date | null = null;
+  for (const taxId of await listPendingIssuers({database: context.database, companyId}, context.environment)) {
+    const sender = await loadSender(context, {companyId, taxId});
+    const dueAt = 'waitReason' in sender ? null : await sendDueBatches(context, sender);
+    if (dueAt && (!earliestDueAt || dueAt < earliestDueAt)) {
+      earliestDueAt = dueAt;
+    }
+  }
+  await updateBlockedAlert(context, companyId, await findWait(context, companyId));
+  return earliestDueAt;
+}
+
+async function sendDueBatches(context: VerifactuContext, sender: Sender): Promise<Date | null> {
+  const scope = {database: context.database, companyId: sender.companyId};
+  let plan = await planBatch(scope, context.environment, sender.taxId);
+  while (plan && plan.dueAt <= context.clock.getCurrentTime()) {
+    const batch = await leaseBatch(context, sender);
+    if (batch) {
+      await saveIssuerState(scope, await sendBatch(context, sender, batch));
+    }
+    plan = await planBatch(scope, context.environment, sender.taxId);
+  }
+  return plan?.dueAt ?? null;
+}
+
+/** Plans again under the company's lock, so that one process gets the batch. Returns null if another was first. */
+function leaseBatch(context: VerifactuContext, {companyId, taxId}: Sender): Promise<Batch | null> {
+  return runCompanyTransaction(context, companyId, async scope => {
+    const plan = await planBatch(scope, context.environment, taxId);
+    if (!plan || plan.dueAt > scope.now) {
+      return null;
+    }
+    const storedEntries = await loadEntries(scope, plan.recordIds);
+    // Counted before sending, so that an attempt survives a crash.
+    const entries = storedEntries.map(entry => ({
+      ...entry,
+      record: {...entry.record, attempts: entry.record.attempts + 1},
+    }));
+    await saveRows(
+      scope,
+      'invoiceRecords',
+      entries.map(entry => entry.record),
+    );
+    await saveIssuerState(scope, acquireLease(plan.state, scope.now));
+    return {state: plan.state, entries};
+  });
+}
+
+/** Keeps the company's alert open for as long as its records wait for someone to act. */
+async function updateBlockedAlert(
+  context: VerifactuContext,
+  companyId: string,
+  wait: SubmissionStatus['wait'],
+): Promise<void> {
+  const storedAlert = await findRow(
+    {database: context.database, companyId},
+    'alerts',
+    getAlertId('aeatSubmissionBlocked', companyId),
+  );
+  const openAlert = storedAlert?.resolvedAt === null ? storedAlert : null;
+  const details = wait && needsIntervention(wait.reason) ? {reason: wait.reason, message: wait.message ?? '-'} : null;
+  if (details?.reason === openAlert?.details.reason) {
+    return;
+  }
+  await runCompanyTransaction(context, companyId, scope => {
+    const alert = details
+      ? createAlert('aeatSubmissionBlocked', companyId, details, scope.now)
+      : {...openAlert!, resolvedAt: scope.now.toISOString(), updatedAt: scope.now.toISOString()};
+    return saveRows(scope, 'alerts', [alert]);
+  });
+}
