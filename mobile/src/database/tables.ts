@@ -38,6 +38,8 @@ export interface Tables extends SyncedTables {
   products: SyncedTables['products'] & Sortable;
   /** The columns include pending effects; while there are any, `serverState` holds the state without them. */
   documentStates: SyncedTables['documentStates'] & {serverState: DocumentState | null};
+  /** One row for each source of each document. A trigger fills it. */
+  documentLinks: {sourceId: string; documentId: string};
   stockMoves: StockMove;
   /** What is left to deliver of each open order. */
   reservations: {documentId: string; productId: string; qtyThousandths: number};

@@ -18,6 +18,12 @@ export const TRANSACTION_STATEMENTS = [
    )`,
   createRefusalTrigger('documentsRefuseUpdate', 'UPDATE', 'documents'),
   createRefusalTrigger('documentsRefuseDelete', 'DELETE', 'documents'),
+  `CREATE TABLE documentLinks (
+     sourceId TEXT NOT NULL, documentId TEXT NOT NULL, PRIMARY KEY (sourceId, documentId)
+   ) WITHOUT ROWID`,
+  `CREATE TRIGGER documentLinksInsert AFTER INSERT ON documents BEGIN
+     INSERT INTO documentLinks SELECT DISTINCT value ->> 'id', new.id FROM json_each(new.sources);
+   END`,
   `CREATE TABLE invoiceRecords (
      ${KEY_COLUMNS}, invoiceId TEXT NOT NULL, kind TEXT NOT NULL, installationId TEXT NOT NULL,
      chainIndex INTEGER NOT NULL, issuerTaxId TEXT NOT NULL, invoiceNumber TEXT NOT NULL, issueDate TEXT NOT NULL,

@@ -1,11 +1,14 @@
 import type {Executor} from '../tables.ts';
 import {BalanceRepository} from './balances.ts';
 import {CustomerRepository} from './customers.ts';
+import {DocumentListRepository} from './documentLists.ts';
 import {DocumentRepository} from './documents.ts';
 import {LocalStateRepository} from './localState.ts';
+import {MonthlyDeliveryRepository} from './monthlyDeliveries.ts';
 import {PendingEffectRepository} from './pendingEffects.ts';
 import {ProductRepository} from './products.ts';
 import {RecordRepository} from './records.ts';
+import {StatementRepository} from './statements.ts';
 import {StockRepository} from './stock.ts';
 import {SyncedRowRepository} from './syncedRows.ts';
 import {SyncItemRepository} from './syncItems.ts';
@@ -13,12 +16,15 @@ import {SyncItemRepository} from './syncItems.ts';
 const REPOSITORY_CLASSES = {
   balances: BalanceRepository,
   customers: CustomerRepository,
+  documentLists: DocumentListRepository,
   documents: DocumentRepository,
   localState: LocalStateRepository,
+  monthlyDeliveries: MonthlyDeliveryRepository,
   pendingEffects: PendingEffectRepository,
   products: ProductRepository,
   records: RecordRepository,
   rows: SyncedRowRepository,
+  statements: StatementRepository,
   stock: StockRepository,
   syncItems: SyncItemRepository,
 };
