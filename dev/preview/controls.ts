@@ -8,6 +8,7 @@ export interface PreviewControls {
   /** When set, the next sign-in takes these tokens instead of opening the server's pages. */
   nextTokens: Tokens | null;
   openScreen(name: ScreenName, params?: object): void;
+  runBackgroundTask(): Promise<void>;
   setAirplaneMode(isEnabled: boolean): void;
   setLanguage(language: string): Promise<unknown>;
   setTextScale(scale: number): void;

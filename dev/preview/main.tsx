@@ -26,6 +26,7 @@ const controls: PreviewControls = {
   deviceState,
   nextTokens: null,
   openScreen,
+  runBackgroundTask: fakeServices.runBackgroundTask,
   setAirplaneMode,
   setTextScale,
   setLanguage: language => i18n.changeLanguage(language),

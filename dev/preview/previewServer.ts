@@ -1,3 +1,6 @@
+import {mkdtemp} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import {OAUTH_PATHS} from '@trajin/domain';
 import react from '@vitejs/plugin-react';
 import {
@@ -68,13 +71,15 @@ export async function startLivePreview(options: PreviewOptions): Promise<ViteDev
   return server.listen();
 }
 
-/** Unminified, which builds faster and keeps stack traces readable. */
-export async function buildPreview(outputDirectory: string): Promise<void> {
+/** Builds into a new temporary directory and returns it. Unminified, which builds faster and keeps stack traces readable. */
+export async function buildPreview(): Promise<string> {
+  const outputDirectory = await mkdtemp(join(tmpdir(), 'trajin-preview-'));
   await build({
     ...BASE_CONFIG,
     plugins: [react()],
     build: {outDir: outputDirectory, target: 'esnext', minify: false, reportCompressedSize: false},
   });
+  return outputDirectory;
 }
 
 export function serveBuiltPreview(outputDirectory: string, options: PreviewOptions): Promise<PreviewServer> {

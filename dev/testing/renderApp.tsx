@@ -20,26 +20,33 @@ interface RenderOptions {
   deviceState?: Partial<FakeDeviceState>;
 }
 
+interface RenderedApp {
+  deviceState: FakeDeviceState;
+  /** Pushes and pulls in the rendered app, as the OS's background task does. */
+  syncNow(): Promise<void>;
+}
+
 /** Resizes the window, as a rotation does. */
 export async function setViewport(viewport: ViewportName, fontScale = 1): Promise<void> {
   const metrics = {...VIEWPORTS[viewport], scale: 2, fontScale};
   await act(() => Dimensions.set({window: metrics, screen: metrics}));
 }
 
-/** Renders the whole app, in English, on the session and the database of `device`. Returns the state of its fakes. */
-export async function renderApp(device: TestDevice, options: RenderOptions = {}): Promise<FakeDeviceState> {
+/** Renders the whole app, in English, on the session and the database of `device`. */
+export async function renderApp(device: TestDevice, options: RenderOptions = {}): Promise<RenderedApp> {
   // The sync engine and the queries update the screen at times that no test can wrap in act().
   Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
   const deviceState = createFakeDeviceState(options.deviceState);
+  const fakeServices = createFakeDeviceServices(deviceState);
   await setViewport(options.viewport ?? 'phone', options.fontScale);
-  await render(<App platformServices={{...device.platform, ...createFakeDeviceServices(deviceState)}} />);
+  await render(<App platformServices={{...device.platform, ...fakeServices}} />);
 
   const screenName = options.screen;
   if (screenName) {
     await waitFor(assertNavigationReady, {interval: 10});
     await act(() => openScreen(screenName, options.params));
   }
-  return deviceState;
+  return {deviceState, syncNow: fakeServices.runBackgroundTask};
 }
 
 function assertNavigationReady(): void {

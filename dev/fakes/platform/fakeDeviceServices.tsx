@@ -12,6 +12,11 @@ import {FakeMapView} from './FakeMapView.tsx';
 import {FakePdfView} from './FakePdfView.tsx';
 import {FakeScannerView} from './FakeScannerView.tsx';
 
+interface FakeDeviceServices extends Omit<PlatformServices, keyof CorePlatformServices> {
+  /** Runs the task that the app scheduled, which is a sync. */
+  runBackgroundTask(): Promise<void>;
+}
+
 function createFakeFiles(state: FakeDeviceState): FileService {
   return {
     async pickFile({maxBytes}) {
@@ -46,10 +51,15 @@ function createFakePrinter(state: FakeDeviceState): PrinterService {
 }
 
 /** Stand-ins for the device features. They use only React Native primitives, so they run in Jest and in the preview. */
-export function createFakeDeviceServices(state: FakeDeviceState): Omit<PlatformServices, keyof CorePlatformServices> {
+export function createFakeDeviceServices(state: FakeDeviceState): FakeDeviceServices {
+  let backgroundTask: (() => Promise<void>) | undefined;
   return {
-    // The OS never backgrounds the app here, so the task never runs.
-    backgroundScheduler: {schedulePeriodicTask: async () => {}},
+    runBackgroundTask: async () => backgroundTask?.(),
+    backgroundScheduler: {
+      async schedulePeriodicTask(task) {
+        backgroundTask = task;
+      },
+    },
     location: {
       getCurrentPosition: async () => state.position,
       async openDirections(destination) {
