@@ -67,6 +67,10 @@ export function parseVariables<Schema extends v.GenericSchema>(
   return result.output;
 }
 
+export function parseDatabaseConfig(variables: Variables): Pick<ServerConfig, 'DATABASE_URL'> {
+  return parseVariables(v.pick(serverConfigSchema, ['DATABASE_URL']), variables);
+}
+
 export function parseServerConfig(variables: Variables): ServerConfig {
   return parseVariables(serverConfigSchema, variables);
 }

@@ -1,8 +1,9 @@
 import {once} from 'node:events';
-import {ConfigError, parseDeploymentConfig} from './config.ts';
+import {parseDeploymentConfig} from './config.ts';
 import {createNominatimGeocoder} from './geocoding/geocoder.ts';
 import {createLogger} from './logger.ts';
 import {createSmtpMailer} from './mail/mailer.ts';
+import {runCommand} from './runCommand.ts';
 import {startServer} from './startServer.ts';
 import {readAeatSettings} from './verifactu/settings.ts';
 
@@ -24,7 +25,4 @@ async function runServer(): Promise<void> {
   logger.info('Server stopped');
 }
 
-runServer().catch((error: Error) => {
-  console.error(error instanceof ConfigError ? error.message : error.stack);
-  process.exitCode = 1;
-});
+await runCommand(runServer);

@@ -13,14 +13,27 @@ export type Profile = v.InferOutput<typeof profileSchema>;
 
 export const companySetupSchema = v.pipe(
   v.object({
-    ...v.pick(companySchema, ['name', 'taxId', 'address', 'mode', 'verifactu', 'seriesPrefix', 'defaultVat', 'territory']).entries,
+    ...v.pick(companySchema, [
+      'name',
+      'taxId',
+      'address',
+      'mode',
+      'verifactu',
+      'seriesPrefix',
+      'defaultVat',
+      'territory',
+    ]).entries,
     /** The admin's statement that the company is outside the VERI*FACTU regime. */
     isOutsideVerifactu: v.boolean(),
     /** The language of the default warehouse names. */
     language: v.picklist(LANGUAGES),
   }),
   v.forward(
-    v.partialCheck([['verifactu'], ['isOutsideVerifactu']], setup => setup.verifactu || setup.isOutsideVerifactu, 'statementRequired'),
+    v.partialCheck(
+      [['verifactu'], ['isOutsideVerifactu']],
+      setup => setup.verifactu || setup.isOutsideVerifactu,
+      'statementRequired',
+    ),
     ['isOutsideVerifactu'],
   ),
 );
@@ -29,9 +42,9 @@ export type CompanySetup = v.InferOutput<typeof companySetupSchema>;
 export const installationSchema = v.object({
   id: idSchema,
   /** `NumeroInstalacion`. Never reused within a company. */
-  number: createIntegerSchema(1, 999_999),
+  number: createIntegerSchema(1, 99_999_999),
   /** The company's series prefix followed by `number`, such as `A1`. */
-  subSeries: v.pipe(v.string(), v.regex(/^[A-Z]{1,6}\d{1,6}$/, 'invalidValue')),
+  subSeries: v.pipe(v.string(), v.regex(/^[A-Z]{1,6}\d{1,8}$/, 'invalidValue')),
   environment: environmentSchema,
 });
 export type Installation = v.InferOutput<typeof installationSchema>;

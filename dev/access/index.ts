@@ -1,0 +1,12 @@
+import type {AccessCase} from './accessCase.ts';
+import {COMPANY_ACCESS_CASES} from './companies.ts';
+import {OPERATION_ACCESS_CASES} from './operation.ts';
+import {SYNC_ACCESS_CASES} from './sync.ts';
+import {TEAM_ACCESS_CASES} from './team.ts';
+
+export const ACCESS_CASES: AccessCase[] = [
+  ...OPERATION_ACCESS_CASES,
+  ...COMPANY_ACCESS_CASES,
+  ...TEAM_ACCESS_CASES,
+  ...SYNC_ACCESS_CASES,
+];
