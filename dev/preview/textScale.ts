@@ -1,5 +1,5 @@
 // Emulates the system text size, which react-native-web fixes at 1. It checks layout, not native text measurement.
-import {Dimensions, StyleSheet, type TextProps} from 'react-native';
+import {Dimensions, StyleSheet, Text, TextInput, type TextProps} from 'react-native';
 
 type Metrics = ReturnType<typeof Dimensions.get>;
 
@@ -38,7 +38,7 @@ Dimensions.addEventListener = (type, listener) => {
 /** Returns the props of the Text or TextInput that drew `element`. The DOM does not carry the scaling props. */
 function getTextProps(element: HTMLElement): TextProps {
   let fiber: Fiber | null = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
-  while (fiber && typeof fiber.type !== 'function') {
+  while (fiber && fiber.type !== Text && fiber.type !== TextInput) {
     fiber = fiber.return;
   }
   return fiber?.memoizedProps ?? {};
