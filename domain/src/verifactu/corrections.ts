@@ -1,5 +1,7 @@
+import * as v from 'valibot';
 import {DomainError} from '../errors.ts';
 import type {SalesDocument} from '../schemas/document.ts';
+import {nameSchema} from '../schemas/fields.ts';
 import {invoiceRecordSchema, type InvoiceRecord, type StoredInvoiceRecord} from '../schemas/invoiceRecord.ts';
 import {parseInput} from '../schemas/parseInput.ts';
 import {createInvoiceRecord, type ChainContext} from './records.ts';
@@ -13,10 +15,8 @@ export const RESPONSE_CODES = {
 } as const;
 
 /** What an amendment can change. A wrong tax ID is wrong on the invoice too, so it takes a rectifying invoice. */
-export interface RecipientAmendment {
-  name: string;
-  isInCensus: boolean;
-}
+export const recipientAmendmentSchema = v.object({name: nameSchema, isInCensus: v.boolean()});
+export type RecipientAmendment = v.InferOutput<typeof recipientAmendmentSchema>;
 
 /** Returns the records of one invoice, oldest first. The functions that take a `history` expect this order. */
 export function sortRecordHistory<Row extends InvoiceRecord>(records: readonly Row[]): Row[] {

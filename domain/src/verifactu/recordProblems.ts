@@ -2,7 +2,7 @@ import {canRectifyInvoice} from '../documents/rectification.ts';
 import {canCancelDocument, isAuthorOrAdmin} from '../permissions/transactions.ts';
 import {isZero} from '../decimal.ts';
 import type {User} from '../schemas/company.ts';
-import type {DocumentWithState} from '../schemas/document.ts';
+import type {DocumentWithState, SalesDocument} from '../schemas/document.ts';
 import type {StoredInvoiceRecord} from '../schemas/invoiceRecord.ts';
 import {RESPONSE_CODES} from './corrections.ts';
 
@@ -55,7 +55,7 @@ const CAUSES_BY_CODE = new Map<string | null, ProblemCause>(
 );
 
 /** A late timestamp, a missing IPSI regime key and a repeated cancellation leave nothing to correct. */
-const HARMLESS_CODES: (string | null)[] = ['2004', '2009', RESPONSE_CODES.alreadyCancelled];
+export const HARMLESS_RESPONSE_CODES: (string | null)[] = ['2004', '2009', RESPONSE_CODES.alreadyCancelled];
 
 export interface RecordProblem {
   cause: ProblemCause;
@@ -72,7 +72,7 @@ export function findRecordProblem(
 ): RecordProblem | null {
   const record = history.at(-1);
   const hasError = record?.submitStatus === 'rejected' || record?.submitStatus === 'acceptedWithErrors';
-  if (!hasError || HARMLESS_CODES.includes(record.responseCode)) {
+  if (!hasError || HARMLESS_RESPONSE_CODES.includes(record.responseCode)) {
     return null;
   }
   if (record.kind === 'cancellation') {
@@ -108,8 +108,6 @@ export function isInvoiceCancellable(invoice: DocumentWithState): boolean {
   return invoice.document.type === 'invoice' && invoice.state.status === 'confirmed' && !hasDependentInvoices(invoice);
 }
 
-export function canApplyRemedy(user: User, remedy: Remedy, {document}: DocumentWithState): boolean {
-  return remedy === 'amend' || remedy === 'rectify'
-    ? isAuthorOrAdmin(user, document)
-    : canCancelDocument(user, document);
+export function canApplyRemedy(user: User, remedy: Remedy, invoice: SalesDocument): boolean {
+  return remedy === 'amend' || remedy === 'rectify' ? isAuthorOrAdmin(user, invoice) : canCancelDocument(user, invoice);
 }

@@ -1,6 +1,5 @@
 // Bodies of the certificate and submission status routes.
 import * as v from 'valibot';
-import {environmentSchema} from '../schemas/company.ts';
 import {counterSchema, instantSchema} from '../schemas/fields.ts';
 
 export const MAX_CERTIFICATE_BYTES = 96 * 1024;
@@ -11,7 +10,6 @@ export const certificateUploadSchema = v.object({
   /** The `.p12` or `.pfx` file in base64. */
   pkcs12: v.pipe(
     v.string('required'),
-    v.nonEmpty('required'),
     v.maxLength((MAX_CERTIFICATE_BYTES / 3) * 4, 'tooLong'),
     v.base64('invalidValue'),
   ),
@@ -39,7 +37,7 @@ export function getCertificateValidity(
   return remainingDays <= EXPIRY_WARNING_DAYS ? 'expiringSoon' : 'valid';
 }
 
-/** Why AEAT has not received the pending records. `queued` and `serviceUnavailable` end without anyone's action. */
+/** Why AEAT has not received the pending records. */
 const WAIT_REASONS = [
   'queued',
   'serviceUnavailable',
@@ -53,8 +51,11 @@ const WAIT_REASONS = [
 ] as const;
 export type WaitReason = (typeof WAIT_REASONS)[number];
 
+export function needsIntervention(reason: WaitReason): boolean {
+  return reason !== 'queued' && reason !== 'serviceUnavailable';
+}
+
 export const submissionStatusSchema = v.object({
-  environment: environmentSchema,
   certificate: v.nullable(certificateSummarySchema),
   pendingCount: counterSchema,
   /** Null when no record is pending. */

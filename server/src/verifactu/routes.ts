@@ -2,6 +2,7 @@ import {
   certificateUploadSchema,
   declarationSchema,
   integrityReportSchema,
+  invoiceBookFileSchema,
   invoiceBookQuerySchema,
   MAX_CERTIFICATE_BYTES,
   submissionStatusSchema,
@@ -10,7 +11,7 @@ import {
 } from '@trajin/domain';
 import {findRows} from '../database/syncedRows.ts';
 import {consumeRateLimit} from '../http/rateLimit.ts';
-import {binarySchema, defineRoute, FileDownload} from '../http/route.ts';
+import {defineRoute} from '../http/route.ts';
 import {exportInvoiceBook} from './accounting/invoiceBook.ts';
 import {verifyIntegrity} from './accounting/verifyIntegrity.ts';
 import {deleteCertificate, saveCertificate} from './certificates/companyCertificate.ts';
@@ -79,13 +80,10 @@ export const VERIFACTU_ROUTES = [
     access: 'admin',
     summary: 'Download the book of issued invoices of a period as xlsx',
     query: invoiceBookQuerySchema,
-    response: binarySchema,
+    response: invoiceBookFileSchema,
     handle: async (context: VerifactuContext, {actor, query}) => {
       await consumeRateLimit(context, SLOW_ROUTE_LIMIT, actor.companyId);
-      return new FileDownload(
-        `invoices_${query.startDate}_${query.endDate}.xlsx`,
-        await exportInvoiceBook(context, actor.companyId, query),
-      );
+      return exportInvoiceBook(context, actor.companyId, query);
     },
   }),
   defineRoute({

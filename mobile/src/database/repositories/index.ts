@@ -7,6 +7,7 @@ import {LocalStateRepository} from './localState.ts';
 import {MonthlyDeliveryRepository} from './monthlyDeliveries.ts';
 import {PendingEffectRepository} from './pendingEffects.ts';
 import {ProductRepository} from './products.ts';
+import {RecordReviewRepository} from './recordReview.ts';
 import {RecordRepository} from './records.ts';
 import {StatementRepository} from './statements.ts';
 import {StockRepository} from './stock.ts';
@@ -22,6 +23,7 @@ const REPOSITORY_CLASSES = {
   monthlyDeliveries: MonthlyDeliveryRepository,
   pendingEffects: PendingEffectRepository,
   products: ProductRepository,
+  recordReview: RecordReviewRepository,
   records: RecordRepository,
   rows: SyncedRowRepository,
   statements: StatementRepository,

@@ -1,5 +1,6 @@
 import {
   DomainError,
+  type InvoiceBookFile,
   type InvoiceBookQuery,
   type SalesDocument,
   type SubmitStatus,
@@ -59,7 +60,7 @@ export async function exportInvoiceBook(
   {database, environment}: ServerContext,
   companyId: string,
   query: InvoiceBookQuery,
-): Promise<Uint8Array> {
+): Promise<InvoiceBookFile> {
   const scope = {database, companyId};
   const parameters = {startDate: query.startDate, endDate: query.endDate, environment};
   const [{invoiceCount}] = await selectRows<{invoiceCount: number}>(scope, COUNT_SQL, parameters);

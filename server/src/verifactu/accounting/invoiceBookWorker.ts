@@ -1,9 +1,10 @@
 import {parentPort, workerData} from 'node:worker_threads';
-import {compareDecimals, sumAmounts, TERRITORY_TAXES, type TaxGroup} from '@trajin/domain';
+import {compareDecimals, sumAmounts, TERRITORY_TAXES, type InvoiceBookFile, type TaxGroup} from '@trajin/domain';
 import * as XLSX from 'xlsx';
 import type {BookInvoice, InvoiceBook} from './invoiceBook.ts';
 import {INVOICE_BOOK_TEXTS} from './invoiceBookTexts.ts';
 
+const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const COLUMN_WIDTH = 20;
 const NAME_COLUMN_WIDTH = 40;
 const MS_PER_DAY = 86_400_000;
@@ -105,4 +106,5 @@ function createWorkbook(): XLSX.WorkBook {
   return workbook;
 }
 
-parentPort!.postMessage(XLSX.write(createWorkbook(), {type: 'buffer', bookType: 'xlsx', compression: true}));
+const bytes: Buffer = XLSX.write(createWorkbook(), {type: 'buffer', bookType: 'xlsx', compression: true});
+parentPort!.postMessage({mimeType: XLSX_MIME_TYPE, base64: bytes.toString('base64')} satisfies InvoiceBookFile);

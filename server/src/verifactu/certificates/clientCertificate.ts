@@ -16,7 +16,8 @@ export async function readPkcs12(upload: CertificateUpload): Promise<ClientCerti
   // Browsers export with up to 600,000 key derivation rounds, which take seconds in JavaScript.
   const result = await runWorker<Pkcs12Result>(new URL('./pkcs12Worker.ts', import.meta.url), upload);
   if ('errorCode' in result) {
-    throw new DomainError(result.errorCode, `pkcs12 cannot be used: ${result.message}`);
+    const field = result.errorCode === 'certificatePassword' ? 'password' : 'pkcs12';
+    throw new DomainError(result.errorCode, `${field} cannot be used: ${result.message}`, {field});
   }
   return result.certificate;
 }

@@ -1,4 +1,4 @@
-import type {SubmissionStatus, WaitReason} from '@trajin/domain';
+import {needsIntervention, type SubmissionStatus} from '@trajin/domain';
 import {findRows} from '../../database/syncedRows.ts';
 import {summarizeCertificate} from '../certificates/clientCertificate.ts';
 import {findCertificate} from '../certificates/companyCertificate.ts';
@@ -10,15 +10,10 @@ import {loadSender} from './sender.ts';
 
 type Wait = NonNullable<SubmissionStatus['wait']>;
 
-export function needsIntervention(reason: WaitReason): boolean {
-  return reason !== 'queued' && reason !== 'serviceUnavailable';
-}
-
 export async function getSubmissionStatus(context: VerifactuContext, companyId: string): Promise<SubmissionStatus> {
   const [company] = await findRows({database: context.database, companyId}, 'companies');
   const certificate = await findCertificate(context, {companyId, taxId: company.taxId});
   return {
-    environment: context.environment,
     certificate: certificate && summarizeCertificate(certificate),
     pendingCount: await countPendingRecords(context, companyId),
     wait: await findWait(context, companyId),

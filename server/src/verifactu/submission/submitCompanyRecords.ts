@@ -1,4 +1,4 @@
-import {createAlert, getAlertId, type SubmissionStatus} from '@trajin/domain';
+import {createAlert, getAlertId, LIMITS, needsIntervention, type SubmissionStatus} from '@trajin/domain';
 import {runCompanyTransaction} from '../../database/companyScope.ts';
 import {findRow, saveRows} from '../../database/syncedRows.ts';
 import type {VerifactuContext} from '../context.ts';
@@ -6,7 +6,7 @@ import {acquireLease, saveIssuerState} from './issuerState.ts';
 import {listPendingIssuers, loadEntries, planBatch} from './pendingRecords.ts';
 import {sendBatch, type Batch} from './sendBatch.ts';
 import {loadSender, type Sender} from './sender.ts';
-import {findWait, needsIntervention} from './submissionStatus.ts';
+import {findWait} from './submissionStatus.ts';
 import {rejectUnsendableRecords} from './unsendableRecords.ts';
 
 /**
@@ -75,7 +75,10 @@ async function updateBlockedAlert(
     getAlertId('aeatSubmissionBlocked', companyId),
   );
   const openAlert = storedAlert?.resolvedAt === null ? storedAlert : null;
-  const details = wait && needsIntervention(wait.reason) ? {reason: wait.reason, message: wait.message ?? '-'} : null;
+  const details =
+    wait && needsIntervention(wait.reason)
+      ? {reason: wait.reason, message: wait.message?.slice(0, LIMITS.noteLength) || '-'}
+      : null;
   if (details?.reason === openAlert?.details.reason) {
     return;
   }

@@ -1,0 +1,41 @@
+import {HARMLESS_RESPONSE_CODES, type StoredInvoiceRecord} from '@trajin/domain';
+import {Repository} from './repository.ts';
+
+export class RecordReviewRepository extends Repository {
+  /** Returns every record of the latest `invoiceLimit` invoices with an error that no accepted correction followed. */
+  listRecordsOfFlaggedInvoices(invoiceLimit: number): Promise<StoredInvoiceRecord[]> {
+    const flaggedInvoiceIds = this.executor
+      .selectFrom('invoiceRecords as flagged')
+      .select('flagged.invoiceId')
+      .where('flagged.submitStatus', 'in', ['rejected', 'acceptedWithErrors'])
+      .where(({eb, or}) =>
+        or([eb('flagged.responseCode', 'is', null), eb('flagged.responseCode', 'not in', HARMLESS_RESPONSE_CODES)]),
+      )
+      .where(({not, exists, selectFrom}) =>
+        not(
+          exists(
+            selectFrom('invoiceRecords as correction')
+              .select('correction.id')
+              .whereRef('correction.invoiceId', '=', 'flagged.invoiceId')
+              .whereRef('correction.id', '>', 'flagged.id')
+              .where('correction.responseCode', 'is', null),
+          ),
+        ),
+      )
+      .orderBy('flagged.id', 'desc')
+      .limit(invoiceLimit);
+    return this.executor.selectFrom('invoiceRecords').selectAll().where('invoiceId', 'in', flaggedInvoiceIds).execute();
+  }
+
+  /** Returns the chain's latest two records, newest first. */
+  listChainTail(installationId: string, issuerTaxId: string): Promise<StoredInvoiceRecord[]> {
+    return this.executor
+      .selectFrom('invoiceRecords')
+      .selectAll()
+      .where('installationId', '=', installationId)
+      .where('issuerTaxId', '=', issuerTaxId)
+      .orderBy('chainIndex', 'desc')
+      .limit(2)
+      .execute();
+  }
+}
