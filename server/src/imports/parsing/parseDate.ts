@@ -3,6 +3,21 @@ import {isCalendarDate, listDistinct, type ImportOptions} from '@trajin/domain';
 const TIME_SUFFIX_PATTERN = /[T ]\d{1,2}:\d\d(:\d\d)?$/;
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d\d)$/;
+const MONTH_NAME_PATTERN = /^(\d{1,2})[- ]([a-z]{3})[a-z]*\.?[- ](\d{4}|\d\d)$/;
+const MONTH_ABBREVIATIONS = [
+  ['ene', 'jan'],
+  ['feb'],
+  ['mar'],
+  ['abr', 'apr'],
+  ['may'],
+  ['jun'],
+  ['jul'],
+  ['ago', 'aug'],
+  ['sep'],
+  ['oct'],
+  ['nov'],
+  ['dic', 'dec'],
+];
 
 /** Returns each `YYYY-MM-DD` date that `text` can mean: none if it is not a date, and two if it is ambiguous. */
 export function listDateInterpretations(text: string, dateOrder: ImportOptions['dateOrder']): string[] {
@@ -14,6 +29,12 @@ function listCandidates(text: string, dateOrder: ImportOptions['dateOrder']): st
   if (yearFirstMatch) {
     const [, year, month, day] = yearFirstMatch;
     return [formatDate(year, month, day)];
+  }
+  const monthNameMatch = MONTH_NAME_PATTERN.exec(text.toLowerCase());
+  if (monthNameMatch) {
+    const [, day, monthName, year] = monthNameMatch;
+    const monthNumber = MONTH_ABBREVIATIONS.findIndex(names => names.includes(monthName)) + 1;
+    return [formatDate(year, String(monthNumber), day)];
   }
   const yearLastMatch = YEAR_LAST_PATTERN.exec(text);
   if (!yearLastMatch) {

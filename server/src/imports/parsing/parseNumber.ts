@@ -23,7 +23,7 @@ export function listNumberInterpretations(text: string, decimalSeparator: Decima
 
 function parseNumber(text: string, decimalSeparator: DecimalSeparator): string | null {
   const match = NUMBER_PATTERNS[decimalSeparator].exec(text);
-  if (!match || !/\d/.test(text)) {
+  if (!match || !/^[^E]*\d/.test(text)) {
     return null;
   }
   const [, sign, integerPart, fraction = '0', exponent = ''] = match;

@@ -37,14 +37,14 @@ async function resolveTargets(
   plan: ImportPlan,
 ): Promise<StockTarget[]> {
   const productsBySku = await findProductsBySku(scope, rows);
-  const warehouses = await findRows(scope, 'warehouses', {deleted: false});
+  const warehouses = await findRows(scope, 'warehouses', {deleted: false}, {order: ['id']});
   const warehousesByName = groupByName(warehouses);
-  const centralWarehouses = warehouses.filter(warehouse => warehouse.kind === 'central');
+  const defaultWarehouses = warehouses.filter(warehouse => warehouse.kind === 'central').slice(0, 1);
 
   return rows.flatMap(row => {
     const {sku, qty, warehouse: warehouseName} = row.values;
     const warehouseMatches =
-      warehouseName === undefined ? centralWarehouses : warehousesByName.get(foldText(warehouseName));
+      warehouseName === undefined ? defaultWarehouses : warehousesByName.get(foldText(warehouseName));
     const warehouse = plan.resolveReference(row, 'warehouse', warehouseMatches, 'unknownWarehouse');
     const product = plan.resolveReference(row, 'sku', productsBySku.get(sku), 'unknownProduct');
     if (product && !product.tracksStock && !isZero(qty!)) {
