@@ -1,4 +1,5 @@
 export * from './collections.ts';
+export * from './customerRules.ts';
 export * from './dates.ts';
 export * from './decimal.ts';
 export * from './errors.ts';

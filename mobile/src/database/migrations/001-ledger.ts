@@ -19,6 +19,7 @@ export const LEDGER_STATEMENTS = [
   'CREATE INDEX documentStatesByDate ON documentStates (date, confirmedAt)',
   'CREATE INDEX documentStatesByCustomer ON documentStates (customerId, date, confirmedAt)',
   'CREATE INDEX openDocumentStates ON documentStates (type, date, confirmedAt) WHERE isOpen = 1',
+  'CREATE INDEX openDocumentStatesByCustomer ON documentStates (customerId) WHERE isOpen = 1',
 
   `CREATE TABLE stockLevels (
      id TEXT PRIMARY KEY, version INTEGER NOT NULL DEFAULT 0, warehouseId TEXT NOT NULL, productId TEXT NOT NULL,

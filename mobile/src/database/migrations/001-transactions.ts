@@ -50,6 +50,8 @@ export const TRANSACTION_STATEMENTS = [
    )`,
   'CREATE INDEX paymentsByDate ON payments (date, at)',
   'CREATE INDEX paymentsByCustomer ON payments (customerId, date, at)',
+  'CREATE INDEX paymentsByUser ON payments (userId, id)',
+  'CREATE INDEX reversalsByPayment ON payments (reversedPaymentId) WHERE reversedPaymentId IS NOT NULL',
   `CREATE TABLE stockOperations (
      ${EVENT_COLUMNS}, kind TEXT NOT NULL, warehouseId TEXT NOT NULL, counterpartWarehouseId TEXT, lines TEXT NOT NULL
    )`,
@@ -62,4 +64,5 @@ export const TRANSACTION_STATEMENTS = [
      salesTotal TEXT NOT NULL, isVanUnloaded INTEGER NOT NULL, paymentIds TEXT NOT NULL, stockCounts TEXT NOT NULL
    )`,
   'CREATE INDEX settlementsByUser ON settlements (userId, at)',
+  'CREATE INDEX settlementsByTime ON settlements (at)',
 ];

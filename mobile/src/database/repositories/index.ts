@@ -1,32 +1,38 @@
 import type {Executor} from '../tables.ts';
 import {BalanceRepository} from './balances.ts';
+import {CustomerAccountRepository} from './customerAccounts.ts';
 import {CustomerRepository} from './customers.ts';
 import {DocumentListRepository} from './documentLists.ts';
 import {DocumentRepository} from './documents.ts';
 import {LocalStateRepository} from './localState.ts';
 import {MonthlyDeliveryRepository} from './monthlyDeliveries.ts';
+import {PaymentRepository} from './payments.ts';
 import {PendingEffectRepository} from './pendingEffects.ts';
 import {ProductRepository} from './products.ts';
 import {RecordReviewRepository} from './recordReview.ts';
 import {RecordRepository} from './records.ts';
 import {StatementRepository} from './statements.ts';
+import {SettlementRepository} from './settlements.ts';
 import {StockRepository} from './stock.ts';
 import {SyncedRowRepository} from './syncedRows.ts';
 import {SyncItemRepository} from './syncItems.ts';
 
 const REPOSITORY_CLASSES = {
   balances: BalanceRepository,
+  customerAccounts: CustomerAccountRepository,
   customers: CustomerRepository,
   documentLists: DocumentListRepository,
   documents: DocumentRepository,
   localState: LocalStateRepository,
   monthlyDeliveries: MonthlyDeliveryRepository,
+  payments: PaymentRepository,
   pendingEffects: PendingEffectRepository,
   products: ProductRepository,
   recordReview: RecordReviewRepository,
   records: RecordRepository,
   rows: SyncedRowRepository,
   statements: StatementRepository,
+  settlements: SettlementRepository,
   stock: StockRepository,
   syncItems: SyncItemRepository,
 };

@@ -1,0 +1,102 @@
+import type {DateRange, Payment, PaymentMethod, SalesDocument} from '@trajin/domain';
+import {sql, type RawBuilder, type SelectQueryBuilder, type SqlBool} from 'kysely';
+import {fromCents, sumCents, toSqlList} from '../sqlFragments.ts';
+import type {PageRequest, Tables} from '../tables.ts';
+import {Repository} from './repository.ts';
+
+export interface PaymentSummary extends Payment {
+  customerName: string | null;
+  userName: string | null;
+  /** The payment that reverses this one. */
+  reversalId: string | null;
+}
+
+/** A missing or null property does not filter. */
+export interface PaymentFilter {
+  customerId?: string | null;
+  method?: PaymentMethod | null;
+  period?: DateRange | null;
+  paymentIds?: readonly string[];
+}
+
+function matchFilter({customerId, method, period, paymentIds}: PaymentFilter): RawBuilder<SqlBool> {
+  const conditions = [
+    sql`1`,
+    customerId && sql`customerId = ${customerId}`,
+    method && sql`method = ${method}`,
+    period && sql`date BETWEEN ${period.startDate} AND ${period.endDate}`,
+    paymentIds && sql`id IN ${toSqlList(paymentIds)}`,
+  ];
+  return sql<SqlBool>`${sql.join(conditions.filter(Boolean), sql` AND `)}`;
+}
+
+export class PaymentRepository extends Repository {
+  async findSummary(paymentId: string): Promise<PaymentSummary | null> {
+    return (await this.selectSummaries().where('id', '=', paymentId).executeTakeFirst()) ?? null;
+  }
+
+  /** Newest first. */
+  listSummaries(filter: PaymentFilter, {offset, limit}: PageRequest): Promise<PaymentSummary[]> {
+    return this.selectSummaries()
+      .where(matchFilter(filter))
+      .orderBy('date', 'desc')
+      .orderBy('at', 'desc')
+      .offset(offset)
+      .limit(limit)
+      .execute();
+  }
+
+  async sumAmounts(filter: PaymentFilter): Promise<string> {
+    const {cents} = await this.executor
+      .selectFrom('payments')
+      .select(sumCents('amount').as('cents'))
+      .where(matchFilter(filter))
+      .executeTakeFirstOrThrow();
+    return fromCents(cents);
+  }
+
+  /** The payments with an allocation to `invoice`, oldest first. */
+  listByInvoice(invoice: Pick<SalesDocument, 'id' | 'customerId'>): Promise<PaymentSummary[]> {
+    return this.selectSummaries()
+      .where(sql<SqlBool>`customerId IS ${invoice.customerId} AND instr(allocations, ${invoice.id})`)
+      .orderBy('date')
+      .orderBy('at')
+      .execute();
+  }
+
+  /** Oldest first. */
+  listByCustomer(customerId: string): Promise<Payment[]> {
+    return this.executor
+      .selectFrom('payments')
+      .selectAll()
+      .where('customerId', '=', customerId)
+      .orderBy('date')
+      .orderBy('at')
+      .execute();
+  }
+
+  /** The user's payments that no settlement names. */
+  async listUnsettled(userId: string): Promise<Payment[]> {
+    const {rows} = await sql<Payment>`
+      SELECT * FROM payments
+      WHERE userId = ${userId}
+        AND id NOT IN (SELECT value FROM settlements, json_each(paymentIds) WHERE settlements.userId = ${userId})
+      ORDER BY at`.execute(this.executor);
+    return rows;
+  }
+
+  private selectSummaries(): SelectQueryBuilder<Tables, 'payments', PaymentSummary> {
+    return this.executor
+      .selectFrom('payments')
+      .selectAll()
+      .select([
+        sql<string | null>`(SELECT coalesce(tradeName, name) FROM customers WHERE id = payments.customerId)`.as(
+          'customerName',
+        ),
+        sql<string | null>`(SELECT name FROM users WHERE id = payments.userId)`.as('userName'),
+        sql<string | null>`(SELECT id FROM payments AS reversal WHERE reversedPaymentId = payments.id)`.as(
+          'reversalId',
+        ),
+      ]);
+  }
+}

@@ -1,0 +1,17 @@
+import {useLocalQuery} from './core/index.ts';
+
+interface NameOption {
+  value: string;
+  label: string;
+}
+
+/** The rows of a small table as picker options, by name, without the deleted ones. Empty while they load. */
+export function useNameOptions(table: 'priceLists' | 'routes' | 'users'): NameOption[] {
+  const {data} = useLocalQuery(['nameOptions', table], async ({rows}) =>
+    (await rows.listAll(table))
+      .filter(row => !('deleted' in row && row.deleted))
+      .map(row => ({value: row.id, label: row.name}))
+      .sort((left, right) => left.label.localeCompare(right.label)),
+  );
+  return data ?? [];
+}
