@@ -10,6 +10,7 @@ export * from './oauthClient.ts';
 export * from './taxId.ts';
 export * from './documents/index.ts';
 export * from './imports/index.ts';
+export * from './erp/index.ts';
 export * from './ledger/index.ts';
 export * from './payments/index.ts';
 export * from './permissions/index.ts';

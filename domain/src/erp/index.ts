@@ -1,0 +1,3 @@
+export * from './restMapping.ts';
+export * from './settings.ts';
+export * from './status.ts';
