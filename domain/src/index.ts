@@ -9,6 +9,7 @@ export * from './limits.ts';
 export * from './oauthClient.ts';
 export * from './taxId.ts';
 export * from './documents/index.ts';
+export * from './editing/index.ts';
 export * from './imports/index.ts';
 export * from './erp/index.ts';
 export * from './ledger/index.ts';

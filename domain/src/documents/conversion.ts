@@ -31,15 +31,24 @@ export function convertDocuments(sources: readonly DocumentWithState[], targetTy
 }
 
 export function canReplaceInvoice({document, state}: DocumentWithState): boolean {
-  return document.invoiceType === 'F2' && state.status === 'confirmed' && Object.values(state.consumedQuantities).every(isZero);
+  return (
+    document.invoiceType === 'F2' &&
+    state.status === 'confirmed' &&
+    Object.values(state.consumedQuantities).every(isZero)
+  );
 }
 
 /** Returns the full invoice (F3) for `customerId` that replaces a simplified invoice. */
-export function replaceSimplifiedInvoice(source: DocumentWithState, customerId: string): DocumentContent {
+export function replaceSimplifiedInvoice(source: DocumentWithState, customerId: string | null): DocumentContent {
   if (!canReplaceInvoice(source)) {
     throw createUnavailableSourceError(source, 'F3');
   }
-  return {...createEmptyContent('invoice', customerId), invoiceType: 'F3', sourceDocId: source.document.id, lines: deriveRemainingLines(source)};
+  return {
+    ...createEmptyContent('invoice', customerId),
+    invoiceType: 'F3',
+    sourceDocId: source.document.id,
+    lines: deriveRemainingLines(source),
+  };
 }
 
 export function createUnavailableSourceError({document, state}: DocumentWithState, target: string): DomainError {

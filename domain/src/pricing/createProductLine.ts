@@ -7,17 +7,27 @@ import type {PriceListItem} from '../schemas/priceList.ts';
 import type {Product} from '../schemas/product.ts';
 import {selectPrice} from './selectPrice.ts';
 
-export interface PricingContext {
+export interface TaxContext {
   customer: Pick<Customer, 'appliesSurcharge'> | null;
-  priceListItems: readonly PriceListItem[];
   territory: Territory;
+}
+
+export interface PricingContext extends TaxContext {
+  priceListItems: readonly PriceListItem[];
   date: string;
+}
+
+export function getLineTaxes(
+  {vatRate, exemptionCode}: Pick<Product, 'vatRate' | 'exemptionCode'>,
+  {customer, territory}: TaxContext,
+): Pick<DraftLine, 'vatRate' | 'surchargeRate' | 'exemptionCode'> {
+  const appliedRate = exemptionCode === null ? vatRate : '0';
+  return {vatRate: appliedRate, surchargeRate: getSurchargeRate(appliedRate, customer, territory), exemptionCode};
 }
 
 /** Returns a line for `qty` base units of `product`, with the customer's price and taxes. */
 export function createProductLine(product: Product, qty: string, context: PricingContext): DraftLine {
   const {unitPrice, discountPct, priceSource} = selectPrice({...context, product, qty});
-  const vatRate = product.exemptionCode === null ? product.vatRate : '0';
   return {
     id: createId(),
     productId: product.id,
@@ -30,9 +40,7 @@ export function createProductLine(product: Product, qty: string, context: Pricin
     unitPrice,
     discountPct,
     priceSource,
-    vatRate,
-    surchargeRate: getSurchargeRate(vatRate, context.customer, context.territory),
-    exemptionCode: product.exemptionCode,
+    ...getLineTaxes(product, context),
     lotNumber: null,
     source: null,
   };

@@ -1,2 +1,3 @@
 export * from './createProductLine.ts';
+export * from './repriceLines.ts';
 export * from './selectPrice.ts';

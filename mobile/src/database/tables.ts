@@ -1,4 +1,5 @@
 import type {
+  DocumentContent,
   DocumentEffect,
   DocumentState,
   StockMove,
@@ -46,6 +47,7 @@ export interface Tables extends SyncedTables {
   syncItems: QueuedItem & {position: Generated<number>; payloadLength: number; sentAt: string | null};
   pendingEffects: PendingEffect & {id: Generated<number>};
   localValues: {id: string; value: unknown};
+  unsavedDocuments: {id: string; userId: string; content: DocumentContent};
   counters: {id: string; lastValue: number};
   /** View: `stockLevels` plus pending effects. */
   currentStock: {id: string; warehouseId: string; productId: string; qtyThousandths: number};

@@ -1,5 +1,6 @@
 export const SYNC_STATE_STATEMENTS = [
   'CREATE TABLE localValues (id TEXT PRIMARY KEY, value TEXT)',
+  'CREATE TABLE unsavedDocuments (id TEXT PRIMARY KEY, userId TEXT NOT NULL, content TEXT NOT NULL)',
   'CREATE TABLE counters (id TEXT PRIMARY KEY, lastValue INTEGER NOT NULL) WITHOUT ROWID',
   `CREATE TABLE syncItems (
      position INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL UNIQUE, installationId TEXT NOT NULL,

@@ -10,12 +10,14 @@ import {PaymentRepository} from './payments.ts';
 import {PendingEffectRepository} from './pendingEffects.ts';
 import {ProductRepository} from './products.ts';
 import {RecordReviewRepository} from './recordReview.ts';
+import {RecentSaleRepository} from './recentSales.ts';
 import {RecordRepository} from './records.ts';
 import {StatementRepository} from './statements.ts';
 import {SettlementRepository} from './settlements.ts';
 import {StockRepository} from './stock.ts';
 import {SyncedRowRepository} from './syncedRows.ts';
 import {SyncItemRepository} from './syncItems.ts';
+import {UnsavedDocumentRepository} from './unsavedDocuments.ts';
 
 const REPOSITORY_CLASSES = {
   balances: BalanceRepository,
@@ -29,12 +31,14 @@ const REPOSITORY_CLASSES = {
   pendingEffects: PendingEffectRepository,
   products: ProductRepository,
   recordReview: RecordReviewRepository,
+  recentSales: RecentSaleRepository,
   records: RecordRepository,
   rows: SyncedRowRepository,
   statements: StatementRepository,
   settlements: SettlementRepository,
   stock: StockRepository,
   syncItems: SyncItemRepository,
+  unsavedDocuments: UnsavedDocumentRepository,
 };
 
 export type Repositories = {[Name in keyof typeof REPOSITORY_CLASSES]: InstanceType<(typeof REPOSITORY_CLASSES)[Name]>};

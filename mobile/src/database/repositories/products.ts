@@ -1,6 +1,6 @@
-import type {Product, Versioned} from '@trajin/domain';
+import type {PriceListItem, Product, Versioned} from '@trajin/domain';
 import {sql} from 'kysely';
-import {matchSearchText} from '../sqlFragments.ts';
+import {matchSearchText, toSqlList} from '../sqlFragments.ts';
 import type {PageRequest} from '../tables.ts';
 import {Repository} from './repository.ts';
 
@@ -51,6 +51,18 @@ export class ProductRepository extends Repository {
       .limit(1)
       .executeTakeFirst();
     return product ?? null;
+  }
+
+  listPriceListItems(priceListId: string, productIds: readonly string[]): Promise<Versioned<PriceListItem>[]> {
+    return this.executor
+      .selectFrom('priceListItems')
+      .innerJoin('priceLists', 'priceLists.id', 'priceListId')
+      .selectAll('priceListItems')
+      .where('priceListId', '=', priceListId)
+      .where('productId', 'in', toSqlList(productIds))
+      .where('priceListItems.deleted', '=', false)
+      .where('priceLists.deleted', '=', false)
+      .execute();
   }
 
   async listFamilies(): Promise<string[]> {

@@ -5,15 +5,20 @@ import {Repository} from './repository.ts';
 export class RecordRepository extends Repository {
   /** Returns null only if the chain is empty. A failed query throws, so no second first record is ever written. */
   async findChainHead(installationId: string, issuerTaxId: string): Promise<StoredInvoiceRecord | null> {
-    const record = await this.executor
+    const [record] = await this.listLatestRecords(installationId, issuerTaxId, 1);
+    return record ?? null;
+  }
+
+  /** Returns the end of one chain, newest record first. */
+  listLatestRecords(installationId: string, issuerTaxId: string, limit: number): Promise<StoredInvoiceRecord[]> {
+    return this.executor
       .selectFrom('invoiceRecords')
       .selectAll()
       .where('installationId', '=', installationId)
       .where('issuerTaxId', '=', issuerTaxId)
       .orderBy('chainIndex', 'desc')
-      .limit(1)
-      .executeTakeFirst();
-    return record ?? null;
+      .limit(limit)
+      .execute();
   }
 
   /** Returns the registration first, then amendments and cancellations in order of generation. */

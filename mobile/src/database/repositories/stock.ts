@@ -15,6 +15,17 @@ export class StockRepository extends Repository {
     return new Map(levels.map(level => [level.productId, fromThousandths(level.qtyThousandths)]));
   }
 
+  /** Returns what open orders still have to deliver, by product ID. A product without reservations has no entry. */
+  async getReservedQuantities(productIds: readonly string[]): Promise<Map<string, string>> {
+    const reservations = await this.executor
+      .selectFrom('reservations')
+      .select(({fn}) => ['productId', fn.sum<number>('qtyThousandths').as('qtyThousandths')])
+      .where('productId', 'in', toSqlList(productIds))
+      .groupBy('productId')
+      .execute();
+    return new Map(reservations.map(({productId, qtyThousandths}) => [productId, fromThousandths(qtyThousandths)]));
+  }
+
   insertMoves(moves: readonly StockMove[]): Promise<void> {
     return insertRows(this.executor, 'stockMoves', moves);
   }
