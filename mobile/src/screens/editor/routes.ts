@@ -1,8 +1,10 @@
-import type {DocumentType} from '@trajin/domain';
 import type {ScreenTable} from '../../navigation/types.ts';
+import type {EditorTarget} from '../../services/editor/openEditor.ts';
+import {DocumentEditorScreen} from './DocumentEditorScreen.tsx';
 
 export type EditorParams = {
-  DocumentEditor: {type?: DocumentType; customerId?: string; draftId?: string; sourceDocId?: string};
+  /** A new document without a customer asks for one, unless `isWalkIn` is set. */
+  DocumentEditor: EditorTarget & {isWalkIn?: boolean};
 };
 
-export const EDITOR_SCREENS: ScreenTable<keyof EditorParams> = {};
+export const EDITOR_SCREENS: ScreenTable<keyof EditorParams> = {DocumentEditor: DocumentEditorScreen};

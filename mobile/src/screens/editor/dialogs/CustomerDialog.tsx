@@ -1,0 +1,32 @@
+import {LIMITS} from '@trajin/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CustomerPicker} from '../../../components/catalog/index.ts';
+import {useSnackbar, type ListRowProps} from '../../../components/index.ts';
+import {useEditor, useEditorState} from '../../../hooks/editor/useEditor.ts';
+import type {DismissProps} from './dialogRequest.ts';
+
+export function CustomerDialog({onDismiss}: DismissProps): ReactNode {
+  const {t} = useTranslation(['editor', 'common']);
+  const editor = useEditor();
+  const {showError} = useSnackbar();
+  const allowsWalkIn = useEditorState(({content}) => content.type === 'invoice' && content.sourceDocId === null);
+
+  function selectCustomer(customerId: string | null): void {
+    editor.setCustomer(customerId).catch(showError).finally(onDismiss);
+  }
+
+  const walkInRow: ListRowProps = {
+    icon: 'walk',
+    title: t('common:walkInCustomer'),
+    details: [t('walkInHint', {limit: LIMITS.maxSimplifiedInvoiceTotal})],
+    onPress: () => selectCustomer(null),
+  };
+  return (
+    <CustomerPicker
+      firstRow={allowsWalkIn ? walkInRow : undefined}
+      onSelect={customer => selectCustomer(customer.id)}
+      onDismiss={onDismiss}
+    />
+  );
+}

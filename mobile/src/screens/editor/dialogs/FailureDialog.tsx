@@ -1,0 +1,31 @@
+import {ShortSaleError} from '@trajin/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Dialog, ErrorNotice, StatusCard} from '../../../components/index.ts';
+import type {DismissProps} from './dialogRequest.ts';
+
+export interface FailureDialogProps extends DismissProps {
+  title: string;
+  error: unknown;
+}
+
+export function FailureDialog({title, error, onDismiss}: FailureDialogProps): ReactNode {
+  const {t} = useTranslation(['editor', 'common']);
+  const shortItems = error instanceof ShortSaleError ? error.details.items : [];
+  return (
+    <Dialog title={title} onDismiss={onDismiss} actions={[{label: t('common:form.keepEditing'), onPress: onDismiss}]}>
+      <ErrorNotice error={error} />
+      {shortItems.map(({productId, description, sku, unit, requiredQty, availableQty}) => (
+        <StatusCard
+          key={productId}
+          title={description}
+          details={[
+            sku,
+            t('shortItem.required', {qty: requiredQty, unit}),
+            t('shortItem.available', {qty: availableQty, unit}),
+          ]}
+        />
+      ))}
+    </Dialog>
+  );
+}

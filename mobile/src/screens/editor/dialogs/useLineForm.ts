@@ -1,0 +1,112 @@
+import {
+  assertPricingAllowed,
+  calculateLineNet,
+  combinePacks,
+  draftLineSchema,
+  getDefaultPricing,
+  isPositive,
+  nonNegativeQuantitySchema,
+  parseDecimalInput,
+  positiveQuantitySchema,
+  resolvePriceSource,
+  splitIntoPacks,
+  upsertLine,
+  type DraftLine,
+  type LinePricing,
+} from '@trajin/domain';
+import * as v from 'valibot';
+import {parseDecimal, parseText, useForm, type Form} from '../../../components/index.ts';
+import {useWorkspace} from '../../../hooks/core/index.ts';
+import {useEditor} from '../../../hooks/editor/useEditor.ts';
+import {useFormat} from '../../../i18n/useFormat.ts';
+import type {CatalogItem} from '../../../services/editor/catalogItems.ts';
+
+const lineInputSchema = v.object({
+  ...draftLineSchema.entries,
+  qty: positiveQuantitySchema,
+  packCount: nonNegativeQuantitySchema,
+});
+
+interface LineValues {
+  description: string;
+  packCount: string;
+  /** For a product with a pack size, the units besides the boxes. */
+  qty: string;
+  /** The price fields are null until the user types in them, and meanwhile follow the quantity's tier. */
+  unitPrice: string | null;
+  discountPct: string | null;
+  vatRate: string;
+  lotNumber: string;
+}
+
+interface LineForm {
+  form: Form<LineValues>;
+  defaultPricing: LinePricing;
+  /** The base quantity and the net amount. Null while a number is invalid. */
+  preview: {qty: string; lineNet: string} | null;
+}
+
+/** Text that is not a number passes through, for the schema to report. */
+function parseBaseQty(values: LineValues, packSize: string | null): string | null {
+  if (packSize === null) {
+    return parseDecimal(values.qty);
+  }
+  const looseQty = parseDecimal(values.qty) ?? '0';
+  const packCount = parseDecimalInput(values.packCount) ?? '0';
+  return v.is(nonNegativeQuantitySchema, looseQty) ? combinePacks({packCount, looseQty}, packSize) : looseQty;
+}
+
+export function useLineForm(line: DraftLine, item: CatalogItem | undefined, onSaved: () => void): LineForm {
+  const {formatDecimalInput} = useFormat();
+  const workspace = useWorkspace();
+  const editor = useEditor();
+
+  function getPricing(values: LineValues): LinePricing {
+    const {content, data} = editor.state;
+    const typedQty = parseDecimalInput(parseBaseQty(values, line.packSize) ?? '');
+    const editedLine = {...line, qty: typedQty !== null && isPositive(typedQty) ? typedQty : line.qty};
+    const products = item ? new Map([[item.product.id, item]]) : data.products;
+    return getDefaultPricing(editedLine, upsertLine(content.lines, editedLine), {...data, products});
+  }
+
+  function buildInput(values: LineValues): object {
+    const pricing = getPricing(values);
+    return {
+      ...line,
+      description: parseText(values.description),
+      packCount: parseDecimal(values.packCount) ?? '0',
+      qty: parseBaseQty(values, line.packSize),
+      unitPrice: parseDecimal(values.unitPrice ?? pricing.unitPrice),
+      discountPct: parseDecimal(values.discountPct ?? pricing.discountPct) ?? '0',
+      vatRate: values.vatRate,
+      lotNumber: parseText(values.lotNumber),
+    };
+  }
+
+  const {packCount, looseQty} =
+    line.packSize === null ? {packCount: '0', looseQty: line.qty} : splitIntoPacks(line.qty, line.packSize);
+  const isPriceTyped = line.priceSource === 'manual';
+  const form = useForm<LineValues, typeof lineInputSchema>({
+    initialValues: {
+      description: line.description,
+      packCount,
+      qty: formatDecimalInput(looseQty),
+      unitPrice: isPriceTyped ? formatDecimalInput(line.unitPrice) : null,
+      discountPct: isPriceTyped ? formatDecimalInput(line.discountPct) : null,
+      vatRate: line.vatRate,
+      lotNumber: line.lotNumber ?? '',
+    },
+    schema: lineInputSchema,
+    buildInput,
+    onSubmit({packCount: _packCount, ...editedLine}) {
+      assertPricingAllowed(workspace, editedLine, defaultPricing);
+      editor.saveLine(resolvePriceSource(editedLine, defaultPricing), item);
+      onSaved();
+    },
+  });
+
+  const defaultPricing = getPricing(form.values);
+  const figures = v.safeParse(v.pick(lineInputSchema, ['qty', 'unitPrice', 'discountPct']), buildInput(form.values));
+  const preview = figures.success ? {qty: figures.output.qty, lineNet: calculateLineNet(figures.output)} : null;
+  return {form, defaultPricing, preview};
+}
