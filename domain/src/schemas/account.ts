@@ -11,29 +11,26 @@ export const profileSchema = v.object({
 });
 export type Profile = v.InferOutput<typeof profileSchema>;
 
+/** What the admin chooses at setup and can change in the settings. */
+export const companyChoiceEntries = {
+  ...v.pick(companySchema, ['name', 'taxId', 'address', 'mode', 'verifactu', 'seriesPrefix', 'defaultVat', 'territory'])
+    .entries,
+  /** The admin's statement that the company is outside the VERI*FACTU regime. */
+  isOutsideVerifactu: v.boolean(),
+};
+
+export function hasRequiredStatement(choices: {verifactu: boolean; isOutsideVerifactu: boolean}): boolean {
+  return choices.verifactu || choices.isOutsideVerifactu;
+}
+
 export const companySetupSchema = v.pipe(
   v.object({
-    ...v.pick(companySchema, [
-      'name',
-      'taxId',
-      'address',
-      'mode',
-      'verifactu',
-      'seriesPrefix',
-      'defaultVat',
-      'territory',
-    ]).entries,
-    /** The admin's statement that the company is outside the VERI*FACTU regime. */
-    isOutsideVerifactu: v.boolean(),
+    ...companyChoiceEntries,
     /** The language of the default warehouse names. */
     language: v.picklist(LANGUAGES),
   }),
   v.forward(
-    v.partialCheck(
-      [['verifactu'], ['isOutsideVerifactu']],
-      setup => setup.verifactu || setup.isOutsideVerifactu,
-      'statementRequired',
-    ),
+    v.partialCheck([['verifactu'], ['isOutsideVerifactu']], setup => hasRequiredStatement(setup), 'statementRequired'),
     ['isOutsideVerifactu'],
   ),
 );

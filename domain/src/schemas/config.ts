@@ -31,7 +31,7 @@ export const ERP_EDITABLE_CUSTOMER_FIELDS = [
 ] as const;
 export const ERP_EDITABLE_PRODUCT_FIELDS = ['name', 'unit', 'basePrice', 'barcode', 'family', 'packSize'] as const;
 
-const configSchema = v.object({
+export const configSchema = v.object({
   requiredFields: v.array(v.picklist(REQUIRABLE_CUSTOMER_FIELDS)),
   allowNegativeStock: v.boolean(),
   /** When false, loading a van takes nothing from the central warehouse. */

@@ -13,5 +13,6 @@ export * from './payment.ts';
 export * from './priceList.ts';
 export * from './product.ts';
 export * from './route.ts';
+export * from './settings.ts';
 export * from './settlement.ts';
 export * from './stock.ts';

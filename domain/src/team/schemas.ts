@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import {installationSchema} from '../schemas/account.ts';
 import {LANGUAGES, userSchema} from '../schemas/company.ts';
 import {emailSchema, idSchema, instantSchema, nameSchema} from '../schemas/fields.ts';
+import {SYNC_ENTITIES} from '../sync/items.ts';
 
 /** An address that identifies an account, so letter case and surrounding spaces do not count. */
 export const accountEmailSchema = v.pipe(
@@ -47,7 +48,7 @@ export type InstallationStatus = v.InferOutput<typeof installationStatusSchema>;
 
 export const quarantinedItemSchema = v.object({
   id: idSchema,
-  entity: v.string(),
+  entity: v.picklist(SYNC_ENTITIES),
   /** Null if the item names a user or an installation that the company does not have. */
   userName: v.nullable(nameSchema),
   subSeries: v.nullable(v.string()),

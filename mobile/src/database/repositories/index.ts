@@ -1,4 +1,5 @@
 import type {Executor} from '../tables.ts';
+import {AdministrationRepository} from './administration.ts';
 import {BalanceRepository} from './balances.ts';
 import {CustomerAccountRepository} from './customerAccounts.ts';
 import {CustomerRepository} from './customers.ts';
@@ -20,6 +21,7 @@ import {SyncItemRepository} from './syncItems.ts';
 import {UnsavedDocumentRepository} from './unsavedDocuments.ts';
 
 const REPOSITORY_CLASSES = {
+  administration: AdministrationRepository,
   balances: BalanceRepository,
   customerAccounts: CustomerAccountRepository,
   customers: CustomerRepository,

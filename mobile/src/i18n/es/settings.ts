@@ -1,1 +1,85 @@
-export const settings = {};
+export const settings = {
+  title: 'Ajustes',
+  saved: 'Ajustes guardados',
+  links: {
+    CompanySettings: {title: 'Empresa y facturas', hint: 'Datos fiscales, serie, IBAN y logotipo'},
+    SalesSettings: {title: 'Reglas de venta', hint: 'Precios, crédito, existencias y campos obligatorios'},
+    VerifactuSettings: {title: 'VERI*FACTU', hint: 'Certificado y envíos a la AEAT'},
+    Accounting: {title: 'Contabilidad', hint: 'El libro de facturas para tu gestoría'},
+    ErpConnection: {title: 'Conexión con el ERP', hint: 'Dirección, correspondencia de campos y estado'},
+    Import: {title: 'Importar', hint: 'Trae tus datos desde una hoja de cálculo'},
+    PrinterSettings: {title: 'Impresora', hint: 'Impresora de tiques Bluetooth'},
+    Declaration: {title: 'Declaración responsable', hint: 'La declaración VERI*FACTU del productor'},
+  },
+  device: {
+    heading: 'Este dispositivo',
+    language: 'Idioma',
+    appearance: 'El tamaño del texto y el modo oscuro siguen los ajustes de tu dispositivo.',
+    series: 'Serie de facturación',
+    environment: 'Facturas',
+    environments: {test: 'De prueba, sin efecto fiscal', production: 'Reales'},
+    version: 'Versión',
+  },
+  account: {
+    heading: 'Tu cuenta',
+    delete: 'Eliminar cuenta',
+    deleteTitle: '¿Eliminar tu cuenta?',
+    deleteMessage:
+      'Se borran tu correo y tu contraseña, y se cierra tu sesión en todos los dispositivos. No se puede deshacer.',
+    retentionMessage:
+      'La empresa conserva sus facturas y cobros, con tu nombre, como exige la ley. Si eres su único usuario, nadie podrá volver a abrirlos: exporta antes el libro de facturas desde Contabilidad.',
+    password: 'Tu contraseña',
+  },
+  company: {
+    taxIdChange:
+      'Las facturas emitidas conservan el NIF anterior. Para enviar las nuevas a la AEAT hace falta un certificado válido para el nuevo.',
+    modeChanges: {
+      standalone:
+        'Trajín dejará de leer tu ERP y de enviarle las ventas. Tus datos actuales se conservan y podrás editarlos.',
+      erp: 'Los clientes, productos y precios se editarán en tu ERP. Después de guardar, configura la conexión con el ERP.',
+    },
+    prefixChange:
+      'El nuevo prefijo se aplica a los dispositivos que añadas desde ahora. Este conserva la serie {{subSeries}}.',
+    printedHeading: 'Impreso en tus documentos',
+    phone: 'Teléfono',
+    email: 'Correo electrónico',
+    iban: 'IBAN',
+    ibanHint: 'La cuenta para los clientes que pagan por transferencia.',
+    footer: 'Pie de factura',
+    footerHint: 'Por ejemplo, tus datos del Registro Mercantil o el aviso de protección de datos.',
+    logo: 'Logotipo',
+    logoHint: 'PNG o JPEG, hasta {{limit}} kB.',
+    chooseLogo: 'Elegir imagen',
+    removeLogo: 'Quitar logotipo',
+  },
+  sales: {
+    pricesHeading: 'Precios y crédito',
+    changePrices: 'Los vendedores pueden cambiar precios',
+    changePricesHint: 'Si lo desactivas, venden al precio de la tarifa del cliente.',
+    maxDiscount: 'Descuento máximo de los vendedores',
+    maxDiscountHint: 'Por línea. Los administradores no tienen límite.',
+    blockCredit: 'Bloquear ventas por encima del límite de crédito',
+    blockCreditHint: 'Si lo desactivas, el vendedor ve un aviso y puede continuar.',
+    stockHeading: 'Existencias',
+    negativeStock: 'Permitir vender sin existencias',
+    negativeStockHint: 'Si lo desactivas, no se puede vender más de lo que lleva la furgoneta.',
+    trackWarehouse: 'Controlar las existencias del almacén',
+    trackWarehouseHint: 'Si lo desactivas, cargar una furgoneta no descuenta nada del almacén central.',
+    requiredHeading: 'Campos obligatorios del cliente',
+    requiredHint: 'No se podrá guardar un cliente sin los campos que marques. El nombre siempre es obligatorio.',
+    customerFields: {
+      taxId: 'NIF',
+      address: 'Dirección',
+      phone: 'Teléfono',
+      email: 'Correo',
+      priceListId: 'Tarifa',
+      creditLimit: 'Límite de crédito',
+      location: 'Ubicación',
+    },
+  },
+  errors: {
+    invalidLogo: 'Elige una imagen PNG o JPEG.',
+    verifactuLocked: 'VERI*FACTU no se puede desactivar, porque esta empresa ya ha emitido facturas reales con él.',
+    wrongCredentials: 'La contraseña no es correcta.',
+  },
+};
