@@ -7,7 +7,7 @@ import {pullResponseSchema} from '../sync/protocol.ts';
 export const ARCHIVE_PAGE_SIZE = 50;
 
 /** `open` selects orders to deliver, delivery notes to invoice and invoices to collect. */
-export const DOCUMENT_STATUS_FILTERS = ['open', ...DOCUMENT_STATUSES] as const;
+const DOCUMENT_STATUS_FILTERS = ['open', ...DOCUMENT_STATUSES] as const;
 
 const documentFilterSchema = v.object({
   /** Prefixes of words of the number, the customer's names or a lot number. */
@@ -28,6 +28,7 @@ const documentSummarySchema = v.object({
   customerName: v.nullable(v.string()),
   status: v.picklist(DOCUMENT_STATUSES),
   isOpen: v.boolean(),
+  consumedQuantities: v.record(v.string(), v.string()),
 });
 export type DocumentSummary = v.InferOutput<typeof documentSummarySchema>;
 

@@ -64,6 +64,7 @@ export class DocumentListRepository extends Repository {
         grossTotal: calculateDocumentTotals(content.lines).grossTotal,
         status: 'draft',
         isOpen: false,
+        consumedQuantities: {},
       }))
       .filter(({date}) => (!startDate || date >= startDate) && (!endDate || date <= endDate));
   }
@@ -73,7 +74,7 @@ export class DocumentListRepository extends Repository {
       .selectFrom('documentStates')
       .innerJoin('documents', 'documents.id', 'documentStates.id')
       .select(['documents.id', 'documents.type', 'documents.date', 'invoiceType', 'number', 'dueDate', 'grossTotal'])
-      .select(['status', 'isOpen'])
+      .select(['status', 'isOpen', 'consumedQuantities'])
       .select(sql<string | null>`coalesce(recipient ->> 'tradeName', recipient ->> 'name')`.as('customerName'))
       .orderBy('documentStates.date', 'desc')
       .orderBy('documentStates.confirmedAt', 'desc');
