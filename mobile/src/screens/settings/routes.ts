@@ -1,4 +1,7 @@
 import type {ScreenTable} from '../../navigation/types.ts';
+import {CompanySettingsScreen} from './CompanySettingsScreen.tsx';
+import {SalesSettingsScreen} from './SalesSettingsScreen.tsx';
+import {SettingsScreen} from './SettingsScreen.tsx';
 
 export type SettingsParams = {
   Settings: undefined;
@@ -6,4 +9,8 @@ export type SettingsParams = {
   SalesSettings: undefined;
 };
 
-export const SETTINGS_SCREENS: ScreenTable<keyof SettingsParams> = {};
+export const SETTINGS_SCREENS: ScreenTable<keyof SettingsParams> = {
+  Settings: SettingsScreen,
+  CompanySettings: CompanySettingsScreen,
+  SalesSettings: SalesSettingsScreen,
+};

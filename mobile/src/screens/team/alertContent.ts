@@ -1,0 +1,33 @@
+import type {Alert} from '@trajin/domain';
+import type {TFunction} from 'i18next';
+import type {ScreenName, StackParams} from '../../navigation/types.ts';
+
+type SubjectLink = {[Name in ScreenName]: [Name, StackParams[Name]]}[
+  'ProductDetail' | 'CustomerDetail' | 'DocumentDetail' | 'Installations' | 'VerifactuSettings'];
+
+export function getAlertSummary(t: TFunction<'team'>, {kind, details}: Alert): string {
+  return t(`alerts.kinds.${kind}.summary`, {replace: details});
+}
+
+/** Returns the screen and params that show what `alert` is about. A quarantined item has no screen. */
+export function getSubjectLink({kind, subjectId, details}: Alert): SubjectLink | null {
+  switch (kind) {
+    case 'negativeStock':
+      return ['ProductDetail', {productId: details.productId}];
+    case 'negativeCredit':
+    case 'duplicateCustomerCode':
+      return ['CustomerDetail', {customerId: subjectId}];
+    case 'duplicateConversion':
+    case 'duplicateNumber':
+    case 'erpTotalMismatch':
+      return ['DocumentDetail', {documentId: subjectId}];
+    case 'brokenChain':
+      return ['DocumentDetail', {documentId: details.invoiceId}];
+    case 'clonedInstallation':
+      return ['Installations', undefined];
+    case 'aeatSubmissionBlocked':
+      return ['VerifactuSettings', undefined];
+    case 'quarantinedItem':
+      return null;
+  }
+}
