@@ -1,5 +1,11 @@
 import {isZero, negateQuantity} from '../decimal.ts';
-import type {DocumentContent, DocumentWithState, DraftLine, InvoiceType, RectificationReason} from '../schemas/document.ts';
+import type {
+  DocumentContent,
+  DocumentWithState,
+  DraftLine,
+  InvoiceType,
+  RectificationReason,
+} from '../schemas/document.ts';
 import {createEmptyContent} from './content.ts';
 import {createUnavailableSourceError} from './conversion.ts';
 import {deriveRemainingLines, listRemainingLines} from './remainingLines.ts';
@@ -17,7 +23,12 @@ export interface RectificationInput extends ReturnInput {
 
 /** An invoice imported from the ERP is rectified in the ERP. */
 export function canRectifyInvoice({document, state}: DocumentWithState): boolean {
-  return document.type === 'invoice' && document.installationId !== null && state.status === 'confirmed' && listRemainingLines(document, state).length > 0;
+  return (
+    document.type === 'invoice' &&
+    document.installationId !== null &&
+    state.status === 'confirmed' &&
+    listRemainingLines(document, state).length > 0
+  );
 }
 
 export function createRectification(original: DocumentWithState, input: RectificationInput): DocumentContent {
@@ -58,7 +69,7 @@ function selectRectifyingType({document}: DocumentWithState, reason: Rectificati
   return reason === 'wrongData' ? 'R4' : 'R1';
 }
 
-function createNegativeLines(source: DocumentWithState, {quantities}: ReturnInput): DraftLine[] {
+export function createNegativeLines(source: DocumentWithState, {quantities}: ReturnInput): DraftLine[] {
   return deriveRemainingLines(source)
     .map(line => ({...line, qty: negateQuantity(quantities ? (quantities[line.source!.lineId] ?? '0') : line.qty)}))
     .filter(line => !isZero(line.qty));
