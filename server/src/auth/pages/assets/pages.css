@@ -14,8 +14,8 @@
   --on-primary: #ffffff;
   --text: #0e172b;
   --secondary-text: #545e64;
-  --outline: #7c8596;
-  --divider: #dfe3ee;
+  --outline: #7f8aa8;
+  --divider: #d3dbf0;
   --error: #c81e1e;
 }
 
@@ -28,7 +28,7 @@
     --on-primary: #0e1424;
     --text: #e8ecf6;
     --secondary-text: #a3adc2;
-    --divider: #2a3553;
+    --divider: #2e3a5c;
     --error: #ff8a80;
   }
 }
