@@ -48,6 +48,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     HOST: publicUrl ? undefined : '127.0.0.1',
     PORT: String(port),
     SECRET_KEY: DEV_SECRET_KEY,
+    ERP_ALLOWED_HOSTS: '127.0.0.1',
     ...options.variables,
   });
   const clock = options.services?.clock ?? {getCurrentTime: () => new Date()};

@@ -30,6 +30,13 @@ const serverConfigSchema = v.object({
   HOST: v.optional(v.string()),
   PORT: v.optional(v.pipe(integerSchema, v.maxValue(65_535, 'must be at most 65535')), '3000'),
   TRUSTED_PROXY_COUNT: v.optional(integerSchema, '0'),
+  ERP_ALLOWED_HOSTS: v.optional(
+    v.pipe(
+      v.string(),
+      v.transform(text => text.toLowerCase().match(/[^\s,]+/g) ?? []),
+    ),
+    '',
+  ),
   LOG_LEVEL: v.optional(
     v.picklist(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent'),
     'info',

@@ -1,5 +1,7 @@
 import type {AuthContext} from './auth/context.ts';
 import {COMPANY_ROUTES} from './companies/routes.ts';
+import type {ErpContext} from './erp/context.ts';
+import {ERP_ROUTES} from './erp/routes.ts';
 import {GEOCODING_ROUTES} from './geocoding/routes.ts';
 import type {GeocodingContext} from './geocoding/searchAddress.ts';
 import {HEALTH_ROUTES} from './http/healthRoutes.ts';
@@ -13,7 +15,7 @@ import type {VerifactuContext} from './verifactu/context.ts';
 import {VERIFACTU_ROUTES} from './verifactu/routes.ts';
 
 /** The contexts of all features. startServer.ts builds it. */
-export type AppDependencies = AuthContext & GeocodingContext & SyncContext & VerifactuContext;
+export type AppDependencies = AuthContext & ErpContext & GeocodingContext & SyncContext & VerifactuContext;
 
 const OPENAPI_ROUTE = defineRoute({
   method: 'get',
@@ -32,5 +34,6 @@ export const ROUTES: Route<AppDependencies>[] = [
   ...GEOCODING_ROUTES,
   ...SYNC_ROUTES,
   ...VERIFACTU_ROUTES,
+  ...ERP_ROUTES,
   ...IMPORT_ROUTES,
 ];

@@ -7,6 +7,7 @@ import type {ServerConfig} from './config.ts';
 import {createDatabase} from './database/database.ts';
 import {migrateDatabase} from './database/migrate.ts';
 import type {Clock} from './dependencies.ts';
+import {createErpListener, createErpQueues, startErpWorkers} from './erp/jobs.ts';
 import type {Geocoder} from './geocoding/geocoder.ts';
 import {startListening, stopListening} from './http/httpServer.ts';
 import {createImportQueues, startImportWorkers} from './imports/jobs.ts';
@@ -41,12 +42,14 @@ export interface RunningServer {
 
 /** Runs in every process, because a process without workers still sends jobs. */
 async function createQueues(jobs: PgBoss): Promise<void> {
+  await createErpQueues(jobs);
   await createImportQueues(jobs);
   await createSubmissionQueues(jobs);
 }
 
 async function startWorkers(context: AppDependencies): Promise<void> {
   await startCleanupWorker(context);
+  await startErpWorkers(context);
   await startImportWorkers(context);
   await startSubmissionWorkers(context);
 }
@@ -81,7 +84,8 @@ export async function startServer(
       trustedProxyCount: config.TRUSTED_PROXY_COUNT,
       environment: config.TRAJIN_ENVIRONMENT,
       secretKey: config.SECRET_KEY,
-      pushListeners: [createRecordListener(jobs)],
+      erpAllowedHosts: config.ERP_ALLOWED_HOSTS,
+      pushListeners: [createRecordListener(jobs), createErpListener(jobs)],
     };
     httpServer.on('request', createApp(context));
     if (runsWorkers) {

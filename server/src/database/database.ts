@@ -1,5 +1,6 @@
 import {Sequelize} from 'sequelize';
 import {defineAccountModels, type AccountModels} from './models/accountModels.ts';
+import {defineErpModels, type ErpModels} from './models/erpModels.ts';
 import {defineImportModels, type ImportModels} from './models/importModels.ts';
 import {defineSyncedModels, type SyncedModels} from './models/syncedModels.ts';
 import {defineSyncStateModels, type SyncStateModels} from './models/syncStateModels.ts';
@@ -7,7 +8,7 @@ import {defineVerifactuModels, type VerifactuModels} from './models/verifactuMod
 
 const POOL_SIZE = 10;
 
-export interface Database extends SyncStateModels, AccountModels, ImportModels, VerifactuModels {
+export interface Database extends SyncStateModels, AccountModels, ErpModels, ImportModels, VerifactuModels {
   sequelize: Sequelize;
   /** Read and write these through syncedRows.ts, which scopes them by company and stamps their version. */
   syncedModels: SyncedModels;
@@ -24,6 +25,7 @@ export function createDatabase(databaseUrl: string): Database {
     syncedModels: defineSyncedModels(sequelize),
     ...defineSyncStateModels(sequelize),
     ...defineAccountModels(sequelize),
+    ...defineErpModels(sequelize),
     ...defineImportModels(sequelize),
     ...defineVerifactuModels(sequelize),
   };

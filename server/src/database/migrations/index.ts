@@ -3,6 +3,7 @@ import {MASTER_DATA_SQL} from './002-master-data.ts';
 import {TRANSACTIONS_SQL} from './003-transactions.ts';
 import {ACCOUNTS_SQL} from './004-accounts.ts';
 import {VERIFACTU_SQL} from './005-verifactu.ts';
+import {ERP_SQL} from './006-erp.ts';
 import {IMPORTS_SQL} from './007-imports.ts';
 
 /** The name of the last entry is the version of the database format. A released entry never changes. */
@@ -12,5 +13,6 @@ export const MIGRATIONS = [
   {name: '003-transactions', sql: TRANSACTIONS_SQL},
   {name: '004-accounts', sql: ACCOUNTS_SQL},
   {name: '005-verifactu', sql: VERIFACTU_SQL},
+  {name: '006-erp', sql: ERP_SQL},
   {name: '007-imports', sql: IMPORTS_SQL},
 ];
