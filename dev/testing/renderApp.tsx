@@ -1,4 +1,4 @@
-import {act, render, screen, waitFor} from '@testing-library/react-native';
+import {act, render, screen, userEvent, waitFor} from '@testing-library/react-native';
 import type {ReactElement} from 'react';
 import {Dimensions} from 'react-native';
 import {App} from '../../mobile/App.tsx';
@@ -61,4 +61,9 @@ export async function renderComponent(element: ReactElement): Promise<void> {
   await i18n.changeLanguage('en');
   await setViewport('phone');
   await render(element, {wrapper: UiProvider});
+}
+
+/** Waits for the button, then presses it. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', {name}));
 }

@@ -4,6 +4,7 @@ import {i18n} from '../i18n/i18n.ts';
 import {ConfirmationProvider} from './dialogs/ConfirmationProvider.tsx';
 import {ErrorBoundary} from './feedback/ErrorBoundary.tsx';
 import {SnackbarProvider} from './feedback/SnackbarProvider.tsx';
+import {CenteredPage} from './layout/CenteredPage.tsx';
 import {ThemeProvider} from './theme/ThemeProvider.tsx';
 
 /** Everything that the shared components need above them, apart from the runtime and the navigation. */
@@ -11,7 +12,7 @@ export function UiProvider({children}: PropsWithChildren): ReactNode {
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeProvider>
-        <ErrorBoundary>
+        <ErrorBoundary Frame={CenteredPage}>
           <SnackbarProvider>
             <ConfirmationProvider>{children}</ConfirmationProvider>
           </SnackbarProvider>

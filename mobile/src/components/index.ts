@@ -6,6 +6,7 @@ export {ProgressBar} from './basics/ProgressBar.tsx';
 export {StatusBadge, type StatusBadgeProps} from './basics/StatusBadge.tsx';
 export {MaxTextScaleContext, Text} from './basics/Text.tsx';
 export {Touchable} from './basics/Touchable.tsx';
+export {ValueText} from './basics/ValueText.tsx';
 export {useConfirm} from './dialogs/ConfirmationProvider.tsx';
 export {Dialog} from './dialogs/Dialog.tsx';
 export {DialogFrame} from './dialogs/DialogFrame.tsx';

@@ -14,6 +14,7 @@ export const LIGHT_COLORS = {
   secondaryText: '#545e64',
   divider: '#d3dbf0',
   outline: '#7f8aa8',
+  switchTrack: '#5f7bd0',
   darkButton: '#0e172b',
   tableHeader: '#dcdee4',
   stockRow: '#fdf4d7',

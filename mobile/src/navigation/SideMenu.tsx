@@ -29,7 +29,7 @@ export interface SideMenuProps {
 
 function MenuItem({icon, label, onPress}: IconButtonProps): ReactNode {
   return (
-    <Touchable onPress={onPress} style={styles.item}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.item}>
       <Icon name={icon} color="onTopBarMuted" />
       <Text variant="medium" color="onTopBar">
         {label}

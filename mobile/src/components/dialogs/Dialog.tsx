@@ -1,4 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SPACING} from '../../constants/spacing.ts';
 import {Button, type ButtonProps} from '../basics/Button.tsx';
 import {ButtonRow} from '../layout/ButtonRow.tsx';
 import {Footer} from '../layout/Footer.tsx';
@@ -17,8 +19,10 @@ export interface DialogProps extends PropsWithChildren {
 export function Dialog({title, onDismiss, actions = [], children}: DialogProps): ReactNode {
   return (
     <DialogFrame title={title} onDismiss={onDismiss}>
-      <ScrollBody>
-        <Section>{children}</Section>
+      <ScrollBody fitsContent>
+        <View style={styles.content}>
+          <Section>{children}</Section>
+        </View>
       </ScrollBody>
       {actions.length > 0 && (
         <Footer>
@@ -32,3 +36,7 @@ export function Dialog({title, onDismiss, actions = [], children}: DialogProps):
     </DialogFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {paddingVertical: SPACING.sm},
+});

@@ -1,24 +1,26 @@
-import {Component, type PropsWithChildren, type ReactNode} from 'react';
+import {Component, type ComponentType, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CenteredPage} from '../layout/CenteredPage.tsx';
 import {EmptyState} from './EmptyState.tsx';
 
-function CrashPage({onContinue}: {onContinue(): void}): ReactNode {
+export interface ErrorBoundaryProps extends PropsWithChildren {
+  /** The page around the error message. */
+  Frame: ComponentType<PropsWithChildren>;
+}
+
+function CrashMessage({onRetry}: {onRetry(): void}): ReactNode {
   const {t} = useTranslation();
   return (
-    <CenteredPage>
-      <EmptyState
-        icon="alert-circle-outline"
-        title={t('crash.title')}
-        message={t('crash.message')}
-        action={{label: t('actions.continue'), onPress: onContinue}}
-      />
-    </CenteredPage>
+    <EmptyState
+      icon="alert-circle-outline"
+      title={t('crash.title')}
+      message={t('crash.message')}
+      action={{label: t('actions.retry'), onPress: onRetry}}
+    />
   );
 }
 
-/** Remounts only the screens after a render error. The session, the database and the sync queue live above it. */
-export class ErrorBoundary extends Component<PropsWithChildren, {hasError: boolean}> {
+/** One wraps each screen and one the whole interface. The session, the database and the sync queue live above both. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps, {hasError: boolean}> {
   state = {hasError: false};
 
   static getDerivedStateFromError(): {hasError: boolean} {
@@ -26,10 +28,14 @@ export class ErrorBoundary extends Component<PropsWithChildren, {hasError: boole
   }
 
   render(): ReactNode {
-    return this.state.hasError ? (
-      <CrashPage onContinue={() => this.setState({hasError: false})} />
-    ) : (
-      this.props.children
+    const {Frame, children} = this.props;
+    if (!this.state.hasError) {
+      return children;
+    }
+    return (
+      <Frame>
+        <CrashMessage onRetry={() => this.setState({hasError: false})} />
+      </Frame>
     );
   }
 }

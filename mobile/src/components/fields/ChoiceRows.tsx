@@ -6,6 +6,7 @@ import {Icon} from '../basics/Icon.tsx';
 import {Text} from '../basics/Text.tsx';
 import {Touchable} from '../basics/Touchable.tsx';
 import type {ChoiceProps} from '../pickers/OptionPicker.tsx';
+import {useColors} from '../theme/useColors.ts';
 import {FieldError, FieldFrame, type FieldProps} from './FieldFrame.tsx';
 
 export interface ToggleRowProps extends FieldProps {
@@ -49,10 +50,11 @@ function ToggleRow({
 }
 
 export function SwitchRow(rowProps: ToggleRowProps): ReactNode {
+  const colors = useColors();
   return (
     <ToggleRow role="switch" {...rowProps}>
       <View aria-hidden style={styles.indicator}>
-        <Switch value={rowProps.value} />
+        <Switch value={rowProps.value} trackColor={{false: colors.outline, true: colors.switchTrack}} />
       </View>
     </ToggleRow>
   );

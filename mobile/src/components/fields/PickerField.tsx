@@ -30,6 +30,7 @@ export function PickerField({
   const {label, disabled} = fieldProps;
   const boxStyle = useFieldBoxStyle(fieldProps);
   const shownText = text ?? placeholder ?? t('picker.placeholder');
+  const isClearable = onClear !== undefined && Boolean(text) && !disabled;
   return (
     <FieldFrame {...fieldProps}>
       <View style={boxStyle}>
@@ -37,11 +38,11 @@ export function PickerField({
           <Text color={text ? 'text' : 'secondaryText'} style={styles.text}>
             {shownText}
           </Text>
-          {!disabled && <Icon name={icon} />}
+          {!disabled && !isClearable && <Icon name={icon} />}
         </Touchable>
-        {onClear && text && !disabled ? (
+        {isClearable && (
           <IconButton icon="close" color="secondaryText" label={t('form.clearField', {label})} onPress={onClear} />
-        ) : null}
+        )}
       </View>
     </FieldFrame>
   );

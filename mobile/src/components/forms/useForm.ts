@@ -1,6 +1,6 @@
 import {DomainError, getIssueReason} from '@trajin/domain';
 import {getIn, useFormik, type FormikErrors, type FormikValues} from 'formik';
-import {useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as v from 'valibot';
 import {translateError, translateFieldError} from '../../i18n/translateError.ts';
@@ -87,12 +87,16 @@ export function useForm<Values extends FormikValues, Schema extends v.GenericSch
   });
   const errors = formik.errors as FieldErrors;
 
+  const revalidateValues = useEffectEvent((values: Values) => {
+    if (formik.submitCount > 0) {
+      void formik.validateForm(values);
+    }
+  });
+  useEffect(() => revalidateValues(formik.values), [formik.values]);
+
   function setValues(changes: FormikValues): void {
     for (const [name, value] of Object.entries(changes)) {
       void formik.setFieldValue(name, value, false);
-    }
-    if (formik.submitCount > 0) {
-      void formik.validateForm({...formik.values, ...changes});
     }
   }
 

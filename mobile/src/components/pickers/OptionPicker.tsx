@@ -64,7 +64,7 @@ export function OptionPicker<Value>({
   }
   return (
     <DialogFrame title={label} onDismiss={onDismiss}>
-      <ScrollBody>
+      <ScrollBody fitsContent>
         {options.map(option => (
           <ListRow key={String(option.value)} {...getRowProps(option)} onPress={() => selectOption(option)} />
         ))}

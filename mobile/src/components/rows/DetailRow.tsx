@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import type {ColorName} from '../../constants/colors.ts';
 import {Text} from '../basics/Text.tsx';
+import {ValueText} from '../basics/ValueText.tsx';
 import {SplitLine} from './SplitLine.tsx';
 
 export interface DetailRowProps {
@@ -24,13 +25,13 @@ export function DetailRow({label, value, valueColor, isTotal}: DetailRowProps): 
         </Text>
       }
       right={
-        <Text
+        <ValueText
           aria-label={`${label}: ${value}`}
           variant={isTotal ? 'heading' : 'medium'}
           color={valueColor}
           align="right">
           {value}
-        </Text>
+        </ValueText>
       }
     />
   );

@@ -6,6 +6,7 @@ import {Icon, type IconName} from '../basics/Icon.tsx';
 import {StatusBadge, type StatusBadgeProps} from '../basics/StatusBadge.tsx';
 import {Text} from '../basics/Text.tsx';
 import {Touchable} from '../basics/Touchable.tsx';
+import {ValueText} from '../basics/ValueText.tsx';
 import {useColors} from '../theme/useColors.ts';
 import {useLayout} from '../theme/useLayout.ts';
 import {DetailList, type DetailListProps} from './DetailList.tsx';
@@ -44,6 +45,9 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const colors = useColors();
   const {fontScale} = useLayout();
+  const hasSecondLine = details.some(Boolean) || badge !== undefined;
+  // Any other row is named by all of its content.
+  const isTitleOnly = !hasSecondLine && !amount && !leading && !children;
   const contentStyle = [styles.content, {flexBasis: MIN_CONTENT_WIDTH * fontScale}];
   const content = (
     <>
@@ -54,13 +58,13 @@ export function ListRow({
           left={<Text variant="strong">{title}</Text>}
           right={
             amount && (
-              <Text variant="strong" color={amountColor}>
+              <ValueText variant="strong" color={amountColor}>
                 {amount}
-              </Text>
+              </ValueText>
             )
           }
         />
-        {(details.some(Boolean) || badge) && (
+        {hasSecondLine && (
           <SplitLine left={<DetailList details={details} />} right={badge && <StatusBadge {...badge} />} />
         )}
         {children}
@@ -75,7 +79,11 @@ export function ListRow({
         {backgroundColor: isSelected ? colors.contextRow : colors.surface, borderColor: colors.divider},
       ]}>
       {onPress ? (
-        <Touchable aria-selected={isSelected} onPress={onPress} style={contentStyle}>
+        <Touchable
+          aria-label={isTitleOnly ? title : undefined}
+          aria-selected={isSelected}
+          onPress={onPress}
+          style={contentStyle}>
           {content}
         </Touchable>
       ) : (

@@ -77,7 +77,9 @@ export function TotalsFooter({totals, territory, children}: TotalsFooterProps): 
             style={styles.buttonArea}
             contentContainerStyle={styles.buttonAreaContent}>
             <View style={styles.buttons}>
-              <ButtonRow>{children}</ButtonRow>
+              <MaxTextScaleContext value={MAX_TEXT_SCALE.topBar}>
+                <ButtonRow>{children}</ButtonRow>
+              </MaxTextScaleContext>
             </View>
           </ScrollView>
         ) : null}

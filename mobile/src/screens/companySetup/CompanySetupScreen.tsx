@@ -1,25 +1,17 @@
-import {companySetupSchema, TERRITORIES, TERRITORY_TAXES, type CompanySetup} from '@trajin/domain';
+import {companySetupSchema, TERRITORY_TAXES, type CompanySetup} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {FormLayout} from '../../components/forms/FormBody.tsx';
 import {useConfirmDiscard} from '../../components/forms/useDiscardGuard.ts';
-import {
-  Notice,
-  parseText,
-  RadioGroup,
-  Section,
-  SectionHeading,
-  SelectField,
-  TextField,
-  useColors,
-  useForm,
-} from '../../components/index.ts';
+import {Notice, Section, useColors, useForm} from '../../components/index.ts';
 import {ScreenFrame} from '../../components/layout/ScreenFrame.tsx';
 import {useRuntime, useSession} from '../../hooks/core/index.ts';
 import {getLanguage} from '../../i18n/language.ts';
 import {useSignOut} from '../../navigation/useSignOut.ts';
+import {DeleteAccountButton} from '../settings/DeleteAccountButton.tsx';
+import {CompanyFields, parseCompanyFields} from './CompanyFields.tsx';
 import {InvoicingFields} from './InvoicingFields.tsx';
 
 const INITIAL_VALUES: Omit<CompanySetup, 'language'> = {
@@ -44,14 +36,7 @@ export function CompanySetupScreen(): ReactNode {
   const form = useForm({
     initialValues: INITIAL_VALUES,
     schema: companySetupSchema,
-    buildInput: values => ({
-      ...values,
-      name: parseText(values.name),
-      taxId: parseText(values.taxId),
-      address: parseText(values.address),
-      seriesPrefix: parseText(values.seriesPrefix),
-      language: getLanguage(),
-    }),
+    buildInput: values => ({...parseCompanyFields(values), language: getLanguage()}),
     onSubmit: setup => runtime.setUpCompany(setup),
   });
 
@@ -67,41 +52,11 @@ export function CompanySetupScreen(): ReactNode {
         title={t('setup.title')}
         actions={[{icon: 'logout', label: t('common:actions.signOut'), onPress: leaveSetup}]}>
         <FormLayout form={form} submitLabel={t('setup.submit')}>
-          <SectionHeading icon="domain" title={t('setup.companyHeading')} />
-          <Section>
-            <TextField label={t('setup.name')} autoCapitalize="words" {...form.bindField('name')} />
-            <TextField
-              label={t('setup.taxId')}
-              autoCapitalize="characters"
-              autoCorrect={false}
-              {...form.bindField('taxId')}
-            />
-            <TextField
-              label={t('setup.address')}
-              hint={t('setup.addressHint')}
-              multiline
-              {...form.bindField('address')}
-            />
-            <SelectField
-              label={t('setup.territory')}
-              hint={t('setup.territoryHint')}
-              options={TERRITORIES.map(territory => ({value: territory, label: t(`common:territories.${territory}`)}))}
-              value={form.values.territory}
-              onChange={territory => form.setValues({territory, defaultVat: TERRITORY_TAXES[territory].rates[0]})}
-            />
-            <RadioGroup
-              label={t('setup.mode')}
-              options={companySetupSchema.entries.mode.options.map(mode => ({
-                value: mode,
-                label: t(`common:companyModes.${mode}`),
-                description: t(`setup.modeHints.${mode}`),
-              }))}
-              {...form.bindField('mode')}
-            />
-          </Section>
+          <CompanyFields form={form} />
           <InvoicingFields form={form} />
           <Section>
             <Notice icon="account-group-outline" message={t('setup.invitationHint', {email: profile?.account.email})} />
+            <DeleteAccountButton />
           </Section>
         </FormLayout>
       </ScreenFrame>

@@ -1,5 +1,5 @@
 import {TERRITORY_TAXES, type CompanySetup} from '@trajin/domain';
-import type {ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   CheckboxRow,
@@ -13,11 +13,12 @@ import {
 } from '../../components/index.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 
-export interface InvoicingFieldsProps {
+export interface InvoicingFieldsProps extends PropsWithChildren {
   form: Form<Omit<CompanySetup, 'language'>>;
+  isVerifactuLocked?: boolean;
 }
 
-export function InvoicingFields({form}: InvoicingFieldsProps): ReactNode {
+export function InvoicingFields({form, isVerifactuLocked, children}: InvoicingFieldsProps): ReactNode {
   const {t} = useTranslation(['account', 'common']);
   const {formatPercentage} = useFormat();
   const {territory, verifactu} = form.values;
@@ -40,9 +41,11 @@ export function InvoicingFields({form}: InvoicingFieldsProps): ReactNode {
             {...form.bindField('defaultVat')}
           />
         </Columns>
+        {children}
         <SwitchRow
           label={t('setup.verifactu')}
           hint={verifactu ? t('setup.verifactuOnHint') : t('setup.verifactuOffHint')}
+          disabled={isVerifactuLocked}
           {...form.bindField('verifactu')}
         />
         {!verifactu && <CheckboxRow label={t('setup.statement')} {...form.bindField('isOutsideVerifactu')} />}
