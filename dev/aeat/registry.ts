@@ -31,7 +31,7 @@ export function getInvoiceKey(record: Registration | Cancellation): InvoiceKey {
   return {IDEmisorFactura, NumSerieFactura, FechaExpedicionFactura};
 }
 
-/** What AEAT holds for one issuer. */
+/** What AEAT holds for one company. */
 export class Registry {
   readonly invoices = new Map<string, HeldInvoice>();
   /** When the wait time of the latest response ends. */
@@ -62,7 +62,7 @@ export class Registry {
       };
     }
 
-    const chainName = record.SistemaInformatico.NumeroInstalacion;
+    const chainName = `${key.IDEmisorFactura}/${record.SistemaInformatico.NumeroInstalacion}`;
     // Sending a record again, as after a lost response, does not start its chain a second time.
     const isChainStarted = this.startedChains.has(chainName) && heldInvoice?.record.Huella !== record.Huella;
     const warning = findWarning(record, context, isChainStarted) ?? forcedWarning;
