@@ -1,4 +1,7 @@
 import type {ScreenTable} from '../../navigation/types.ts';
+import {DayClosingScreen} from './DayClosingScreen.tsx';
+import {SettlementDetailScreen} from './SettlementDetailScreen.tsx';
+import {SettlementListScreen} from './SettlementListScreen.tsx';
 
 export type SettlementParams = {
   SettlementList: undefined;
@@ -6,4 +9,8 @@ export type SettlementParams = {
   DayClosing: undefined;
 };
 
-export const SETTLEMENT_SCREENS: ScreenTable<keyof SettlementParams> = {};
+export const SETTLEMENT_SCREENS: ScreenTable<keyof SettlementParams> = {
+  SettlementList: SettlementListScreen,
+  SettlementDetail: SettlementDetailScreen,
+  DayClosing: DayClosingScreen,
+};

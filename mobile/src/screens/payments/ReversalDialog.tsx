@@ -1,0 +1,27 @@
+import {reversalInputSchema} from '@trajin/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FormDialog, parseText, Text, TextField, useForm, useSnackbar} from '../../components/index.ts';
+import {useReversePayment} from '../../hooks/payments/usePayments.ts';
+
+export function ReversalDialog({paymentId, onDismiss}: {paymentId: string; onDismiss(): void}): ReactNode {
+  const {t} = useTranslation('payments');
+  const {showMessage} = useSnackbar();
+  const reverseMutation = useReversePayment();
+  const form = useForm({
+    initialValues: {note: ''},
+    schema: reversalInputSchema,
+    buildInput: values => ({note: parseText(values.note)}),
+    async onSubmit({note}) {
+      await reverseMutation.mutateAsync({paymentId, note});
+      onDismiss();
+      showMessage(t('reversal.recorded'));
+    },
+  });
+  return (
+    <FormDialog title={t('reversal.title')} form={form} submitLabel={t('reversal.submit')} onDismiss={onDismiss}>
+      <Text>{t('reversal.message')}</Text>
+      <TextField label={t('fields.reason')} autoFocus {...form.bindField('note')} />
+    </FormDialog>
+  );
+}
