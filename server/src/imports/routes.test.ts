@@ -1,8 +1,9 @@
+import {setTimeout as delay} from 'node:timers/promises';
 import {DEFAULT_IMPORT_OPTIONS, importPreviewSchema, parseInput} from '@trajin/domain';
 import {queueImportFile, sendImportFile, uploadImportFile, waitForImport} from '../../../dev/testing/importFiles.ts';
 import {startTestServer} from '../../../dev/testing/testServer.ts';
 import {findRows} from '../database/syncedRows.ts';
-import {APPLY_QUEUE, startImportWorkers} from './jobs.ts';
+import {APPLY_QUEUE, EXPIRY_QUEUE, startImportWorkers} from './jobs.ts';
 
 const AMBIGUOUS_CSV = 'Referencia;Nombre;Precio;Coste\n007;Café;2,50;1\n008;Jamón;1.234;900\n';
 
@@ -67,6 +68,19 @@ test('an upload replaces the previous unused one', async () => {
   await uploadImportFile(admin, 'products', AMBIGUOUS_CSV);
 
   expect((await admin.sendRequest('post', `/imports/${importId}/preview`, DEFAULT_IMPORT_OPTIONS)).status).toBe(404);
+});
+
+test('the expiry job deletes an unused upload', async () => {
+  const {jobs, database} = server.context;
+  const {importId: id} = await uploadImportFile(admin, 'products', AMBIGUOUS_CSV);
+  const [scheduledJob] = await jobs.findJobs(EXPIRY_QUEUE, {data: {id}});
+
+  const jobId = await jobs.send(EXPIRY_QUEUE, scheduledJob.data);
+  while ((await jobs.findJobs(EXPIRY_QUEUE, {id: jobId}))[0].state !== 'completed') {
+    await delay(100);
+  }
+
+  expect(await database.imports.count({where: {id}})).toBe(0);
 });
 
 test('an unusable file is refused with the error of the parser', async () => {

@@ -19,6 +19,10 @@ export function assertWithinLimit(name: LimitName, value: number): void {
   }
 }
 
+export function createContentTooLargeError(message: string): DomainError {
+  return new DomainError('importContentTooLarge', message);
+}
+
 export function createUnreadableFileError(reason: string): DomainError {
   return new DomainError('importUnreadableFile', `file must be xlsx, or CSV in UTF-8 or Windows-1252: ${reason}`);
 }

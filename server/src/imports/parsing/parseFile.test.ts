@@ -180,6 +180,8 @@ describe('limits', () => {
       () => setDeclaredSize(zipSync({'a.xml': Buffer.from('a')}, {level: 0}), 'a.xml', 2 ** 28),
       'importContentTooLarge',
     ],
+    ['millions of empty lines', () => `sku;price${'\n'.repeat(2_000_000)}A1;1`, 'importTooManyRows'],
+    ['a line of 100,001 characters', () => 'a'.repeat(100_001), 'importContentTooLarge'],
     ['no content', () => '', 'importEmptyFile'],
     ['only a header', () => 'sku;price\n', 'importEmptyFile'],
     ['the old xls format', () => Buffer.from('d0cf11e0a1b11ae10000', 'hex'), 'importUnreadableFile'],

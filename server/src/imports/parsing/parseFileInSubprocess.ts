@@ -2,6 +2,7 @@ import {fork} from 'node:child_process';
 import {fileURLToPath} from 'node:url';
 import {DomainError} from '@trajin/domain';
 import pLimit from 'p-limit';
+import {createContentTooLargeError} from './limits.ts';
 import type {ParsedFile, ParseRequest} from './parseFile.ts';
 import type {ParsedRow} from './parseRows.ts';
 import type {ParserMessage} from './subprocessMain.ts';
@@ -45,8 +46,5 @@ function runParserProcess(request: ParseRequest): Promise<ParsedFile> {
 function createExitError(exitCode: number | null, signal: NodeJS.Signals | null): Error {
   return signal === null
     ? new Error(`The parser process exited with code ${exitCode}`)
-    : new DomainError(
-        'importContentTooLarge',
-        `parsing must fit ${MAX_HEAP_MB} MB and ${TIMEOUT_MS} ms, ended by ${signal}`,
-      );
+    : createContentTooLargeError(`parsing must fit ${MAX_HEAP_MB} MB and ${TIMEOUT_MS} ms, ended by ${signal}`);
 }

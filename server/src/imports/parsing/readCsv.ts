@@ -3,20 +3,28 @@ import {DomainError, type ImportKind} from '@trajin/domain';
 import {CsvError, parse} from 'csv-parse/sync';
 import {countFilledCells, type Sheet} from './cells.ts';
 import {selectBestTable} from './headers.ts';
-import {assertWithinLimit, createUnreadableFileError, HEADER_SEARCH_ROW_COUNT} from './limits.ts';
+import {
+  assertWithinLimit,
+  createContentTooLargeError,
+  createUnreadableFileError,
+  HEADER_SEARCH_ROW_COUNT,
+} from './limits.ts';
 
 const DELIMITERS = [';', ',', '\t', '|'];
 const CSV_OPTIONS = {record_delimiter: ['\r\n', '\n', '\r'], relax_column_count: true, relax_quotes: true, ltrim: true};
+const DELIMITER_SAMPLE_LENGTH = 100_000;
+const MAX_LINE_LENGTH = 100_000;
 
-/** The number of rows of an Excel sheet, which bounds the empty rows of a file that Excel saved. */
-const MAX_RECORD_COUNT = 1_048_576;
+/** Empty rows do not count towards the row limit, and Excel can save this many of them. */
+const MAX_LINE_COUNT = 1_048_576;
 
 export function readCsv(kind: ImportKind, content: Uint8Array): Sheet {
   if (content.includes(0)) {
     throw createUnreadableFileError('it holds a NUL byte');
   }
   // Spanish Excel saves "CSV" in Windows-1252 and "CSV UTF-8" in UTF-8.
-  const text = new TextDecoder(isUtf8(content) ? 'utf-8' : 'windows-1252').decode(content);
+  const text = new TextDecoder(isUtf8(content) ? 'utf-8' : 'windows-1252').decode(content).trimEnd();
+  assertLinesWithinLimits(text);
   try {
     return {name: null, rows: parseRecords(text, selectDelimiter(kind, text))};
   } catch (error) {
@@ -28,11 +36,24 @@ export function readCsv(kind: ImportKind, content: Uint8Array): Sheet {
   }
 }
 
+/** Refuses at once what csv-parse would take many seconds to read. */
+function assertLinesWithinLimits(text: string): void {
+  const lines = text.split(/\r\n?|\n/, MAX_LINE_COUNT + 1);
+  if (lines.length > MAX_LINE_COUNT) {
+    assertWithinLimit('rowCount', lines.length);
+  }
+  const longLine = lines.find(line => line.length > MAX_LINE_LENGTH);
+  if (longLine) {
+    throw createContentTooLargeError(`a line must have at most ${MAX_LINE_LENGTH} characters, got ${longLine.length}`);
+  }
+}
+
 /** Counting characters would mistake decimal commas for delimiters, so the header decides. */
 function selectDelimiter(kind: ImportKind, text: string): string {
+  const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
   const candidates = DELIMITERS.map(delimiter => ({
     delimiter,
-    rows: parse(text, {...CSV_OPTIONS, delimiter, to: HEADER_SEARCH_ROW_COUNT, skip_records_with_error: true}),
+    rows: parse(sample, {...CSV_OPTIONS, delimiter, to: HEADER_SEARCH_ROW_COUNT, skip_records_with_error: true}),
   }));
   return selectBestTable(kind, candidates).delimiter;
 }
@@ -42,14 +63,11 @@ function parseRecords(text: string, delimiter: string): string[][] {
   return parse(text, {
     ...CSV_OPTIONS,
     delimiter,
-    on_record(record, {records: recordCount}) {
+    on_record(record) {
       const cells = record.map(cell => cell.trim());
       filledRowCount += countFilledCells(cells) > 0 ? 1 : 0;
       assertWithinLimit('columnCount', cells.length);
-      assertWithinLimit(
-        'rowCount',
-        recordCount > MAX_RECORD_COUNT ? recordCount : filledRowCount - HEADER_SEARCH_ROW_COUNT,
-      );
+      assertWithinLimit('rowCount', filledRowCount - HEADER_SEARCH_ROW_COUNT);
       return cells;
     },
   });

@@ -1,9 +1,10 @@
 // read-excel-file returns values without their formats, so it reads 21% as 0.21, 08014 as 8014 and #N/A as empty.
 // This module reads those formats, and checks the limits before the library allocates any row.
 import {posix} from 'node:path';
+import {IMPORT_LIMITS} from '@trajin/domain';
 import {XMLParser} from 'fast-xml-parser';
 import {strFromU8, unzipSync, type Unzipped} from 'fflate';
-import {assertWithinLimit, HEADER_SEARCH_ROW_COUNT} from './limits.ts';
+import {assertWithinLimit, createContentTooLargeError, HEADER_SEARCH_ROW_COUNT} from './limits.ts';
 
 export type CellFormat = {type: 'percentage'} | {type: 'zeroPadded'; digitCount: number} | {type: 'error'};
 
@@ -14,6 +15,9 @@ type XmlAttributes = Record<string, string>;
 
 const BUILT_IN_FORMAT_CODES: Record<string, string> = {'9': '0%', '10': '0.00%'};
 const FILLED_CELL_TAG_PATTERN = /<(?:\w+:)?c\s[^<>]*(?<!\/)>/g;
+
+/** read-excel-file allocates every cell up to the last filled row and column. */
+const MAX_CELL_COUNT = (IMPORT_LIMITS.rowCount + HEADER_SEARCH_ROW_COUNT) * IMPORT_LIMITS.columnCount;
 
 const xmlParser = new XMLParser({
   ignoreAttributes: false,
@@ -71,13 +75,20 @@ function parseFormatCode(formatCode: string): CellFormat | undefined {
 function scanSheet(sheetXml: string, styleFormats: readonly (CellFormat | undefined)[]): SheetFormats {
   const formats: SheetFormats = [];
   const filledRowIndexes = new Set<number>();
+  let columnCount = 0;
   for (const [tag] of sheetXml.matchAll(FILLED_CELL_TAG_PATTERN)) {
     const [, columnName = 'A', rowNumber = '1'] = /\sr=["']([A-Z]+)(\d+)/.exec(tag) ?? [];
     const rowIndex = Number(rowNumber) - 1;
     const columnNumber = parseColumnName(columnName);
     filledRowIndexes.add(rowIndex);
-    assertWithinLimit('columnCount', columnNumber);
+    columnCount = Math.max(columnCount, columnNumber);
+    assertWithinLimit('columnCount', columnCount);
     assertWithinLimit('rowCount', filledRowIndexes.size - HEADER_SEARCH_ROW_COUNT);
+    if (rowIndex * columnCount > MAX_CELL_COUNT) {
+      throw createContentTooLargeError(
+        `a sheet must span at most ${MAX_CELL_COUNT} cells, got ${rowNumber} × ${columnCount}`,
+      );
+    }
 
     const styleIndex = Number(/\ss=["'](\d+)/.exec(tag)?.[1] ?? 0);
     const format: CellFormat | undefined = /\st=["']e["']/.test(tag) ? {type: 'error'} : styleFormats[styleIndex];
