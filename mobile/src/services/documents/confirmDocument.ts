@@ -13,7 +13,6 @@ import {
   type DocumentContent,
   type DocumentWithState,
   type InvoiceRecord,
-  type RecordOptions,
   type SalesDocument,
   type User,
 } from '@trajin/domain';
@@ -24,16 +23,22 @@ import {recordTransaction} from '../recordTransaction.ts';
 import {runWrite, type WriteContext} from '../runWrite.ts';
 import {saveMasterRows} from '../saveMasterRows.ts';
 import type {ServiceContext} from '../serviceContext.ts';
+import {getChainContext} from '../verifactu/chainContext.ts';
 
-/** Syncs first if another user could be converting the same source. Offline, that throws DomainError `syncRequired`. */
 export async function confirmDocument(context: ServiceContext, content: DocumentContent): Promise<SalesDocument> {
-  if (await isSyncRequired(context, content)) {
-    await context.syncNow().catch(error => {
-      const isOffline = error instanceof DomainError && error.code === 'offline';
-      throw isOffline ? new DomainError('syncRequired', `source ${content.sourceDocId} cannot be used offline`) : error;
-    });
-  }
+  await syncSources(context, content);
   return runWrite(context, write => storeConfirmedDocument(write, content));
+}
+
+/** Syncs if another user could be using a source of `content` too. Offline, that throws DomainError `syncRequired`. */
+export async function syncSources(context: ServiceContext, content: DocumentContent): Promise<void> {
+  if (!(await isSyncRequired(context, content))) {
+    return;
+  }
+  await context.syncNow().catch(error => {
+    const isOffline = error instanceof DomainError && error.code === 'offline';
+    throw isOffline ? new DomainError('syncRequired', `source ${content.sourceDocId} cannot be used offline`) : error;
+  });
 }
 
 async function isSyncRequired(context: ServiceContext, content: DocumentContent): Promise<boolean> {
@@ -104,19 +109,9 @@ export async function storeConfirmedDocument(write: WriteContext, content: Docum
 }
 
 /** Returns the next record of this installation's chain, or null if `document` is outside VERI*FACTU. */
-export async function createNextRecord(
-  write: WriteContext,
-  document: SalesDocument,
-  options?: RecordOptions,
-): Promise<InvoiceRecord | null> {
+async function createNextRecord(write: WriteContext, document: SalesDocument): Promise<InvoiceRecord | null> {
   if (document.type !== 'invoice' || !document.issuer.verifactu) {
     return null;
   }
-  const {repositories, installation, company, now, appVersion} = write;
-  const previousRecord = await repositories.records.findChainHead(installation.id, document.issuer.taxId);
-  return createInvoiceRecord(
-    document,
-    {installationId: installation.id, previousRecord, now, timeZone: company.timeZone, appVersion},
-    options,
-  );
+  return createInvoiceRecord(document, await getChainContext(write, document.issuer.taxId));
 }
