@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen, ScrollBody} from '../../components/index.ts';
+import {UnsavedDocumentNotice} from '../editor/UnsavedDocumentNotice.tsx';
 import {SyncBanner} from '../sync/SyncBanner.tsx';
 
 export function TodayScreen(): ReactNode {
@@ -9,6 +10,7 @@ export function TodayScreen(): ReactNode {
     <Screen title={t('tabs.Today')}>
       <ScrollBody>
         <SyncBanner />
+        <UnsavedDocumentNotice />
       </ScrollBody>
     </Screen>
   );
