@@ -23,6 +23,11 @@ export function sortRecordHistory<Row extends InvoiceRecord>(records: readonly R
   return [...records].sort(compareRecords);
 }
 
+/** Returns the record that decides the invoice's state at AEAT. A cancellation overrides an amendment that crossed it. */
+export function findCurrentRecord(history: readonly StoredInvoiceRecord[]): StoredInvoiceRecord | undefined {
+  return history.findLast(record => record.kind === 'cancellation') ?? history.at(-1);
+}
+
 // Clocks can be wrong, so timestamps decide only between corrections from different installations.
 function compareRecords(left: InvoiceRecord, right: InvoiceRecord): number {
   if (left.kind === 'registration' || right.kind === 'registration') {
@@ -72,10 +77,10 @@ function getCorrectionFlags(
   // A pending record counts as held, because the server sends it first.
   const lastHeldIndex = history.findLastIndex(record => record.submitStatus !== 'rejected');
   const lastNotFoundIndex = history.findLastIndex(record => record.responseCode === RESPONSE_CODES.notFound);
-  const latestRecord = history.at(-1);
+  const currentRecord = findCurrentRecord(history);
   return {
     kind,
     isUnknownToAeat: lastHeldIndex === -1 || lastNotFoundIndex > lastHeldIndex,
-    followsRejection: latestRecord?.kind === kind && latestRecord.submitStatus === 'rejected',
+    followsRejection: currentRecord?.kind === kind && currentRecord.submitStatus === 'rejected',
   };
 }

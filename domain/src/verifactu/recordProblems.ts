@@ -4,7 +4,7 @@ import {isZero} from '../decimal.ts';
 import type {User} from '../schemas/company.ts';
 import type {DocumentWithState, SalesDocument} from '../schemas/document.ts';
 import type {StoredInvoiceRecord} from '../schemas/invoiceRecord.ts';
-import {RESPONSE_CODES} from './corrections.ts';
+import {findCurrentRecord, RESPONSE_CODES} from './corrections.ts';
 
 export type Remedy = 'amend' | 'rectify' | 'cancel' | 'repeatCancellation';
 
@@ -70,7 +70,7 @@ export function findRecordProblem(
   invoice: DocumentWithState,
   history: readonly StoredInvoiceRecord[],
 ): RecordProblem | null {
-  const record = history.at(-1);
+  const record = findCurrentRecord(history);
   const hasError = record?.submitStatus === 'rejected' || record?.submitStatus === 'acceptedWithErrors';
   if (!hasError || HARMLESS_RESPONSE_CODES.includes(record.responseCode)) {
     return null;

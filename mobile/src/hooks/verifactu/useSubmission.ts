@@ -6,27 +6,38 @@ import {
   type SubmissionStatus,
 } from '@trajin/domain';
 import {deleteCertificate, fetchSubmissionStatus, postSubmissionRetry, putCertificate} from '../../api/verifactuApi.ts';
-import {useServerMutation, useServerQuery} from '../core/index.ts';
+import type {ServiceContext} from '../../services/serviceContext.ts';
+import {useIsOffline, useServerMutation, useServerQuery, useWorkspace} from '../core/index.ts';
 
 const POLLING_INTERVAL_MS = 3000;
 
-export interface CurrentSubmissionStatus extends SubmissionStatus {
+interface CurrentSubmissionStatus extends SubmissionStatus {
   certificateValidity: CertificateValidity | null;
+}
+
+const STATUS_KEY = ['submissionStatus'];
+
+async function fetchCurrentStatus({api, clock}: ServiceContext): Promise<CurrentSubmissionStatus> {
+  const status = await fetchSubmissionStatus(api);
+  return {
+    ...status,
+    certificateValidity: status.certificate && getCertificateValidity(status.certificate, clock.getCurrentTime()),
+  };
 }
 
 /** Polls while a batch is about to go out. */
 export function useSubmissionStatus(): UseQueryResult<CurrentSubmissionStatus> {
-  return useServerQuery<CurrentSubmissionStatus>(
-    ['submissionStatus'],
-    async ({api, clock}) => {
-      const status = await fetchSubmissionStatus(api);
-      return {
-        ...status,
-        certificateValidity: status.certificate && getCertificateValidity(status.certificate, clock.getCurrentTime()),
-      };
-    },
-    {refetchInterval: query => query.state.data?.wait?.reason === 'queued' && POLLING_INTERVAL_MS},
-  );
+  return useServerQuery(STATUS_KEY, fetchCurrentStatus, {
+    refetchInterval: query => query.state.data?.wait?.reason === 'queued' && POLLING_INTERVAL_MS,
+  });
+}
+
+/** False for a seller, and until the server has answered. */
+export function useIsCertificateExpiring(): boolean {
+  const {user, company} = useWorkspace();
+  const isOffline = useIsOffline();
+  const enabled = user.role === 'admin' && company.verifactu && !isOffline;
+  return useServerQuery(STATUS_KEY, fetchCurrentStatus, {enabled}).data?.certificateValidity === 'expiringSoon';
 }
 
 export function useRetrySubmission(): UseMutationResult<void, Error, void> {

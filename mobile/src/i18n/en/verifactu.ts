@@ -13,6 +13,7 @@ export const verifactu = {
     rejected_other: 'AEAT rejected the records of {{count}} invoices.',
     brokenLink:
       'This device’s last two VERI*FACTU records do not link up. You can keep invoicing; tell an administrator.',
+    viewCertificate: 'View certificate',
     clockSetBack: 'This device’s clock is earlier than its last invoice. Check the date and time.',
   },
   correction: {
@@ -172,6 +173,7 @@ export const verifactu = {
     bookMessage:
       'An Excel file for your accountant, with the period’s invoices and their totals by tax rate. It holds what every device has synced.',
     bookAction: 'Export book',
+    bookSaved: 'Saved as {{fileName}}.',
     bookFileName: 'issued-invoices',
   },
   integrity: {

@@ -13,6 +13,7 @@ export const verifactu = {
     rejected_other: 'La AEAT ha rechazado los registros de {{count}} facturas.',
     brokenLink:
       'Los dos últimos registros VERI*FACTU de este dispositivo no están encadenados. Puedes seguir facturando; avisa a un administrador.',
+    viewCertificate: 'Ver certificado',
     clockSetBack:
       'El reloj de este dispositivo marca una hora anterior a su última factura. Revisa la fecha y la hora.',
   },
@@ -176,6 +177,7 @@ export const verifactu = {
     bookMessage:
       'Un Excel para tu asesoría, con las facturas del periodo y sus totales por tipo impositivo. Incluye lo que han sincronizado todos los dispositivos.',
     bookAction: 'Exportar libro',
+    bookSaved: 'Guardado como {{fileName}}.',
     bookFileName: 'facturas-expedidas',
   },
   integrity: {

@@ -1,4 +1,4 @@
-import {sortRecordHistory, type StoredInvoiceRecord, type SubmitStatus} from '@trajin/domain';
+import {findCurrentRecord, sortRecordHistory, type StoredInvoiceRecord, type SubmitStatus} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBadge, type StatusBadgeProps} from '../../components/index.ts';
@@ -18,7 +18,7 @@ export interface RecordBadgeProps {
 /** The status of an invoice's latest record at AEAT. */
 export function RecordBadge({records}: RecordBadgeProps): ReactNode {
   const {t} = useTranslation(['verifactu', 'common']);
-  const record = sortRecordHistory(records).at(-1);
+  const record = findCurrentRecord(sortRecordHistory(records));
   if (!record) {
     return null;
   }

@@ -2,14 +2,16 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/index.ts';
 import {useChainWarnings, useInvoicesToCorrect} from '../../hooks/verifactu/useRecords.ts';
+import {useIsCertificateExpiring} from '../../hooks/verifactu/useSubmission.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
 
-/** Banners for rejected invoices and for this device's chain. It draws nothing when all is well. */
+/** Banners for rejected invoices, an expiring certificate and this device's chain. It draws nothing when all is well. */
 export function RecordWarnings(): ReactNode {
   const {t} = useTranslation('verifactu');
   const navigation = useAppNavigation();
   const {data: chainWarnings = []} = useChainWarnings();
   const {data: invoices = []} = useInvoicesToCorrect();
+  const isCertificateExpiring = useIsCertificateExpiring();
   const rejectedInvoices = invoices.filter(({problem}) => problem.record.submitStatus === 'rejected');
 
   function openRejectedInvoices(): void {
@@ -28,6 +30,14 @@ export function RecordWarnings(): ReactNode {
           tone="error"
           message={t('warnings.rejected', {count: rejectedInvoices.length})}
           action={{label: t('history.correct'), onPress: openRejectedInvoices}}
+        />
+      )}
+      {isCertificateExpiring && (
+        <Notice
+          isBanner
+          tone="warning"
+          message={t('certificate.warnings.expiringSoon')}
+          action={{label: t('warnings.viewCertificate'), onPress: () => navigation.navigate('VerifactuSettings')}}
         />
       )}
       {chainWarnings.map(warning => (

@@ -4,8 +4,8 @@ import {
   DomainError,
   getCancellationId,
   isInvoiceCancellable,
-  requiresSyncBeforeUse,
 } from '@trajin/domain';
+import {syncBeforeUse} from '../documents/syncBeforeUse.ts';
 import {recordTransaction} from '../recordTransaction.ts';
 import {runWrite} from '../runWrite.ts';
 import type {ServiceContext} from '../serviceContext.ts';
@@ -28,9 +28,7 @@ export async function cancelInvoice(
   if (!canCancelDocument(user, invoice)) {
     throw new DomainError('forbidden', `user ${user.id} with role ${user.role} cannot cancel ${invoice.number}`);
   }
-  if (requiresSyncBeforeUse(user, invoice)) {
-    await context.syncNow();
-  }
+  await syncBeforeUse(context, invoiceId);
 
   await runWrite(context, async write => {
     const {state, history} = await getInvoiceWithHistory(write.repositories, invoiceId);
