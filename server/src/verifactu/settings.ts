@@ -1,4 +1,4 @@
-import {producerSchema, type Environment, type Producer} from '@trajin/domain';
+import {LIMITS, producerSchema, type Environment, type Producer} from '@trajin/domain';
 import * as v from 'valibot';
 import {parseVariables} from '../config.ts';
 import {createAeatClient, type AeatOrigins} from './aeat/client.ts';
@@ -9,12 +9,22 @@ const AEAT_ORIGINS: Record<Environment, AeatOrigins> = {
   production: {personal: 'https://www1.agenciatributaria.gob.es', seal: 'https://www10.agenciatributaria.gob.es'},
 };
 
+function createVariableSchema(field: keyof Producer, requirement: string): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.check(text => v.is(producerSchema.entries[field], text), requirement),
+  );
+}
+
 const producerVariablesSchema = v.object({
-  PRODUCER_NAME: producerSchema.entries.name,
-  PRODUCER_TAX_ID: producerSchema.entries.taxId,
-  PRODUCER_ADDRESS: producerSchema.entries.address,
-  DECLARATION_DATE: producerSchema.entries.signingDate,
-  DECLARATION_PLACE: producerSchema.entries.signingPlace,
+  PRODUCER_NAME: createVariableSchema('name', `must be one line of at most ${LIMITS.nameLength} characters`),
+  PRODUCER_TAX_ID: createVariableSchema('taxId', 'must be a valid Spanish tax ID'),
+  PRODUCER_ADDRESS: createVariableSchema('address', `must be text of at most ${LIMITS.addressLength} characters`),
+  DECLARATION_DATE: createVariableSchema('signingDate', 'must be a date as YYYY-MM-DD'),
+  DECLARATION_PLACE: createVariableSchema(
+    'signingPlace',
+    `must be one line of at most ${LIMITS.nameLength} characters`,
+  ),
 });
 
 /** Throws ConfigError if a producer variable is missing or invalid. Only `test` can leave all of them unset. */
@@ -28,11 +38,11 @@ export function readAeatSettings(variables: NodeJS.ProcessEnv, environment: Envi
 
 function readProducer(variables: NodeJS.ProcessEnv): Producer {
   const values = parseVariables(producerVariablesSchema, variables);
-  return {
+  return v.parse(producerSchema, {
     name: values.PRODUCER_NAME,
     taxId: values.PRODUCER_TAX_ID,
     address: values.PRODUCER_ADDRESS,
     signingDate: values.DECLARATION_DATE,
     signingPlace: values.DECLARATION_PLACE,
-  };
+  });
 }

@@ -7,6 +7,8 @@ import {INVOICE_BOOK_TEXTS} from './invoiceBookTexts.ts';
 const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const COLUMN_WIDTH = 20;
 const NAME_COLUMN_WIDTH = 40;
+/** Excel's built-in format 14, which follows the reader's regional settings. */
+const SHORT_DATE_FORMAT = 'm/d/yy';
 const MS_PER_DAY = 86_400_000;
 /** Excel's serial number of 1970-01-01. */
 const UNIX_EPOCH_SERIAL = 25_569;
@@ -24,7 +26,7 @@ const book: InvoiceBook = workerData;
 const texts = INVOICE_BOOK_TEXTS[book.language];
 
 function createDateCell(date: string | null): Cell {
-  return date === null ? null : {t: 'n', v: Date.parse(date) / MS_PER_DAY + UNIX_EPOCH_SERIAL, z: 'dd/mm/yyyy'};
+  return date === null ? null : {t: 'n', v: Date.parse(date) / MS_PER_DAY + UNIX_EPOCH_SERIAL, z: SHORT_DATE_FORMAT};
 }
 
 function createTaxCells({invoice, group}: BookEntry): Cell[] {

@@ -7,7 +7,7 @@ import {
 } from '@trajin/domain';
 import {selectRows, type CompanyScope} from '../../database/companyScope.ts';
 
-const INDEXES_PER_PAGE = 2000;
+const INDEXES_PER_PAGE = 1000;
 
 interface Chain {
   installationId: string;

@@ -7,16 +7,20 @@ import {listPendingIssuers, loadEntries, planBatch} from './pendingRecords.ts';
 import {sendBatch, type Batch} from './sendBatch.ts';
 import {loadSender, type Sender} from './sender.ts';
 import {findWait} from './submissionStatus.ts';
-import {rejectUnsendableRecords} from './unsendableRecords.ts';
+import {findUnsendableRecords, rejectUnsendableRecords} from './unsendableRecords.ts';
 
 /**
  * Sends every batch of the company that is due. Returns when the next batch is due, or null if there is none or it
  * waits for a certificate. Any number of processes can call this at once.
  */
 export async function submitCompanyRecords(context: VerifactuContext, companyId: string): Promise<Date | null> {
-  await rejectUnsendableRecords(context, companyId);
+  const {database, environment} = context;
+  if ((await findUnsendableRecords({database, companyId}, environment)).size > 0) {
+    await runCompanyTransaction(context, companyId, scope => rejectUnsendableRecords(scope, environment));
+  }
+
   let earliestDueAt: Date | null = null;
-  for (const taxId of await listPendingIssuers({database: context.database, companyId}, context.environment)) {
+  for (const taxId of await listPendingIssuers({database, companyId}, environment)) {
     const sender = await loadSender(context, {companyId, taxId});
     const dueAt = 'waitReason' in sender ? null : await sendDueBatches(context, sender);
     if (dueAt && (!earliestDueAt || dueAt < earliestDueAt)) {
@@ -43,6 +47,8 @@ async function sendDueBatches(context: VerifactuContext, sender: Sender): Promis
 /** Plans again under the company's lock, so that one process gets the batch. Returns null if another was first. */
 function leaseBatch(context: VerifactuContext, {companyId, taxId}: Sender): Promise<Batch | null> {
   return runCompanyTransaction(context, companyId, async scope => {
+    // The previous batch can have revealed a repeated number.
+    await rejectUnsendableRecords(scope, context.environment);
     const plan = await planBatch(scope, context.environment, taxId);
     if (!plan || plan.dueAt > scope.now) {
       return null;

@@ -1,44 +1,45 @@
-import {RESPONSE_CODES} from '@trajin/domain';
-import {runCompanyTransaction, selectRows} from '../../database/companyScope.ts';
+import {RESPONSE_CODES, type Environment} from '@trajin/domain';
+import {selectRows, type CompanyScope, type WriteScope} from '../../database/companyScope.ts';
 import {findRows, saveRows} from '../../database/syncedRows.ts';
-import type {VerifactuContext} from '../context.ts';
 
-// AEAT holds a repeated number for another invoice, which an amendment would overwrite and a cancellation would cancel.
 const UNSENDABLE_RECORDS_SQL = `
-  SELECT record.id, installation.environment <> $environment AS "isTestInvoice"
-  FROM invoice_records record
-  JOIN installations installation ON (installation.company_id, installation.id) = (record.company_id, record.installation_id)
-  WHERE record.company_id = $companyId AND record.submit_status = 'pending'
-    AND installation.environment = 'test' AND $environment = 'production'
-  UNION ALL
-  SELECT record.id, invoice.environment <> $environment
-  FROM invoice_records record
-  JOIN documents invoice ON (invoice.company_id, invoice.id) = (record.company_id, record.invoice_id)
-  JOIN invoice_records registration ON (registration.company_id, registration.invoice_id, registration.kind)
-    = (record.company_id, record.invoice_id, 'registration')
-  WHERE record.company_id = $companyId AND record.submit_status = 'pending' AND record.kind <> 'registration'
-    AND (invoice.environment = 'test' AND $environment = 'production'
-      OR invoice.environment = $environment AND registration.response_code = $duplicateCode)`;
+  SELECT * FROM (
+    SELECT id, CASE
+      WHEN $environment = 'production' AND 'test' = (
+        SELECT environment FROM documents WHERE company_id = $companyId AND id = record.invoice_id
+      ) THEN '${RESPONSE_CODES.testInvoice}'
+      WHEN kind <> 'registration' AND '${RESPONSE_CODES.duplicate}' IN (
+        SELECT response_code FROM invoice_records
+        WHERE company_id = $companyId AND invoice_id = record.invoice_id AND kind = 'registration'
+      ) THEN '${RESPONSE_CODES.duplicate}'
+      WHEN kind = 'amendment' AND EXISTS (
+        SELECT FROM invoice_records WHERE company_id = $companyId AND invoice_id = record.invoice_id
+          AND kind = 'cancellation' AND installation_id <> record.installation_id
+      ) THEN '${RESPONSE_CODES.alreadyCancelled}'
+    END AS code
+    FROM invoice_records record WHERE company_id = $companyId AND submit_status = 'pending'
+  ) pending WHERE code IS NOT NULL`;
 
-/** Rejects, without sending them, records of test invoices on a production server and corrections of a repeated number. */
-export async function rejectUnsendableRecords(context: VerifactuContext, companyId: string): Promise<void> {
-  const {database, environment} = context;
-  const rows = await selectRows<{id: string; isTestInvoice: boolean}>({database, companyId}, UNSENDABLE_RECORDS_SQL, {
-    environment,
-    duplicateCode: RESPONSE_CODES.duplicate,
-  });
-  if (rows.length === 0) {
-    return;
-  }
-  const codesById = new Map(
-    rows.map(row => [row.id, row.isTestInvoice ? RESPONSE_CODES.testInvoice : RESPONSE_CODES.duplicate]),
+/**
+ * Returns a response code for the ID of each pending record that must never be sent:
+ * - on a production server, any record of a test invoice;
+ * - a correction of a repeated number, which would overwrite or cancel the other invoice that AEAT holds;
+ * - an amendment that crossed with another device's cancellation, which would reactivate the invoice.
+ */
+export async function findUnsendableRecords(
+  scope: CompanyScope,
+  environment: Environment,
+): Promise<Map<string, string>> {
+  const rows = await selectRows<{id: string; code: string}>(scope, UNSENDABLE_RECORDS_SQL, {environment});
+  return new Map(rows.map(row => [row.id, row.code]));
+}
+
+export async function rejectUnsendableRecords(scope: WriteScope, environment: Environment): Promise<void> {
+  const codesById = await findUnsendableRecords(scope, environment);
+  const records = await findRows(scope, 'invoiceRecords', {id: [...codesById.keys()]});
+  await saveRows(
+    scope,
+    'invoiceRecords',
+    records.map(record => ({...record, submitStatus: 'rejected', responseCode: codesById.get(record.id)!})),
   );
-  await runCompanyTransaction(context, companyId, async scope => {
-    const records = await findRows(scope, 'invoiceRecords', {id: [...codesById.keys()], submitStatus: 'pending'});
-    await saveRows(
-      scope,
-      'invoiceRecords',
-      records.map(record => ({...record, submitStatus: 'rejected', responseCode: codesById.get(record.id)!})),
-    );
-  });
 }

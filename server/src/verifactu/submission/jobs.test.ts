@@ -1,0 +1,84 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {startQuietServer} from '../../../../dev/aeat/submissionSetup.ts';
+import {createTestIssuer} from '../../../../dev/aeat/testIssuer.ts';
+
+let server;
+let issuer;
+
+beforeAll(async () => {
+  server = await startQuietServer({runsWorkers: true});
+});
+afterAll(() => server.stop());
+beforeEach(async () => {
+  server.aeat.reset();
+  issuer = await createTestIssuer(server);
+});
+
+async function waitUntilSubmitted(testIssuer = issuer) {
+  while ((await testIssuer.listStatuses()).includes('pending')) {
+    await sleep(100);
+  }
+}
+
+test('a push queues the submission of its records', async () => {
+  await issuer.pushInvoices(2);
+
+  await waitUntilSubmitted();
+
+  expect(await issuer.listStatuses()).toEqual(['accepted', 'accepted']);
+});
+
+test('a record that arrives during the wait time goes out afterwards, with no further push', async () => {
+  server.aeat.behavior.waitSeconds = 2;
+  await issuer.pushInvoices(1);
+  await waitUntilSubmitted();
+  await issuer.pushInvoices(1);
+
+  await waitUntilSubmitted();
+
+  expect(await issuer.listRecords()).toMatchObject([{attempts: 1}, {submitStatus: 'accepted', attempts: 1}]);
+});
+
+test("a slow response for one company does not hold back another company's records", async () => {
+  const {promise, resolve: releaseResponse} = Promise.withResolvers();
+  server.aeat.disruptions.push({kind: 'delay', until: promise});
+  await issuer.pushInvoices(1);
+  while (server.aeat.exchanges.length === 0) {
+    await sleep(100);
+  }
+  const otherIssuer = await createTestIssuer(server);
+  await otherIssuer.pushInvoices(1);
+
+  await waitUntilSubmitted(otherIssuer);
+
+  expect(await issuer.listStatuses()).toEqual(['pending']);
+  releaseResponse();
+});
+
+test('raises no alert for an intact chain that arrives in several pushes', async () => {
+  await issuer.pushInvoices(2);
+  await issuer.pushInvoices(1);
+
+  expect(await issuer.listOpenAlerts()).toEqual([]);
+});
+
+test('alerts the admin of a record whose predecessor never arrived', async () => {
+  const [first, , third] = [issuer.issueInvoice(), issuer.issueInvoice(), issuer.issueInvoice()];
+
+  await issuer.pushTransactions([first, third]);
+
+  expect(await issuer.listOpenAlerts()).toMatchObject([{kind: 'brokenChain', details: {number: 'A1-2027-000003'}}]);
+});
+
+test('alerts the admin of a wrong link, and sends the record unaltered', async () => {
+  await issuer.pushInvoices(1);
+  issuer.chainHead = {...issuer.chainHead, hash: 'F'.repeat(64)};
+
+  await issuer.pushInvoices(1);
+  await waitUntilSubmitted();
+
+  expect(await issuer.listOpenAlerts()).toMatchObject([{kind: 'brokenChain', details: {number: 'A1-2027-000002'}}]);
+  expect(server.aeat.listHeldInvoices(issuer.member.companyId)[1].record.Encadenamiento).toMatchObject({
+    RegistroAnterior: {Huella: 'F'.repeat(64)},
+  });
+});
