@@ -81,7 +81,8 @@ export function assertPricesAllowed(access: AccessContext, lines: readonly Draft
     if (line.priceSource === 'manual') {
       assertPricingAllowed(access, line, getDefaultPricing(line, lines, context));
     }
-    const limit = line.priceSource === 'freeGoods' ? getMaximumQty(line, context.sources) : null;
+    const isFree = findSourceLine(line, context.sources)?.priceSource === 'freeGoods';
+    const limit = isFree ? getMaximumQty(line, context.sources) : null;
     if (limit !== null && compareDecimals(line.qty, limit) > 0) {
       throw new DomainError('tooManyFreeGoods', `qty of free goods must be at most ${limit}, got ${line.qty}`, {
         description: line.description,

@@ -19,7 +19,7 @@ export function isAlreadyDelivered(line: DraftLine, sources: readonly DocumentWi
 export function getMaximumQty(line: DraftLine, sources: readonly DocumentWithState[]): string | null {
   const source = findSource(line, sources);
   const sourceLine = findSourceLine(line, sources);
-  if (!source || !sourceLine || (source.document.type === 'order' && line.priceSource !== 'freeGoods')) {
+  if (!source || !sourceLine || (source.document.type === 'order' && sourceLine.priceSource !== 'freeGoods')) {
     return null;
   }
   return subtractQuantities(sourceLine.qty, source.state.consumedQuantities[sourceLine.id] ?? '0');

@@ -16,6 +16,8 @@ export interface PricedProduct {
 /** What one customer pays on one date. */
 export interface Catalog extends TaxContext {
   date: string;
+  /** Set for a user who cannot change prices: a typed discount stays, and the unit price follows the catalog. */
+  hasFixedPrices?: boolean;
   /** By product ID. It needs only the products of the document. */
   products: ReadonlyMap<string, PricedProduct>;
 }
@@ -57,7 +59,8 @@ export function repriceLines(lines: readonly DraftLine[], catalog: Catalog): Dra
         qty,
         date: catalog.date,
       });
-      const price = line.priceSource === 'manual' ? {} : {unitPrice, discountPct, priceSource};
+      const typedLinePrice = catalog.hasFixedPrices ? {unitPrice} : {};
+      const price = line.priceSource === 'manual' ? typedLinePrice : {unitPrice, discountPct, priceSource};
       const pricedLine = applyChanges(line, {...price, ...getLineTaxes(product, catalog)});
       if (line !== productLines.at(-1) || isZero(freeQty)) {
         return [pricedLine];

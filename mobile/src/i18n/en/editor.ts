@@ -137,7 +137,7 @@ export const editor = {
     invoicedMonthly: 'This customer is invoiced monthly. Only an administrator can invoice these delivery notes.',
     priceBelowLimit: '{{description}} cannot be sold below {{limit, unitPrice}}, discount included.',
     priceChangeForbidden: 'Only an administrator can change the price of {{description}}.',
-    shortSale: 'There is not enough stock. Reduce these quantities or load the van.',
+    shortSale: 'The sale was not confirmed. Reduce these quantities or load more stock.',
     syncRequired: 'This needs a connection, to check that no one else has invoiced or corrected the same document.',
     tooManyFreeGoods: 'The free quantity of {{description}} cannot exceed {{limit, quantity}}.',
   },

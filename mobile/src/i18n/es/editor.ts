@@ -139,7 +139,7 @@ export const editor = {
     invoicedMonthly: 'A este cliente se le factura cada mes. Solo un administrador puede facturar estos albaranes.',
     priceBelowLimit: '{{description}} no se puede vender por debajo de {{limit, unitPrice}}, descuento incluido.',
     priceChangeForbidden: 'Solo un administrador puede cambiar el precio de {{description}}.',
-    shortSale: 'No hay stock suficiente. Reduce estas cantidades o carga la furgoneta.',
+    shortSale: 'La venta no se ha confirmado. Reduce estas cantidades o carga más stock.',
     syncRequired: 'Hace falta conexión para comprobar que nadie más ha facturado o corregido el mismo documento.',
     tooManyFreeGoods: 'La cantidad sin cargo de {{description}} no puede superar {{limit, quantity}}.',
   },

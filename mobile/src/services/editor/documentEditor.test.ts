@@ -1,5 +1,5 @@
 import {jest} from '@jest/globals';
-import {addCustomer, addVanStock, confirmSale, saveRow} from '../../../../dev/testing/deviceActions.ts';
+import {addCustomer, addVanStock, confirmSale, saveRow, setConfig} from '../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
 import {addSalesCatalog, confirmProducts} from '../../../../dev/testing/salesCatalog.ts';
 import {loadCatalogItems} from './catalogItems.ts';
@@ -35,6 +35,17 @@ describe('prices', () => {
     await saveRow(device, 'products', {...coffee, basePrice: '11'});
 
     expect((await reopenEditor()).state.totals.netTotal).toBe('11.00');
+  });
+
+  test('follow the tier under the typed discount of a seller who cannot change them', async () => {
+    await setConfig(device, {sellersCanChangePrices: false});
+    await device.syncNow();
+    const sellerEditor = await openEditor((await addMember('seller')).context, {customerId: customer.id});
+    await sellerEditor.addByBarcode('CER1');
+
+    sellerEditor.saveLine({...sellerEditor.state.content.lines[0], qty: '48', discountPct: '5', priceSource: 'manual'});
+
+    expect((await sellerEditor.confirmDocument()).lines).toMatchObject([{unitPrice: '0.8', discountPct: '5'}]);
   });
 
   test('ignore a deleted price list', async () => {

@@ -1,4 +1,5 @@
 import {
+  canChangePrices,
   getLocalDate,
   listDistinct,
   listSourceIds,
@@ -7,6 +8,7 @@ import {
   type EditingContext,
 } from '@trajin/domain';
 import type {ServiceContext} from '../serviceContext.ts';
+import {getWorkspace} from '../workspace.ts';
 import {indexByProductId, loadCatalogItems, type CatalogItem} from './catalogItems.ts';
 
 /** The stored rows that a document in the editor refers to. */
@@ -17,11 +19,13 @@ export interface EditorData extends EditingContext {
 
 export async function loadEditorData(context: ServiceContext, content: DocumentContent): Promise<EditorData> {
   const {rows, documents} = context.database.repositories;
-  const [company] = await rows.listAll('companies');
+  const workspace = await getWorkspace(context.database.repositories, context.userId);
+  const {territory, timeZone} = workspace.company;
   const products = await rows.findByIds('products', listDistinct(content.lines.map(line => line.productId)));
   return {
-    territory: company.territory,
-    date: getLocalDate(context.clock.getCurrentTime(), company.timeZone),
+    territory,
+    hasFixedPrices: !canChangePrices(workspace),
+    date: getLocalDate(context.clock.getCurrentTime(), timeZone),
     customer: await rows.findById('customers', content.customerId),
     sources: await documents.getByIds(listSourceIds(content)),
     products: indexByProductId(await loadCatalogItems(context, content, products)),

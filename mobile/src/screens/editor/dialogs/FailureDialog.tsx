@@ -13,8 +13,10 @@ export function FailureDialog({title, error, onDismiss}: FailureDialogProps): Re
   const {t} = useTranslation(['editor', 'common']);
   const shortItems = error instanceof ShortSaleError ? error.details.items : [];
   return (
-    <Dialog title={title} onDismiss={onDismiss} actions={[{label: t('common:form.keepEditing'), onPress: onDismiss}]}>
-      <ErrorNotice error={error} />
+    <Dialog
+      title={shortItems.length > 0 ? t('line.short') : title}
+      onDismiss={onDismiss}
+      actions={[{label: t('common:form.keepEditing'), onPress: onDismiss}]}>
       {shortItems.map(({productId, description, sku, unit, requiredQty, availableQty}) => (
         <StatusCard
           key={productId}
@@ -26,6 +28,7 @@ export function FailureDialog({title, error, onDismiss}: FailureDialogProps): Re
           ]}
         />
       ))}
+      <ErrorNotice error={error} />
     </Dialog>
   );
 }

@@ -15,6 +15,7 @@ import {
   DetailRow,
   FormDialog,
   NumberField,
+  parseAmount,
   SelectField,
   TextField,
 } from '../../../components/index.ts';
@@ -87,7 +88,7 @@ export function LineDialog({line, item, onDismiss}: LineDialogProps): ReactNode 
       <Columns>
         <NumberField
           {...form.bindField('unitPrice')}
-          value={form.values.unitPrice ?? formatDecimalInput(defaultPricing.unitPrice)}
+          value={form.values.unitPrice ?? formatDecimalInput(parseAmount(defaultPricing.unitPrice))}
           label={t('line.unitPrice')}
           suffix="€"
           disabled={!canChangePrices(workspace)}

@@ -1,6 +1,7 @@
 import {
   assertPricingAllowed,
   calculateLineNet,
+  canChangePrices,
   combinePacks,
   draftLineSchema,
   getDefaultPricing,
@@ -15,7 +16,7 @@ import {
   type LinePricing,
 } from '@trajin/domain';
 import * as v from 'valibot';
-import {parseDecimal, parseText, useForm, type Form} from '../../../components/index.ts';
+import {parseAmount, parseDecimal, parseText, useForm, type Form} from '../../../components/index.ts';
 import {useWorkspace} from '../../../hooks/core/index.ts';
 import {useEditor} from '../../../hooks/editor/useEditor.ts';
 import {useFormat} from '../../../i18n/useFormat.ts';
@@ -91,7 +92,7 @@ export function useLineForm(line: DraftLine, item: CatalogItem | undefined, onSa
       description: line.description,
       packCount,
       qty: formatDecimalInput(looseQty),
-      unitPrice: isPriceTyped ? formatDecimalInput(line.unitPrice) : null,
+      unitPrice: isPriceTyped && canChangePrices(workspace) ? formatDecimalInput(parseAmount(line.unitPrice)) : null,
       discountPct: isPriceTyped ? formatDecimalInput(line.discountPct) : null,
       vatRate: line.vatRate,
       lotNumber: line.lotNumber ?? '',

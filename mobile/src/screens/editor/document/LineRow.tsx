@@ -75,21 +75,27 @@ function LineRowContent({lineId}: {lineId: string}): ReactNode {
       }>
       {packs !== null && <Text variant="medium">{packs}</Text>}
       <Text>{`${formatQuantity(line.qty)} ${line.unit} × ${formatPrice(line)}`}</Text>
-      <DetailList
-        details={[
-          formatStock(stockQty),
-          formatTax(line),
-          line.productId !== null && !isOffer && priceSource,
-          line.lotNumber && t('line.lot', {lotNumber: line.lotNumber}),
-        ]}
-      />
-      {isOffer && <StatusBadge tone="success" label={priceSource} />}
-      {isShort && <StatusBadge tone="error" label={t('line.short')} />}
+      <View style={styles.details}>
+        <View style={styles.detailList}>
+          <DetailList
+            details={[
+              formatStock(stockQty),
+              formatTax(line),
+              line.productId !== null && !isOffer && priceSource,
+              line.lotNumber && t('line.lot', {lotNumber: line.lotNumber}),
+            ]}
+          />
+        </View>
+        {isOffer && <StatusBadge tone="success" label={priceSource} />}
+        {isShort && <StatusBadge tone="error" label={t('line.short')} />}
+      </View>
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
+  details: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: SPACING.xs},
+  detailList: {maxWidth: '100%'},
   figures: {
     maxWidth: '100%',
     alignSelf: 'flex-start',
