@@ -143,7 +143,7 @@ function saveStagedRows(run: RunScope, masterImport: MasterImport, stagedRows: S
   const {table} = masterImport;
   return writeInChunks(run, stagedRows, async (scope, chunk) => {
     const storedRows = indexById<ImportedRow>(await findRows(scope, table, {id: chunk.map(row => row.id)}));
-    const rows = chunk.flatMap(row => mergeRow(masterImport, row, storedRows.get(row.id)) ?? []);
+    const rows = chunk.map(row => mergeRow(masterImport, row, storedRows.get(row.id))).filter(row => row !== null);
     const links = chunk
       .filter(({values}) => values.externalId)
       .map(({id, values}) => ({

@@ -1,0 +1,318 @@
+import {
+  convertDocuments,
+  createRectification,
+  createReturnNote,
+  getReversalFields,
+  replaceSimplifiedInvoice,
+  subtractQuantities,
+} from '@trajin/domain';
+import {ConnectorDriver} from '../../../../dev/erp/connectorDriver.ts';
+import {CONTRACT_ERPS} from '../../../../dev/erp/contractErps.ts';
+import {buildContent, buildInvoicePayment, buildLine, buildPayment} from '../../../../dev/testing/builders.ts';
+import {FULL_READ} from './connector.ts';
+
+const FREE_TEXT_LINE = {productId: null, sku: null, tracksStock: false, description: 'Portes', unitPrice: '5'};
+
+// Every test runs twice. The second time, each write reaches the ERP, its response is lost, and the export starts again.
+const CASES = CONTRACT_ERPS.flatMap(erp => [false, true].map(losesResponses => ({...erp, losesResponses})));
+
+describe.each(CASES)('$name, losesResponses: $losesResponses', ({startErp, losesResponses}) => {
+  let erp, driver, customer, initialStock;
+
+  beforeAll(async () => {
+    erp = await startErp();
+    driver = new ConnectorDriver(erp, {losesResponses});
+    await driver.linkProduct();
+  });
+  beforeEach(async () => {
+    customer = await driver.exportCustomer();
+    initialStock = await driver.readStock();
+  });
+  afterAll(() => erp.server.close());
+
+  /** By default 3 × 10.00 with 10% discount and 21% VAT: 32.67. */
+  function exportSale(type, lines = [{qty: '3', discountPct: '10'}], customerId = customer.id) {
+    return driver.exportDocument(buildContent(type, {customerId, lines: lines.map(buildLine)}));
+  }
+
+  function exportConversion(sources, type) {
+    return driver.exportDocument(
+      convertDocuments(
+        sources.map(source => driver.getSource(source)),
+        type,
+      ),
+    );
+  }
+
+  function exportRectification(invoice, returnCondition, qty = '1', reason = 'returnedGoods') {
+    return driver.exportDocument(
+      createRectification(driver.getSource(invoice), {
+        reason,
+        returnCondition,
+        quantities: {[invoice.lines[0].id]: qty},
+      }),
+    );
+  }
+
+  function exportReversal(payment) {
+    return driver.exportPayment({...payment, ...getReversalFields(payment)}, payment);
+  }
+
+  async function createCredit() {
+    const invoice = await exportSale('invoice');
+    await driver.exportPayment({...buildInvoicePayment(invoice), amount: '40.00'});
+    return invoice;
+  }
+
+  function applyCredit(invoice, amount) {
+    return driver.exportPayment({
+      ...buildInvoicePayment(invoice, amount),
+      kind: 'creditApplication',
+      amount: '0.00',
+      method: null,
+    });
+  }
+
+  async function getStockChange() {
+    return subtractQuantities(await driver.readStock(), initialStock);
+  }
+
+  async function countRecords({number}) {
+    return (await erp.listDocumentNumbers()).filter(candidate => candidate === number).length;
+  }
+
+  test('creates a customer once', async () => {
+    const {rows} = await driver.connector.readCustomers(FULL_READ);
+
+    expect(rows.filter(row => row.name === customer.name)).toMatchObject([
+      {externalId: driver.externalIds.get(customer.id)},
+    ]);
+  });
+
+  test.each(['order', 'deliveryNote', 'invoice'])('creates one record for one %s', async type => {
+    expect(await countRecords(await exportSale(type))).toBe(1);
+  });
+
+  test.each([
+    ['order', '0'],
+    ['deliveryNote', '-3'],
+    ['invoice', '-3'],
+  ])('one %s of 3 units changes stock by %s', async (type, expectedChange) => {
+    await exportSale(type);
+
+    expect(await getStockChange()).toBe(expectedChange);
+  });
+
+  describe.each(['order', 'invoice'])('the total of an %s', type => {
+    test.each([
+      ['a discount', [{qty: '3', discountPct: '10'}], '32.67'],
+      ['a free-text line', [{}, FREE_TEXT_LINE], '18.15'],
+      ['free goods', [{}, {discountPct: '100', priceSource: 'freeGoods'}], '12.10'],
+      ['weighed goods and two VAT rates', [{qty: '1.25'}, {vatRate: '10'}], '26.13'],
+      ['an exempt line', [{vatRate: '0', exemptionCode: 'E1'}], '10.00'],
+      ['the surcharge', [{surchargeRate: '5.2'}, {vatRate: '10', surchargeRate: '1.4'}], '23.76'],
+    ])('is the same in the ERP with %s', async (_shape, lines, expectedTotal) => {
+      const {grossTotal, receipt} = await exportSale(type, lines);
+
+      expect([grossTotal, receipt.grossTotal]).toEqual([expectedTotal, expectedTotal]);
+    });
+  });
+
+  test('a partial delivery moves only the delivered quantity', async () => {
+    const content = convertDocuments([driver.getSource(await exportSale('order'))], 'deliveryNote');
+
+    await driver.exportDocument({...content, lines: [{...content.lines[0], qty: '2'}]});
+
+    expect(await getStockChange()).toBe('-2');
+  });
+
+  test('an order, its delivery note and their invoice move stock once', async () => {
+    const deliveryNote = await exportConversion([await exportSale('order')], 'deliveryNote');
+
+    await exportConversion([deliveryNote], 'invoice');
+
+    expect(await getStockChange()).toBe('-3');
+  });
+
+  test.each([
+    ['saleable', '0'],
+    ['damaged', '-3'],
+  ])('a delivery and its %s return change stock by %s', async (returnCondition, expectedChange) => {
+    const deliveryNote = await exportSale('deliveryNote');
+
+    const returnNote = await driver.exportDocument(createReturnNote(driver.getSource(deliveryNote), {returnCondition}));
+
+    expect([await countRecords(returnNote), await getStockChange()]).toEqual([1, expectedChange]);
+  });
+
+  test('an invoice keeps its own number and dates', async () => {
+    const invoice = await exportSale('invoice');
+
+    expect(await driver.readInvoice(invoice)).toMatchObject({
+      number: invoice.number,
+      date: '2027-01-08',
+      dueDate: '2027-01-08',
+      status: 'confirmed',
+      openTotal: '32.67',
+    });
+  });
+
+  test('a grouped invoice covers all its delivery notes', async () => {
+    const invoice = await exportConversion(
+      [await exportSale('deliveryNote'), await exportSale('deliveryNote')],
+      'invoice',
+    );
+
+    expect(await driver.readDebt(invoice)).toBe('65.34');
+  });
+
+  test('a simplified invoice needs no customer', async () => {
+    expect(await driver.readDebt(await exportSale('invoice', [{}], null))).toBe('12.10');
+  });
+
+  test('a replacing invoice leaves the debt and the stock move on the simplified invoice', async () => {
+    const simplifiedInvoice = await exportSale('invoice', [{}], null);
+
+    const replacement = await driver.exportDocument(
+      replaceSimplifiedInvoice(driver.getSource(simplifiedInvoice), customer.id),
+    );
+
+    expect(await driver.readInvoice(replacement)).toMatchObject({number: replacement.number, openTotal: '0.00'});
+    expect([await driver.readDebt(simplifiedInvoice), await getStockChange()]).toEqual(['12.10', '-1']);
+  });
+
+  test.each(['returnedGoods', 'wrongData'])(
+    'a rectifying invoice for %s reduces the debt of its original',
+    async reason => {
+      const invoice = await exportSale('invoice');
+
+      const {receipt} = await exportRectification(invoice, null, '1', reason);
+
+      expect([receipt.grossTotal, await driver.readDebt(invoice)]).toEqual(['-10.89', '21.78']);
+    },
+  );
+
+  test('a rectifying invoice returns saleable goods to stock', async () => {
+    await exportRectification(await exportSale('invoice'), 'saleable');
+
+    expect(await getStockChange()).toBe('-2');
+  });
+
+  test('cancelling an invoice returns its goods', async () => {
+    const invoice = await exportSale('invoice');
+
+    await driver.exportCancellation(invoice);
+
+    expect([(await driver.readInvoice(invoice)).status, await getStockChange()]).toEqual(['cancelled', '0']);
+  });
+
+  test('cancels the rest of a partly delivered order', async () => {
+    const order = await exportSale('order');
+    const content = convertDocuments([driver.getSource(order)], 'deliveryNote');
+    await driver.exportDocument({...content, lines: [{...content.lines[0], qty: '2'}]});
+
+    await driver.exportCancellation(order);
+
+    expect([await erp.isOrderCancelled(order.receipt.externalId), await getStockChange()]).toEqual([true, '-2']);
+  });
+
+  test.each(['cash', 'card', 'transfer', 'cheque'])('a %s payment reduces the debt', async method => {
+    const invoice = await exportSale('invoice');
+
+    await driver.exportPayment({...buildInvoicePayment(invoice, '10.00'), method});
+
+    expect(await driver.readDebt(invoice)).toBe('22.67');
+  });
+
+  test('a payment goes to each invoice as allocated', async () => {
+    const invoices = [await exportSale('invoice'), await exportSale('invoice')];
+    const allocations = [
+      ...buildInvoicePayment(invoices[0], '5.00').allocations,
+      ...buildInvoicePayment(invoices[1]).allocations,
+    ];
+
+    await driver.exportPayment(buildPayment({customerId: customer.id, amount: '37.67', allocations}));
+
+    expect([await driver.readDebt(invoices[0]), await driver.readDebt(invoices[1])]).toEqual(['27.67', '0.00']);
+  });
+
+  test('an overpayment is received whole', async () => {
+    await createCredit();
+
+    expect(await erp.sumPayments(driver.externalIds.get(customer.id))).toBe(40);
+  });
+
+  test('a credit application reduces the debt and moves no money', async () => {
+    await createCredit();
+    const invoice = await exportSale('invoice');
+
+    await applyCredit(invoice, '5.00');
+
+    expect([await driver.readDebt(invoice), await erp.sumPayments(driver.externalIds.get(customer.id))]).toEqual([
+      '27.67',
+      40,
+    ]);
+  });
+
+  test('the payment of a cancelled invoice can be applied to another', async () => {
+    const [cancelledInvoice, invoice] = [await exportSale('invoice'), await exportSale('invoice')];
+    await driver.exportPayment(buildInvoicePayment(cancelledInvoice));
+    await driver.exportCancellation(cancelledInvoice);
+
+    await applyCredit(invoice, '32.67');
+
+    expect([await driver.readDebt(invoice), (await driver.readInvoice(cancelledInvoice)).status]).toEqual([
+      '0.00',
+      'cancelled',
+    ]);
+  });
+
+  test('a refund pays credit back and leaves the invoice paid', async () => {
+    const invoice = await createCredit();
+
+    await driver.exportPayment(buildPayment({kind: 'refund', customerId: customer.id, amount: '-7.33'}));
+
+    expect([await driver.readDebt(invoice), await erp.sumPayments(driver.externalIds.get(customer.id))]).toEqual([
+      '0.00',
+      32.67,
+    ]);
+  });
+
+  test('a walk-in sale that is rectified and refunded leaves no debt', async () => {
+    const invoice = await exportSale('invoice', [{}], null);
+    await driver.exportPayment(buildInvoicePayment(invoice));
+    await exportRectification(invoice, 'saleable');
+
+    await driver.exportPayment({...buildInvoicePayment(invoice, '-12.10'), kind: 'refund'});
+
+    expect((await driver.readInvoice(invoice)).openTotal).toBe('0.00');
+  });
+
+  test('reversing a collection puts the invoice among the open ones again', async () => {
+    const invoice = await exportSale('invoice');
+
+    await exportReversal(await driver.exportPayment(buildInvoicePayment(invoice)));
+
+    const {rows} = await driver.connector.readOpenInvoices(FULL_READ);
+    expect(rows.find(row => row.number === invoice.number)).toMatchObject({openTotal: '32.67'});
+  });
+
+  test('reversing a credit application restores the debt', async () => {
+    await createCredit();
+    const invoice = await exportSale('invoice');
+
+    await exportReversal(await applyCredit(invoice, '5.00'));
+
+    expect(await driver.readDebt(invoice)).toBe('32.67');
+  });
+
+  test('reversing a refund restores the money received', async () => {
+    await createCredit();
+
+    await exportReversal(
+      await driver.exportPayment(buildPayment({kind: 'refund', customerId: customer.id, amount: '-7.33'})),
+    );
+
+    expect(await erp.sumPayments(driver.externalIds.get(customer.id))).toBe(40);
+  });
+});
