@@ -36,8 +36,6 @@ export const payments = {
     resultingBalance: 'Resulting balance',
     resultingCredit: 'Resulting credit',
     notePlaceholder: 'Cheque number, reference…',
-    recorded: 'Payment recorded',
-    recordedWithChange: 'Payment recorded. Give {{amount, amount}} in change.',
   },
   list: {
     title: 'Payments',
@@ -49,6 +47,7 @@ export const payments = {
     select: 'Choose a payment',
     selectHint: 'Its receipt appears here.',
     reversed: 'Reversed',
+    change: 'Change {{amount, amount}}',
     invoiceCount_one: '{{count}} invoice',
     invoiceCount_other: '{{count}} invoices',
   },
@@ -69,14 +68,12 @@ export const payments = {
     title: 'Reverse this entry?',
     message: 'A new entry undoes it and puts the invoices and the credit back as they were. Both stay in the history.',
     submit: 'Reverse entry',
-    recorded: 'Entry reversed',
   },
   refund: {
     title: 'Refund',
     available: 'Up to {{amount, amount}}.',
     owed: '{{amount, amount}} is owed to the buyer.',
     submit: 'Record refund',
-    recorded: 'Refund recorded',
   },
   ledger: {
     title: 'Statement',

@@ -25,7 +25,6 @@ export const settlement = {
     editCount: 'Edit count',
     unloadsVan: 'Unload the van',
     unloadsVanHint: 'Everything left goes back to the warehouse.',
-    closed: 'Day closed',
   },
   count: {
     title: 'Van count',

@@ -15,8 +15,8 @@ export const payments = {
     invoices: 'Facturas que paga',
     noInvoices: 'No hay facturas pendientes. El cobro queda como saldo a favor del cliente.',
     nothingToCollect: 'Esta factura no tiene nada pendiente de cobro.',
-    selectAll: 'Todas',
-    selectNone: 'Ninguna',
+    selectAll: 'Marcar todas',
+    selectNone: 'Desmarcar',
     resetAllocations: 'Por antigüedad',
     open: 'Pendiente {{amount, amount}}',
     due: 'Vence el {{date, date}}',
@@ -36,8 +36,6 @@ export const payments = {
     resultingBalance: 'Saldo resultante',
     resultingCredit: 'Queda a su favor',
     notePlaceholder: 'N.º de cheque, referencia…',
-    recorded: 'Cobro registrado',
-    recordedWithChange: 'Cobro registrado. Devuelve {{amount, amount}} de cambio.',
   },
   list: {
     title: 'Cobros',
@@ -49,6 +47,7 @@ export const payments = {
     select: 'Elige un cobro',
     selectHint: 'Aquí verás su recibo.',
     reversed: 'Anulado',
+    change: 'Cambio {{amount, amount}}',
     invoiceCount_one: '{{count}} factura',
     invoiceCount_other: '{{count}} facturas',
   },
@@ -70,14 +69,12 @@ export const payments = {
     message:
       'Un movimiento nuevo lo deshace y deja las facturas y el saldo a favor como estaban. Los dos quedan en el historial.',
     submit: 'Anular movimiento',
-    recorded: 'Movimiento anulado',
   },
   refund: {
     title: 'Reembolsar',
     available: 'Hasta {{amount, amount}}.',
     owed: 'Se deben {{amount, amount}} al comprador.',
     submit: 'Registrar reembolso',
-    recorded: 'Reembolso registrado',
   },
   ledger: {
     title: 'Extracto',

@@ -25,7 +25,6 @@ export const settlement = {
     editCount: 'Editar recuento',
     unloadsVan: 'Descargar la furgoneta',
     unloadsVanHint: 'Todo lo que queda vuelve al almacén.',
-    closed: 'Día cerrado',
   },
   count: {
     title: 'Recuento de la furgoneta',

@@ -2,11 +2,13 @@ import type {Customer} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, Footer, MaxTextScaleContext, type ButtonProps} from '../../components/index.ts';
+import {Button, Columns, Footer, MaxTextScaleContext, type ButtonProps} from '../../components/index.ts';
 import {MAX_TEXT_SCALE} from '../../constants/fonts.ts';
 import {SPACING} from '../../constants/spacing.ts';
 import {useSession} from '../../hooks/core/index.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
+
+const MIN_ROW_WIDTH = 320;
 
 /** Pinned, so that each action is one tap away. The document that the customer usually gets comes first. */
 export function CustomerActions({customer}: {customer: Customer}): ReactNode {
@@ -42,8 +44,10 @@ export function CustomerActions({customer}: {customer: Customer}): ReactNode {
   return (
     <Footer>
       <MaxTextScaleContext value={MAX_TEXT_SCALE.topBar}>
-        <ActionRow buttons={customer.deleted ? [paymentButton] : [saleButton, paymentButton]} />
-        {!customer.deleted && <ActionRow buttons={[...otherSaleButtons, visitButton]} />}
+        <Columns minColumnWidth={MIN_ROW_WIDTH}>
+          <ActionRow buttons={customer.deleted ? [paymentButton] : [saleButton, paymentButton]} />
+          {!customer.deleted && <ActionRow buttons={[...otherSaleButtons, visitButton]} />}
+        </Columns>
       </MaxTextScaleContext>
     </Footer>
   );

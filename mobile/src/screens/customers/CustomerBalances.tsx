@@ -1,7 +1,7 @@
-import {isNegative, isPositive, isZero} from '@trajin/domain';
+import {isNegative, isPositive} from '@trajin/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ButtonRow, Columns, KeyFigure, Notice, Section} from '../../components/index.ts';
+import {Columns, KeyFigure, Notice, Section} from '../../components/index.ts';
 import {useSession} from '../../hooks/core/index.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
@@ -14,7 +14,7 @@ export function CustomerBalances({overview}: {overview: CustomerOverview}): Reac
   const navigation = useAppNavigation();
   const {isReadOnly} = useSession();
   const [isRefunding, setIsRefunding] = useState(false);
-  const {balance, overdueTotal, creditAmount, uninvoicedTotal, openDocuments} = overview;
+  const {balance, overdueTotal, creditAmount, openDocuments} = overview;
   const {id: customerId, creditLimit} = overview.customer;
   const limitCaption = creditLimit === null ? undefined : t('detail.limit', {limit: creditLimit});
   return (
@@ -24,46 +24,24 @@ export function CustomerBalances({overview}: {overview: CustomerOverview}): Reac
           label={t('detail.balance')}
           value={formatAmount(balance)}
           caption={isNegative(balance) ? t('detail.inCredit') : limitCaption}
+          onPress={() => navigation.navigate('CustomerLedger', {customerId})}
         />
         <KeyFigure
           label={t('detail.overdue')}
           value={formatAmount(overdueTotal)}
           valueColor={isPositive(overdueTotal) ? 'error' : 'secondaryText'}
         />
-        {!isZero(creditAmount) && (
-          <KeyFigure
-            label={t('detail.credit')}
-            value={formatAmount(creditAmount)}
-            valueColor={isPositive(creditAmount) ? 'success' : 'error'}
-          />
-        )}
-        {!isZero(uninvoicedTotal) && <KeyFigure label={t('detail.uninvoiced')} value={formatAmount(uninvoicedTotal)} />}
       </Columns>
-      <ButtonRow>
-        <Button
-          variant="text"
-          icon="book-open-outline"
-          label={t('detail.statement')}
-          onPress={() => navigation.navigate('CustomerLedger', {customerId})}
+      {isPositive(creditAmount) && (
+        <Notice
+          tone="success"
+          icon="wallet-outline"
+          message={t('detail.credit', {amount: creditAmount})}
+          action={{label: t('detail.refund'), disabled: isReadOnly, onPress: () => setIsRefunding(true)}}
         />
-        <Button
-          variant="text"
-          icon="file-document-multiple-outline"
-          label={t('detail.allDocuments')}
-          onPress={() => navigation.push('DocumentList', {customerId})}
-        />
-        {isPositive(creditAmount) && (
-          <Button
-            variant="text"
-            icon="cash-refund"
-            label={t('detail.refund')}
-            disabled={isReadOnly}
-            onPress={() => setIsRefunding(true)}
-          />
-        )}
-      </ButtonRow>
+      )}
       {openDocuments.length === 0 && !isPositive(balance) && (
-        <Notice tone="success" message={t('detail.nothingOpen')} />
+        <Notice tone="neutral" icon="check-circle-outline" message={t('detail.nothingOpen')} />
       )}
       {isRefunding && (
         <RefundDialog

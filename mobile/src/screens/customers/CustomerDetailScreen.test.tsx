@@ -73,7 +73,7 @@ test('only the invoices past their due date are overdue', async () => {
 
 test.each([
   ['order', 'Orders to deliver'],
-  ['deliveryNote', 'Delivery notes to invoice'],
+  ['deliveryNote', 'To invoice: €12.10'],
 ])('lists an open %s under "%s"', async (type, heading) => {
   const customer = await addCustomer(device);
   await confirmSale(device, {type, customer, product: await addProduct(device)});
@@ -102,7 +102,7 @@ test('refunds the credit', async () => {
   await addCashCredit(device, customer, '7.33');
   await renderDetail(customer);
 
-  await userEvent.press(await screen.findByRole('button', {name: 'Refund credit'}));
+  await userEvent.press(await screen.findByRole('button', {name: 'Refund'}));
   await userEvent.press(await screen.findByRole('button', {name: 'Record refund'}));
 
   expect(await screen.findByLabelText('Balance: €0.00')).toBeVisible();

@@ -104,7 +104,7 @@ function CustomerRow({entry: {customer, balance, overdueTotal}, ...rowProps}: Cu
       title={getDisplayName(customer)}
       amount={isZero(balance) ? undefined : formatAmount(balance)}
       amountColor={isNegative(balance) ? 'success' : undefined}
-      details={[customer.code, customer.tradeName && customer.name, customer.taxId]}
+      details={[customer.code, customer.tradeName ? customer.name : customer.taxId]}
       badge={isPositive(overdueTotal) ? {label: t('detail.overdue'), tone: 'error'} : undefined}
     />
   );

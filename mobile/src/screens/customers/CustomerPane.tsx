@@ -1,10 +1,12 @@
 import type {DocumentType} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ListRow, Notice, QueryState, ScrollBody} from '../../components/index.ts';
+import {View} from 'react-native';
+import {Columns, ListRow, Notice, QueryState, ScrollBody, SectionHeading} from '../../components/index.ts';
 import type {CustomerDocument, CustomerVisit} from '../../database/repositories/customerAccounts.ts';
 import {useCustomerOverview} from '../../hooks/customers/useCustomers.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
+import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
 import type {CustomerOverview} from '../../services/customers/customerOverview.ts';
 import {CustomerActions} from './CustomerActions.tsx';
 import {CustomerBalances} from './CustomerBalances.tsx';
@@ -12,6 +14,8 @@ import {CustomerDetails} from './CustomerDetails.tsx';
 import {CustomerDocumentRow} from './CustomerDocumentRow.tsx';
 import {CustomerHeader} from './CustomerHeader.tsx';
 import {RowSection} from './RowSection.tsx';
+
+const MIN_COLUMN_WIDTH = 420;
 
 interface CustomerPaneProps {
   customerId: string;
@@ -31,9 +35,16 @@ export function CustomerPane({customerId, hasTitle = false}: CustomerPaneProps):
             {overview.customer.notes !== null && (
               <Notice isBanner tone="warning" icon="note-text-outline" message={overview.customer.notes} />
             )}
-            <CustomerBalances overview={overview} />
-            <CustomerHistory overview={overview} />
-            <CustomerDetails overview={overview} />
+            <Columns minColumnWidth={MIN_COLUMN_WIDTH}>
+              <View>
+                <CustomerBalances overview={overview} />
+                <OpenDocuments overview={overview} />
+              </View>
+              <View>
+                <CustomerHistory overview={overview} />
+                <CustomerDetails overview={overview} />
+              </View>
+            </Columns>
           </ScrollBody>
           <CustomerActions customer={overview.customer} />
         </>
@@ -42,28 +53,50 @@ export function CustomerPane({customerId, hasTitle = false}: CustomerPaneProps):
   );
 }
 
-function CustomerHistory({overview: {openDocuments, recentOrders, visits}}: {overview: CustomerOverview}): ReactNode {
+function OpenDocuments({overview: {openDocuments, uninvoicedTotal}}: {overview: CustomerOverview}): ReactNode {
   const {t} = useTranslation('customers');
-  const listOpen = (type: DocumentType): CustomerDocument[] => openDocuments.filter(document => document.type === type);
+  const listByType = (type: DocumentType): CustomerDocument[] =>
+    openDocuments.filter(document => document.type === type);
   return (
     <>
       <RowSection
         icon="file-document-outline"
         title={t('detail.openInvoices')}
-        rows={listOpen('invoice')}
+        rows={listByType('invoice')}
         RowComponent={CustomerDocumentRow}
       />
       <RowSection
         icon="clipboard-text-clock-outline"
         title={t('detail.openOrders')}
-        rows={listOpen('order')}
+        rows={listByType('order')}
         RowComponent={CustomerDocumentRow}
       />
       <RowSection
         icon="truck-delivery-outline"
-        title={t('detail.openDeliveryNotes')}
-        rows={listOpen('deliveryNote')}
+        title={t('detail.openDeliveryNotes', {amount: uninvoicedTotal})}
+        rows={listByType('deliveryNote')}
         RowComponent={CustomerDocumentRow}
+      />
+    </>
+  );
+}
+
+function CustomerHistory({overview: {customer, recentOrders, visits}}: {overview: CustomerOverview}): ReactNode {
+  const {t} = useTranslation('customers');
+  const navigation = useAppNavigation();
+  const customerId = customer.id;
+  return (
+    <>
+      <SectionHeading icon="book-open-outline" title={t('detail.history')} />
+      <ListRow
+        title={t('detail.statement')}
+        hasChevron
+        onPress={() => navigation.navigate('CustomerLedger', {customerId})}
+      />
+      <ListRow
+        title={t('detail.allDocuments')}
+        hasChevron
+        onPress={() => navigation.push('DocumentList', {customerId})}
       />
       <RowSection
         icon="history"

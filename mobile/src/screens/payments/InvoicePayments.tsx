@@ -26,6 +26,7 @@ export function InvoicePayments({invoice}: {invoice: Pick<SalesDocument, 'id' | 
               details={[
                 formatDate(payment.date),
                 payment.method && t(`common:paymentMethods.${payment.method}`),
+                isPositive(payment.changeAmount) && t('list.change', {amount: payment.changeAmount}),
                 payment.userName,
               ]}
             />

@@ -9,7 +9,6 @@ import {
   SegmentedChoice,
   TextField,
   useForm,
-  useSnackbar,
 } from '../../components/index.ts';
 import {useRefundCredit} from '../../hooks/payments/usePayments.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
@@ -25,7 +24,6 @@ interface RefundDialogProps {
 export function RefundDialog({recipient, refundableAmount, onDismiss}: RefundDialogProps): ReactNode {
   const {t} = useTranslation('payments');
   const {formatDecimalInput} = useFormat();
-  const {showMessage} = useSnackbar();
   const methodOptions = useMethodOptions();
   const refundMutation = useRefundCredit();
   const method = (isCashAllowed(refundableAmount) ? 'cash' : 'transfer') as PaymentMethod;
@@ -36,7 +34,6 @@ export function RefundDialog({recipient, refundableAmount, onDismiss}: RefundDia
     async onSubmit(input) {
       await refundMutation.mutateAsync({...recipient, ...input});
       onDismiss();
-      showMessage(t('refund.recorded'));
     },
   });
   return (

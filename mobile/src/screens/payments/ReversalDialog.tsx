@@ -1,12 +1,11 @@
 import {reversalInputSchema} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FormDialog, parseText, Text, TextField, useForm, useSnackbar} from '../../components/index.ts';
+import {FormDialog, parseText, Text, TextField, useForm} from '../../components/index.ts';
 import {useReversePayment} from '../../hooks/payments/usePayments.ts';
 
 export function ReversalDialog({paymentId, onDismiss}: {paymentId: string; onDismiss(): void}): ReactNode {
   const {t} = useTranslation('payments');
-  const {showMessage} = useSnackbar();
   const reverseMutation = useReversePayment();
   const form = useForm({
     initialValues: {note: ''},
@@ -15,7 +14,6 @@ export function ReversalDialog({paymentId, onDismiss}: {paymentId: string; onDis
     async onSubmit({note}) {
       await reverseMutation.mutateAsync({paymentId, note});
       onDismiss();
-      showMessage(t('reversal.recorded'));
     },
   });
   return (

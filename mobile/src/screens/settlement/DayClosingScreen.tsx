@@ -24,7 +24,6 @@ import {
   SwitchRow,
   TextField,
   useForm,
-  useSnackbar,
   type Form,
 } from '../../components/index.ts';
 import {useCloseDay, useDaySummary} from '../../hooks/settlement/useSettlements.ts';
@@ -58,7 +57,6 @@ function ClosingForm({day}: {day: DaySummary}): ReactNode {
   const {t} = useTranslation(['settlement', 'common']);
   const {formatDateTime} = useFormat();
   const navigation = useAppNavigation();
-  const {showMessage} = useSnackbar();
   const closeMutation = useCloseDay();
   const takings = useMemo(() => calculateTakings(day.payments), [day.payments]);
   const initialValues: ClosingValues = {
@@ -80,7 +78,6 @@ function ClosingForm({day}: {day: DaySummary}): ReactNode {
     }),
     async onSubmit(input) {
       const settlement = await closeMutation.mutateAsync(input);
-      showMessage(t('closing.closed'));
       navigation.replace('SettlementDetail', {settlementId: settlement.id});
     },
   });

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {
   ContextRow,
   DetailRow,
@@ -10,6 +11,7 @@ import {
   Section,
   SectionHeading,
 } from '../../components/index.ts';
+import {FORM_MAX_WIDTH} from '../../constants/spacing.ts';
 import {usePaymentList} from '../../hooks/payments/usePayments.ts';
 import {useSettlement, type SettlementWithUser} from '../../hooks/settlement/useSettlements.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
@@ -38,13 +40,15 @@ function SettlementReport({settlement}: {settlement: SettlementWithUser}): React
         label={t('seller')}
         value={`${settlement.userName}, ${formatDateTime(settlement.at)}`}
       />
-      <PagedList
-        query={paymentQuery}
-        header={<SettlementFigures settlement={settlement} />}
-        getKey={payment => payment.id}
-        renderRow={payment => <PaymentRow payment={payment} />}
-        empty={{icon: 'cash-multiple', title: t('detail.noPayments')}}
-      />
+      <View style={styles.column}>
+        <PagedList
+          query={paymentQuery}
+          header={<SettlementFigures settlement={settlement} />}
+          getKey={payment => payment.id}
+          renderRow={payment => <PaymentRow payment={payment} />}
+          empty={{icon: 'cash-multiple', title: t('detail.noPayments')}}
+        />
+      </View>
       <Footer>
         <PrintButtons target={{kind: 'settlement', id: settlement.id}} />
       </Footer>
@@ -74,3 +78,7 @@ function SettlementFigures({settlement}: {settlement: SettlementWithUser}): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  column: {flex: 1, width: '100%', maxWidth: FORM_MAX_WIDTH, alignSelf: 'center'},
+});

@@ -47,7 +47,6 @@ function CustomerForm({initialCustomer, isNew}: {initialCustomer: EditedCustomer
 
   const form = useCustomerForm(customer, isNew, async input => {
     await saveMutation.mutateAsync({...customer, ...input});
-    showMessage(t('form.saved'));
     if (!isNew || getPreviousScreen() !== 'CustomerList') {
       navigation.goBack();
     } else if (isTwoPane) {

@@ -1,8 +1,10 @@
 import {isNegative, isPositive, isZero, negateAmount, type PaymentPlan} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {
   Button,
+  Columns,
   ContextRow,
   DetailRow,
   Footer,
@@ -13,7 +15,6 @@ import {
   Section,
   TextField,
   useDiscardGuard,
-  useSnackbar,
 } from '../../../components/index.ts';
 import {usePayer, useRecordPayment, type Payer} from '../../../hooks/payments/usePayments.ts';
 import {useFormat} from '../../../i18n/useFormat.ts';
@@ -22,6 +23,8 @@ import {useAppNavigation} from '../../../navigation/useAppNavigation.ts';
 import {AllocationList} from './AllocationList.tsx';
 import {AmountFields} from './AmountFields.tsx';
 import {usePaymentForm} from './usePaymentForm.ts';
+
+const MIN_COLUMN_WIDTH = 420;
 
 export function PaymentEntryScreen({route}: ScreenProps<'PaymentEntry'>): ReactNode {
   const {t} = useTranslation('payments');
@@ -38,12 +41,10 @@ export function PaymentEntryScreen({route}: ScreenProps<'PaymentEntry'>): ReactN
 function PaymentForm({payer, invoiceId}: {payer: Payer; invoiceId: string | undefined}): ReactNode {
   const {t} = useTranslation(['payments', 'common']);
   const navigation = useAppNavigation();
-  const {showMessage} = useSnackbar();
   const recordMutation = useRecordPayment();
 
   const form = usePaymentForm(payer, invoiceId, async input => {
-    const {id: paymentId, changeAmount} = await recordMutation.mutateAsync(input);
-    showMessage(isPositive(changeAmount) ? t('entry.recordedWithChange', {amount: changeAmount}) : t('entry.recorded'));
+    const {id: paymentId} = await recordMutation.mutateAsync(input);
     if (invoiceId) {
       navigation.goBack();
     } else {
@@ -60,12 +61,20 @@ function PaymentForm({payer, invoiceId}: {payer: Payer; invoiceId: string | unde
         label={t('fields.customer')}
         value={payer.customerName ?? t('common:walkInCustomer')}
       />
-      <ScrollBody isNarrow>
-        <AmountFields form={form} payer={payer} />
-        <AllocationList form={form} payer={payer} />
-        <Section>
-          <TextField label={t('fields.note')} placeholder={t('entry.notePlaceholder')} {...form.bindField('note')} />
-        </Section>
+      <ScrollBody>
+        <Columns minColumnWidth={MIN_COLUMN_WIDTH}>
+          <AmountFields form={form} payer={payer} />
+          <View>
+            <AllocationList form={form} payer={payer} />
+            <Section>
+              <TextField
+                label={t('fields.note')}
+                placeholder={t('entry.notePlaceholder')}
+                {...form.bindField('note')}
+              />
+            </Section>
+          </View>
+        </Columns>
       </ScrollBody>
       <Footer>
         {form.errorMessage ? <Notice tone="error" message={form.errorMessage} /> : <PaymentOutcome plan={form.plan} />}
