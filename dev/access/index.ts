@@ -1,5 +1,6 @@
 import type {AccessCase} from './accessCase.ts';
 import {COMPANY_ACCESS_CASES} from './companies.ts';
+import {DOCUMENT_ACCESS_CASES} from './documents.ts';
 import {IMPORT_ACCESS_CASES} from './imports.ts';
 import {OPERATION_ACCESS_CASES} from './operation.ts';
 import {SYNC_ACCESS_CASES} from './sync.ts';
@@ -11,6 +12,7 @@ export const ACCESS_CASES: AccessCase[] = [
   ...COMPANY_ACCESS_CASES,
   ...TEAM_ACCESS_CASES,
   ...SYNC_ACCESS_CASES,
+  ...DOCUMENT_ACCESS_CASES,
   ...VERIFACTU_ACCESS_CASES,
   ...IMPORT_ACCESS_CASES,
 ];

@@ -1,5 +1,6 @@
 import type {AuthContext} from './auth/context.ts';
 import {COMPANY_ROUTES} from './companies/routes.ts';
+import {DOCUMENT_ROUTES} from './documents/routes.ts';
 import type {ErpContext} from './erp/context.ts';
 import {ERP_ROUTES} from './erp/routes.ts';
 import {GEOCODING_ROUTES} from './geocoding/routes.ts';
@@ -33,6 +34,7 @@ export const ROUTES: Route<AppDependencies>[] = [
   ...TEAM_ROUTES,
   ...GEOCODING_ROUTES,
   ...SYNC_ROUTES,
+  ...DOCUMENT_ROUTES,
   ...VERIFACTU_ROUTES,
   ...ERP_ROUTES,
   ...IMPORT_ROUTES,
