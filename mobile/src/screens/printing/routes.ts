@@ -1,8 +1,14 @@
 import type {ScreenTable} from '../../navigation/types.ts';
+import type {PrintTarget} from '../../services/printouts/printout.ts';
+import {PdfPreviewScreen} from './PdfPreviewScreen.tsx';
+import {PrinterSettingsScreen} from './PrinterSettingsScreen.tsx';
 
 export type PrintingParams = {
-  PdfPreview: {kind: 'document' | 'payment' | 'statement' | 'settlement'; id: string};
+  PdfPreview: PrintTarget;
   PrinterSettings: undefined;
 };
 
-export const PRINTING_SCREENS: ScreenTable<keyof PrintingParams> = {};
+export const PRINTING_SCREENS: ScreenTable<keyof PrintingParams> = {
+  PdfPreview: PdfPreviewScreen,
+  PrinterSettings: PrinterSettingsScreen,
+};

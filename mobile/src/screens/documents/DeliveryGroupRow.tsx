@@ -1,0 +1,44 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, ListRow, Text} from '../../components/index.ts';
+import type {DeliveryGroup} from '../../database/repositories/monthlyDeliveries.ts';
+import {translateError} from '../../i18n/translateError.ts';
+import {useFormat} from '../../i18n/useFormat.ts';
+import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
+
+export interface DeliveryGroupRowProps {
+  group: DeliveryGroup;
+  /** Why the last attempt failed. With one, the row opens the customer's form instead of its documents. */
+  error: unknown;
+  canInvoice: boolean;
+  onInvoice(): void;
+}
+
+export function DeliveryGroupRow({group, error, canInvoice, onInvoice}: DeliveryGroupRowProps): ReactNode {
+  const {t} = useTranslation('documents');
+  const {formatAmount} = useFormat();
+  const navigation = useAppNavigation();
+  const {customerId, customerName, deliveryNoteIds, openTotal} = group;
+  return (
+    <ListRow
+      title={customerName}
+      amount={formatAmount(openTotal)}
+      details={[t('grouping.deliveryNoteCount', {count: deliveryNoteIds.length})]}
+      onPress={() => navigation.push(error ? 'CustomerForm' : 'DocumentList', {customerId})}
+      trailing={
+        <Button
+          variant="text"
+          label={t('grouping.invoice')}
+          accessibilityLabel={t('grouping.invoiceCustomer', {customerName})}
+          disabled={!canInvoice}
+          onPress={onInvoice}
+        />
+      }>
+      {error ? (
+        <Text variant="label" color="error">
+          {translateError(error)}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+}

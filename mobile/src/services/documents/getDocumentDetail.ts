@@ -1,0 +1,72 @@
+import {
+  canCancelDocument,
+  canRectifyInvoice,
+  canReplaceInvoice,
+  canReturnGoods,
+  canUseAsSource,
+  getCancellationId,
+  isInvoiceCancellable,
+  listConversionTargets,
+  type Cancellation,
+  type DocumentSummary,
+  type DocumentType,
+  type DocumentWithState,
+  type StoredInvoiceRecord,
+  type User,
+} from '@trajin/domain';
+import type {ServiceContext} from '../serviceContext.ts';
+import {downloadMissingDocument} from './downloadDocument.ts';
+
+interface AllowedActions {
+  conversionTargets: DocumentType[];
+  canCollect: boolean;
+  canRectify: boolean;
+  canReturn: boolean;
+  canReplace: boolean;
+  canCancel: boolean;
+}
+
+export interface DocumentDetail extends DocumentWithState {
+  records: StoredInvoiceRecord[];
+  cancellation: Cancellation | null;
+  derivedDocuments: DocumentSummary[];
+  authorName: string | null;
+  awaitsMonthlyInvoice: boolean;
+  actions: AllowedActions;
+}
+
+export async function getDocumentDetail(context: ServiceContext, documentId: string): Promise<DocumentDetail> {
+  await downloadMissingDocument(context, documentId);
+  const {documents, documentLists, records, rows} = context.database.repositories;
+  const {document, state} = await documents.getById(documentId);
+  const customer = await rows.findById('customers', document.customerId);
+  const author = await rows.findById('users', document.userId);
+  const awaitsMonthlyInvoice =
+    document.type === 'deliveryNote' && state.isOpen && customer?.invoicingMode === 'monthly';
+  return {
+    document,
+    state,
+    records: await records.listByInvoice(documentId),
+    cancellation: await rows.findById('cancellations', getCancellationId(documentId)),
+    derivedDocuments: await documentLists.listDerivedDocuments(documentId),
+    authorName: author?.name ?? null,
+    awaitsMonthlyInvoice,
+    actions: getAllowedActions(await rows.getById('users', context.userId), {document, state}, awaitsMonthlyInvoice),
+  };
+}
+
+function getAllowedActions(user: User, source: DocumentWithState, awaitsMonthlyInvoice: boolean): AllowedActions {
+  const {document, state} = source;
+  const canUse = canUseAsSource(user, document);
+  // A seller who invoiced it offline would race the admin's monthly invoicing.
+  const canConvert = canUse && (user.role === 'admin' || !awaitsMonthlyInvoice);
+  const isCancellable = document.type === 'invoice' ? isInvoiceCancellable(source) : state.isOpen;
+  return {
+    conversionTargets: canConvert ? listConversionTargets(source) : [],
+    canCollect: document.type === 'invoice' && state.isOpen,
+    canRectify: canUse && canRectifyInvoice(source),
+    canReturn: canUse && canReturnGoods(source),
+    canReplace: canUse && canReplaceInvoice(source),
+    canCancel: isCancellable && canCancelDocument(user, document),
+  };
+}
