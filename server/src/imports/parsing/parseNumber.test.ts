@@ -12,6 +12,7 @@ test.each([
   [',5', '0.5'],
   ['−3', '-3'],
   ['9,5E-01', '0.95'],
+  ['1.125E+01', '11.25'],
 ])('reads %s as %s', (text, expected) => {
   expect(listNumberInterpretations(text, null)).toEqual([expected]);
 });

@@ -23,9 +23,13 @@ export function listNumberInterpretations(text: string, decimalSeparator: Decima
 
 function parseNumber(text: string, decimalSeparator: DecimalSeparator): string | null {
   const match = NUMBER_PATTERNS[decimalSeparator].exec(text);
-  if (!match || !/^[^E]*\d/.test(text)) {
+  if (!match || !/\d/.test(text)) {
     return null;
   }
   const [, sign, integerPart, fraction = '0', exponent = ''] = match;
+  // Scientific notation has one digit before the separator.
+  if (exponent !== '' && integerPart.length !== 1) {
+    return null;
+  }
   return normalizeDecimal(`${sign}${integerPart.replace(/\D/g, '')}.${fraction}${exponent}`);
 }
