@@ -1,8 +1,8 @@
 export const imports = {
   title: 'Importar',
-  newImport: 'Nueva importación',
-  latestImport: 'Última importación',
-  earlierImports: 'Importaciones anteriores',
+  newImport: 'Nuevo archivo',
+  latestImport: 'Último archivo',
+  earlierImports: 'Archivos anteriores',
   introduction:
     'Elige un archivo Excel (.xlsx) o CSV de hasta 100.000 filas y 20 MB. Lo revisarás antes de que cambie nada. Empieza por los productos.',
   kinds: {products: 'Productos', prices: 'Tarifas', customers: 'Clientes', stock: 'Stock inicial'},
