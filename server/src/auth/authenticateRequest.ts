@@ -21,7 +21,8 @@ const TOKEN_OWNER_SQL = `
   SELECT grants.account_id AS "accountId", grants.id AS "grantId", users.company_id AS "companyId", users.role,
     users.active IS FALSE AS "isDeactivated",
     installations.revoked_at IS NOT NULL AS "isInstallationRevoked",
-    (installations.id = ANY (grants.installation_ids)) IS TRUE AS "isInstallationBound"
+    (installations.id = ANY (grants.installation_ids) AND installations.environment = $environment) IS TRUE
+      AS "isInstallationBound"
   FROM oidc_payloads AS tokens
   JOIN grants ON grants.id = tokens.grant_id
   LEFT JOIN users ON users.id = grants.account_id
@@ -75,12 +76,12 @@ function getBearerToken(request: Request): string {
 }
 
 function findTokenOwner(
-  {database}: ServerContext,
+  {database, environment}: ServerContext,
   token: string,
   installationId: string | null,
 ): Promise<TokenOwner | null> {
   return database.sequelize.query<TokenOwner>(TOKEN_OWNER_SQL, {
-    bind: {tokenHash: hashToken(token), installationId},
+    bind: {tokenHash: hashToken(token), installationId, environment},
     type: QueryTypes.SELECT,
     plain: true,
   });

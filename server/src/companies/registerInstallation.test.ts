@@ -82,6 +82,12 @@ test('answers 409 until the sign-in has registered the installation', async () =
   expect([status, body.code]).toEqual([409, 'installationUnknown']);
 });
 
+test('answers 409 to an installation of the other environment', async () => {
+  await server.context.database.installations.update({environment: 'production'}, {where: {id: admin.installation.id}});
+
+  expect((await admin.sendRequest('get', '/sync/pull')).status).toBe(409);
+});
+
 test('answers 401 to a valid token that names a revoked installation', async () => {
   const {id} = await createRevokedInstallation();
 

@@ -108,7 +108,7 @@ export const team = {
       },
       quarantinedItem: {
         title: 'Entry held for review',
-        summary: 'An entry ({{label}}) did not pass the server’s checks.',
+        summary: '{{entityName}}: it did not pass the server’s checks.',
         advice:
           'It is stored, but does not count in balances or stock. Check it with its author, who can retry it from Sync once the cause is fixed.',
       },

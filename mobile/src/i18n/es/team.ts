@@ -109,7 +109,7 @@ export const team = {
       },
       quarantinedItem: {
         title: 'Operación retenida',
-        summary: 'Una operación ({{label}}) no ha superado las comprobaciones del servidor.',
+        summary: '{{entityName}}: no ha superado las comprobaciones del servidor.',
         advice:
           'Está guardada, pero no cuenta en saldos ni existencias. Revísala con su autor, que puede reintentarla desde Sincronización cuando se corrija la causa.',
       },

@@ -1,9 +1,9 @@
 import {REQUIRABLE_CUSTOMER_FIELDS, salesSettingsSchema, type RequirableCustomerField} from '@trajin/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {
   CheckboxRow,
-  Columns,
   FormBody,
   NumberField,
   parseDecimal,
@@ -88,7 +88,7 @@ export function SalesSettingsScreen({navigation}: ScreenProps<'SalesSettings'>):
             <Text variant="caption" color="secondaryText">
               {t('sales.requiredHint')}
             </Text>
-            <Columns>
+            <View>
               {REQUIRABLE_CUSTOMER_FIELDS.map(field => (
                 <CheckboxRow
                   key={field}
@@ -97,7 +97,7 @@ export function SalesSettingsScreen({navigation}: ScreenProps<'SalesSettings'>):
                   onChange={isRequired => setFieldRequired(field, isRequired)}
                 />
               ))}
-            </Columns>
+            </View>
           </Section>
         </FormBody>
       </AdminOnly>

@@ -61,10 +61,8 @@ describe('company settings', () => {
   test('locks VERI*FACTU after a production record', async () => {
     const {localState, rows} = device.repositories;
     const registration = await localState.getValue('registration');
-    await localState.saveValue('registration', {
-      ...registration,
-      installation: {...registration.installation, environment: 'production'},
-    });
+    const installation = {...registration.installation, environment: 'production'};
+    await localState.setValues({registration: {...registration, installation}});
     await rows.upsertRows('invoiceRecords', [
       {...buildInvoiceRecord(buildInvoice()), submitStatus: 'accepted', attempts: 1, version: 1},
     ]);

@@ -72,7 +72,7 @@ export function AlertDetail({alertId, onResolve}: AlertDetailProps): ReactNode {
 }
 
 function AlertExplanation({alert}: {alert: Alert}): ReactNode {
-  const {t} = useTranslation('team');
+  const {t} = useTranslation(['team', 'sync']);
   const {formatDateTime} = useFormat();
   const navigation = useAppNavigation();
   const subjectLink = getSubjectLink(alert);

@@ -20,7 +20,7 @@ import {AlertDetail} from './AlertDetailScreen.tsx';
 const STATUSES = ['open', 'resolved'] as const;
 
 export function AlertsScreen({navigation}: ScreenProps<'Alerts'>): ReactNode {
-  const {t} = useTranslation('team');
+  const {t} = useTranslation(['team', 'sync']);
   const {formatDateTime} = useFormat();
   const {isTwoPane} = useLayout();
   const [status, setStatus] = useState<(typeof STATUSES)[number]>('open');

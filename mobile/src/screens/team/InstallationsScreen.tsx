@@ -30,12 +30,12 @@ export function InstallationsScreen(): ReactNode {
         <QueryState query={query}>
           {installations => (
             <ScrollBody isNarrow>
-              <Section>
-                <Notice message={t('installations.introduction')} />
-              </Section>
               {installations.map(installation => (
                 <InstallationRow key={installation.id} installation={installation} />
               ))}
+              <Section>
+                <Notice message={t('installations.introduction')} />
+              </Section>
             </ScrollBody>
           )}
         </QueryState>

@@ -1,12 +1,13 @@
-import type {Alert} from '@trajin/domain';
+import type {Alert, SyncEntity} from '@trajin/domain';
 import type {TFunction} from 'i18next';
 import type {ScreenName, StackParams} from '../../navigation/types.ts';
 
 type SubjectLink = {[Name in ScreenName]: [Name, StackParams[Name]]}[
   'ProductDetail' | 'CustomerDetail' | 'DocumentDetail' | 'Installations' | 'VerifactuSettings'];
 
-export function getAlertSummary(t: TFunction<'team'>, {kind, details}: Alert): string {
-  return t(`alerts.kinds.${kind}.summary`, {replace: details});
+export function getAlertSummary(t: TFunction<['team', 'sync']>, {kind, details}: Alert): string {
+  const entityName = details.entity && t(`sync:entities.${details.entity as SyncEntity}`);
+  return t(`alerts.kinds.${kind}.summary`, {replace: {...details, entityName}});
 }
 
 /** Returns the screen and params that show what `alert` is about. A quarantined item has no screen. */
