@@ -1,5 +1,6 @@
 import {convertDocuments, createRectification} from '@trajin/domain';
 import {postSyncItems} from '../../../mobile/src/api/syncApi.ts';
+import {cancelInvoice} from '../../../mobile/src/services/verifactu/cancelInvoice.ts';
 import {confirmDocument} from '../../../mobile/src/services/documents/confirmDocument.ts';
 import {
   addCustomer,
@@ -194,6 +195,19 @@ describe.each([
 
     expect(await listRows('documents')).toHaveLength(3);
     expect(await listRows('alerts')).toMatchObject([{kind: 'duplicateConversion', subjectId: order.id}]);
+  });
+
+  test('opens a delivery note again when its invoice is cancelled', async () => {
+    const {device, customer, product, listRows} = await setUpCatalog();
+    const deliveryNote = await confirmSale(device, {type: 'deliveryNote', customer, product});
+    const source = await device.repositories.documents.getById(deliveryNote.id);
+    const invoice = await confirmDocument(device.context, convertDocuments([source], 'invoice'));
+    await device.syncNow();
+
+    await cancelInvoice(device.context, {invoiceId: invoice.id, note: 'Duplicada'});
+    await device.syncNow();
+
+    expect((await listRows('documentStates')).filter(state => state.isOpen)).toMatchObject([{id: deliveryNote.id}]);
   });
 
   test('restores a deleted customer that a sale refers to', async () => {

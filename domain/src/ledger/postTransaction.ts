@@ -3,7 +3,13 @@ import {DomainError} from '../errors.ts';
 import type {DocumentWithState} from '../schemas/document.ts';
 import type {BusinessTransaction} from '../sync/items.ts';
 import {applyDocumentEffect, createInitialState, getExcessAllocation} from './documentState.ts';
-import {createCreditEffects, getCancellationEffects, getDocumentEffects, getPaymentEffects, type Effects} from './effects.ts';
+import {
+  createCreditEffects,
+  getCancellationEffects,
+  getDocumentEffects,
+  getPaymentEffects,
+  type Effects,
+} from './effects.ts';
 import {listOperationMoves} from './stockMoves.ts';
 
 type DocumentsById = Map<string, DocumentWithState>;
@@ -16,25 +22,37 @@ export interface Posting extends Effects {
 /**
  * Works out what `transaction` does to stock, document states and customer credit.
  * The device and the server both post with this function, which is why they agree to the cent.
+ * An effect on a document outside `referencedDocuments` is left out: it is older than the device's history, and the
+ * server's posting sends it.
  */
-export function postTransaction(transaction: BusinessTransaction, referencedDocuments: readonly DocumentWithState[]): Posting {
+export function postTransaction(
+  transaction: BusinessTransaction,
+  referencedDocuments: readonly DocumentWithState[],
+): Posting {
   const documents: DocumentsById = new Map(referencedDocuments.map(entry => [entry.document.id, entry]));
   if (transaction.document) {
-    documents.set(transaction.document.id, {document: transaction.document, state: createInitialState(transaction.document)});
+    documents.set(transaction.document.id, {
+      document: transaction.document,
+      state: createInitialState(transaction.document),
+    });
   }
 
   const effects = getDirectEffects(transaction, documents);
-  for (const effect of effects.documentEffects) {
+  const documentEffects = effects.documentEffects.filter(effect => documents.has(effect.documentId));
+  for (const effect of documentEffects) {
     const previous = getDocument(documents, effect.documentId);
     const state = applyDocumentEffect(previous, effect);
     const addedExcess = subtractAmounts(getExcessAllocation(state), getExcessAllocation(previous.state));
     effects.creditEffects.push(...createCreditEffects(state.customerId, addedExcess));
     documents.set(effect.documentId, {document: previous.document, state});
   }
-  return {...effects, updatedDocuments: [...documents.values()]};
+  return {...effects, documentEffects, updatedDocuments: [...documents.values()]};
 }
 
-function getDirectEffects({document, payment, cancellation, stockOperations = []}: BusinessTransaction, documents: DocumentsById): Effects {
+function getDirectEffects(
+  {document, payment, cancellation, stockOperations = []}: BusinessTransaction,
+  documents: DocumentsById,
+): Effects {
   if (document) {
     return getDocumentEffects(document);
   }

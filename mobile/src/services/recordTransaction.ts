@@ -1,5 +1,5 @@
 import {
-  listReferencedDocumentIds,
+  listAffectedDocumentIds,
   listTransactionRows,
   parseChange,
   postTransaction,
@@ -19,7 +19,10 @@ export async function recordTransaction(
   const {repositories} = write;
   const change = parseChange({entity, payload}) as TransactionChange;
   const rows = listTransactionRows(change.payload);
-  const referencedDocuments = await repositories.documents.getByIds(listReferencedDocumentIds(change.payload));
+  const cancelledDocument = await repositories.rows.findById('documents', payload.cancellation?.documentId ?? null);
+  const referencedDocuments = await repositories.documents.findByIds(
+    listAffectedDocumentIds(change.payload, cancelledDocument),
+  );
   const posting = postTransaction(change.payload, referencedDocuments);
 
   for (const {table, row} of rows) {

@@ -4,6 +4,7 @@ import {
   getDisplayName,
   getStockLevelId,
   isNegative,
+  listAffectedDocumentIds,
   listDocumentMoves,
   listOperationMoves,
   listReferencedDocumentIds,
@@ -44,6 +45,12 @@ export async function loadTransactionRows(
   const cancelledDocuments = transactions.flatMap(
     ({cancellation}) => (cancellation && workingSet.findRow('documents', cancellation.documentId)) ?? [],
   );
+  const reopenedIds = cancelledDocuments.flatMap(({sources}) => sources.map(source => source.id));
+  await workingSet.loadKeys([
+    ...createRowKeys('documents', reopenedIds),
+    ...createRowKeys('documentStates', reopenedIds),
+  ]);
+
   const customerIds = [...documents, ...transactions.map(({payment}) => payment)].map(row => row?.customerId);
   const moves = [
     ...[...newDocuments, ...cancelledDocuments].flatMap(listDocumentMoves),
@@ -66,7 +73,11 @@ export async function loadTransactionRows(
 
 /** Stores the rows of `transaction` and its effects. What two devices did at once is kept, with an alert. */
 export function applyTransaction(workingSet: WorkingSet, transaction: BusinessTransaction): void {
-  const referencedDocuments = listReferencedDocumentIds(transaction).map(id => workingSet.getDocument(id));
+  const {document, payment, cancellation} = transaction;
+  const cancelledDocument = cancellation && workingSet.getRow('documents', cancellation.documentId);
+  const referencedDocuments = listAffectedDocumentIds(transaction, cancelledDocument).map(id =>
+    workingSet.getDocument(id),
+  );
   const posting = postTransaction(transaction, referencedDocuments);
 
   listTransactionRows(transaction).forEach(({table, row}) => workingSet.putRow(table, row));
@@ -74,7 +85,6 @@ export function applyTransaction(workingSet: WorkingSet, transaction: BusinessTr
   posting.stockMoves.forEach(move => applyStockMove(workingSet, move));
   applyCreditEffects(workingSet, posting.creditEffects);
 
-  const {document, payment} = transaction;
   restoreDeletedCustomer(workingSet, document?.customerId ?? payment?.customerId ?? null);
   if (document) {
     deleteConfirmedDraft(workingSet, document.id);

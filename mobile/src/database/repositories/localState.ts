@@ -16,6 +16,8 @@ interface LocalValues {
   firstPullProgress: PullProgress;
   /** Set once master data and open documents have arrived. */
   canSell: true;
+  /** The device lacks closed documents and payments from before this date. */
+  historyStartDate: string;
   lastSyncAt: string;
 }
 

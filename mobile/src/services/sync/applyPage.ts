@@ -19,7 +19,7 @@ import type {IncludedEffect} from '../../database/repositories/pendingEffects.ts
 /** Writes the rows of a pulled page and updates what the device derives from them. Returns true if data changed. */
 export async function applyPage(
   repositories: Repositories,
-  {rowSets, completeVersion}: PullResponse,
+  {rowSets, completeVersion}: Pick<PullResponse, 'rowSets' | 'completeVersion'>,
 ): Promise<boolean> {
   const newDocuments = await listNewRows(repositories, rowSets, 'documents');
   const newOperations = await listNewRows(repositories, rowSets, 'stockOperations');

@@ -57,16 +57,20 @@ async function isClone({api, database}: SyncContext, {lastItem}: PullResponse): 
 }
 
 function storePage({database, clock, userId}: SyncContext, page: PullResponse): Promise<boolean> {
+  const now = clock.getCurrentTime();
+  const historyStartDate = addDays(getLocalDate(now, 'UTC'), -HISTORY_DAYS);
   return database.runTransaction(async repositories => {
     const hasChanges = await applyPage(repositories, page);
     await saveProgress(repositories, page);
     if (page.rowSets.some(({table}) => table === 'users')) {
       await deleteForbiddenRows(repositories, userId);
     }
+    if (page.totalRowCount !== null && (await repositories.localState.getValue('historyStartDate')) === null) {
+      await repositories.localState.setValues({historyStartDate});
+    }
     if (page.completeVersion !== null) {
-      const now = clock.getCurrentTime();
       await repositories.localState.setValues({lastSyncAt: now.toISOString()});
-      await repositories.syncItems.deleteItemsSentBefore(addDays(getLocalDate(now, 'UTC'), -HISTORY_DAYS));
+      await repositories.syncItems.deleteItemsSentBefore(historyStartDate);
     }
     return hasChanges;
   });

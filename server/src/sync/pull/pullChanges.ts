@@ -45,7 +45,7 @@ export async function pullChanges(
     cursor: encodeCursor({...cursor, ...reachedVersions, pass: nextPass}),
     completeVersion: nextPass ? null : pass.targetVersion,
     phase: nextPass ? steps[nextPass.stepIndex].phase : 'changes',
-    totalRowCount: since === undefined && nextPass ? await countFirstPullRows(context, pass) : null,
+    totalRowCount: since === undefined ? await countFirstPullRows(context, pass) : null,
     lastItem: position.lastItem,
   };
   const envelopeMembers = JSON.stringify(envelope).slice(1, -1);
