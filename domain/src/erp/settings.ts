@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {configSchema} from '../schemas/config.ts';
 import {codeSchema, createIntegerSchema, createTextSchema, nameSchema} from '../schemas/fields.ts';
 import {restMappingSchema} from './restMapping.ts';
 
@@ -48,6 +49,13 @@ export const erpConnectionInputSchema = v.object({
   isSameErp: v.boolean(),
 });
 export type ErpConnectionInput = v.InferOutput<typeof erpConnectionInputSchema>;
+
+export const erpOptionsSchema = v.pick(configSchema, [
+  'erpEditableCustomerFields',
+  'erpEditableProductFields',
+  'erpAllowNewCustomers',
+  'erpAllowVanStockOperations',
+]);
 
 interface ErpAddress {
   type: ErpType;
