@@ -115,7 +115,7 @@ export function parseRequest(xml: string): RequestBody {
   return parser.parse(xml).Envelope?.Body ?? {};
 }
 
-/** In `body`, the prefix `r` stands for the namespace of `schemaName`. */
+/** In `content`, the prefix `r` stands for the namespace of `schemaName`. */
 export function buildResponse(
   schemaName: 'RespuestaSuministro' | 'RespuestaConsultaLR',
   rootName: string,

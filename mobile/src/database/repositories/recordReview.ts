@@ -2,7 +2,7 @@ import {HARMLESS_RESPONSE_CODES, type StoredInvoiceRecord} from '@trajin/domain'
 import {Repository} from './repository.ts';
 
 export class RecordReviewRepository extends Repository {
-  /** Returns every record of the latest `invoiceLimit` invoices with an error that no accepted correction followed. */
+  /** Returns every record of the latest `invoiceLimit` invoices with an error that no error-free record followed. */
   listRecordsOfFlaggedInvoices(invoiceLimit: number): Promise<StoredInvoiceRecord[]> {
     const flaggedInvoiceIds = this.executor
       .selectFrom('invoiceRecords as flagged')

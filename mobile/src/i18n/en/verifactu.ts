@@ -19,6 +19,7 @@ export const verifactu = {
   correction: {
     title: 'Correct record',
     customer: 'Customer',
+    openCustomer: 'View customer',
     pending: 'The record is on its way to AEAT. It is sent automatically whenever there is a connection.',
     nothingToCorrect: 'There is nothing to correct in this invoice’s record.',
     adminOnly: 'Only an administrator can do this.',

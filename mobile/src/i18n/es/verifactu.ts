@@ -20,6 +20,7 @@ export const verifactu = {
   correction: {
     title: 'Corregir registro',
     customer: 'Cliente',
+    openCustomer: 'Ver cliente',
     pending: 'El registro va de camino a la AEAT. Se envía solo en cuanto hay conexión.',
     nothingToCorrect: 'No hay nada que corregir en el registro de esta factura.',
     adminOnly: 'Solo puede hacerlo un administrador.',

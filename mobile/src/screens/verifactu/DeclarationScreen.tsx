@@ -35,7 +35,7 @@ function DeclarationText(): ReactNode {
           {producer ? (
             <Section>
               {language !== 'es' && <Notice message={t('declaration.languageNote')} />}
-              <Text role="heading" aria-level={2} variant="heading" color="primary">
+              <Text role="heading" aria-level={2} variant="heading" color="primary" maxFontSizeMultiplier={2}>
                 {DECLARATION_TITLE}
               </Text>
               {listDeclarationItems(producer, appVersion).map(({label, text}) => (

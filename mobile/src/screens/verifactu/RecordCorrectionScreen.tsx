@@ -13,6 +13,7 @@ import {
 import {useInvoiceWithHistory} from '../../hooks/verifactu/useRecords.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 import type {ScreenProps} from '../../navigation/types.ts';
+import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
 import type {InvoiceWithHistory} from '../../services/verifactu/recordHistory.ts';
 import {SUBMIT_STATUS_TONES} from './RecordBadge.tsx';
 import {RecordRow} from './RecordRow.tsx';
@@ -31,6 +32,11 @@ export function RecordCorrectionScreen({route}: ScreenProps<'RecordCorrection'>)
 function CorrectionContent({invoice: {document: invoice, history, problem}}: {invoice: InvoiceWithHistory}): ReactNode {
   const {t} = useTranslation(['verifactu', 'common']);
   const {formatAmount, formatDate} = useFormat();
+  const navigation = useAppNavigation();
+  const {customerId} = invoice;
+  const customerAction = customerId
+    ? {label: t('correction.openCustomer'), onPress: () => navigation.navigate('CustomerDetail', {customerId})}
+    : undefined;
   const isPending = history.at(-1)?.submitStatus === 'pending';
   return (
     <>
@@ -39,7 +45,7 @@ function CorrectionContent({invoice: {document: invoice, history, problem}}: {in
         label={t('correction.customer')}
         value={invoice.recipient?.name ?? t('common:walkInCustomer')}
       />
-      <ScrollBody isNarrow>
+      <ScrollBody>
         <ListRow
           title={invoice.number}
           amount={formatAmount(invoice.grossTotal)}
@@ -56,6 +62,7 @@ function CorrectionContent({invoice: {document: invoice, history, problem}}: {in
                 tone={SUBMIT_STATUS_TONES[problem.record.submitStatus]}
                 title={t(`problems.${problem.cause}.title`)}
                 message={t(`problems.${problem.cause}.message`)}
+                action={problem.cause === 'recipientUnidentified' ? customerAction : undefined}
               />
               <RemedyList invoice={invoice} problem={problem} />
             </>

@@ -1,12 +1,14 @@
 import {canApplyRemedy, type RecordProblem, type Remedy, type SalesDocument} from '@trajin/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ErrorNotice, StatusCard, Text} from '../../components/index.ts';
+import {Button, Columns, ErrorNotice, StatusCard, Text} from '../../components/index.ts';
 import {useSession, useWorkspace} from '../../hooks/core/index.ts';
 import {useCorrectRecord} from '../../hooks/verifactu/useRecords.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
 import {CancellationDialog} from '../documents/CancellationDialog.tsx';
 import {AmendmentDialog} from './AmendmentDialog.tsx';
+
+const MIN_CARD_WIDTH = 280;
 
 export interface RemedyListProps {
   invoice: SalesDocument;
@@ -39,23 +41,25 @@ export function RemedyList({invoice, problem: {cause, record, remedies}}: Remedy
   return (
     <>
       <ErrorNotice error={correction.error} />
-      {remedies.map((remedy, index) => (
-        <StatusCard key={remedy} title={t(`remedies.${remedy}.title`)}>
-          <Text>{t(`remedies.${remedy}.message`)}</Text>
-          {canApplyRemedy(user, remedy, invoice) ? (
-            <Button
-              variant={index === 0 ? 'primary' : 'outlined'}
-              label={t(`remedies.${remedy}.action`)}
-              disabled={isReadOnly || correction.isPending}
-              onPress={() => applyRemedy(remedy)}
-            />
-          ) : (
-            <Text variant="caption" color="secondaryText">
-              {t(remedy === 'amend' || remedy === 'rectify' ? 'correction.authorOnly' : 'correction.adminOnly')}
-            </Text>
-          )}
-        </StatusCard>
-      ))}
+      <Columns minColumnWidth={MIN_CARD_WIDTH}>
+        {remedies.map((remedy, index) => (
+          <StatusCard key={remedy} title={t(`remedies.${remedy}.title`)}>
+            <Text>{t(`remedies.${remedy}.message`)}</Text>
+            {canApplyRemedy(user, remedy, invoice) ? (
+              <Button
+                variant={index === 0 ? 'primary' : 'outlined'}
+                label={t(`remedies.${remedy}.action`)}
+                disabled={isReadOnly || correction.isPending}
+                onPress={() => applyRemedy(remedy)}
+              />
+            ) : (
+              <Text variant="caption" color="secondaryText">
+                {t(remedy === 'amend' || remedy === 'rectify' ? 'correction.authorOnly' : 'correction.adminOnly')}
+              </Text>
+            )}
+          </StatusCard>
+        ))}
+      </Columns>
       {openDialog === 'amend' && editableRecipient && (
         <AmendmentDialog invoiceId={invoice.id} recipient={editableRecipient} onDismiss={() => setOpenDialog(null)} />
       )}

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  ContextRow,
   DetailRow,
   EmptyState,
   ListRow,
@@ -32,10 +33,10 @@ export function VerifactuSettingsScreen({navigation}: ScreenProps<'VerifactuSett
   }
   return (
     <Screen title={t('settings.title')}>
+      <ContextRow icon="domain" label={t('settings.issuer')} value={`${company.taxId} · ${company.name}`} />
       <ScrollBody isNarrow>
         <Section>
           {installation.environment === 'test' && <Notice message={t('settings.testEnvironment')} />}
-          <DetailRow label={t('settings.issuer')} value={`${company.name} (${company.taxId})`} />
           {user.role === 'admin' ? (
             <SubmissionSection />
           ) : (

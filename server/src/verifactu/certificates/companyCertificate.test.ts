@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {createHolderCertificate, exportPkcs12} from '../../../../dev/aeat/certificates.ts';
+import {startQuietServer} from '../../../../dev/aeat/submissionSetup.ts';
 import {createTestIssuer} from '../../../../dev/aeat/testIssuer.ts';
-import {startTestServer} from '../../../../dev/testing/testServer.ts';
 
 // OpenSSL 3 exported these files from a throwaway key: `pkcs12 -export`, with `-legacy` and with `-nokeys`.
 const readSampleFile = fileName => readFileSync(new URL(`../../../../dev/aeat/pkcs12/${fileName}`, import.meta.url));
@@ -11,7 +11,7 @@ let server;
 let issuer;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startQuietServer();
   server.aeat.settings.findDefaultCertificate = undefined;
 });
 afterAll(() => server.stop());
@@ -79,6 +79,15 @@ test.each([
   ['a file of 100 kB', 'invalidInput', () => Buffer.alloc(100_000)],
 ])('refuses %s with %s', async (_description, code, getBytes) => {
   expect((await uploadFile(getBytes())).body.code).toBe(code);
+});
+
+test('asks for the certificate again after SECRET_KEY has changed', async () => {
+  await uploadFile(createFile());
+  await issuer.pushInvoices(1);
+
+  issuer.context.secretKey = Buffer.alloc(32);
+
+  expect(await issuer.getStatus()).toMatchObject({certificate: null, wait: {reason: 'certificateMissing'}});
 });
 
 test('deletes the certificate', async () => {

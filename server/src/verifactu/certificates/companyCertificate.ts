@@ -30,7 +30,13 @@ export async function findCertificate(
   if (!row) {
     return context.aeat.findDefaultCertificate?.(companyId, taxId) ?? null;
   }
-  return JSON.parse(decryptSecret(context.secretKey, row.encryptedCertificate));
+  try {
+    return JSON.parse(decryptSecret(context.secretKey, row.encryptedCertificate));
+  } catch {
+    // Reported as missing, so that the admin is asked to upload it again.
+    context.logger.warn({companyId}, 'SECRET_KEY does not decrypt the stored certificate');
+    return null;
+  }
 }
 
 export async function deleteCertificate({database}: VerifactuContext, companyId: string): Promise<void> {
