@@ -48,8 +48,6 @@ export const editor = {
     quantityOf: 'quantity of {{description}}',
     boxes: 'Boxes',
     looseUnits: 'Loose units',
-    boxCount_one: '{{count}} box',
-    boxCount_other: '{{count, quantity}} boxes',
     unitPrice: 'Unit price',
     discount: 'Discount',
     discountLimit: 'Up to {{limit, percentage}}',

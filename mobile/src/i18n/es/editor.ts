@@ -48,8 +48,6 @@ export const editor = {
     quantityOf: 'cantidad de {{description}}',
     boxes: 'Cajas',
     looseUnits: 'Unidades sueltas',
-    boxCount_one: '{{count}} caja',
-    boxCount_other: '{{count, quantity}} cajas',
     unitPrice: 'Precio unitario',
     discount: 'Descuento',
     discountLimit: 'Hasta el {{limit, percentage}}',

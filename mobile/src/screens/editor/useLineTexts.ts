@@ -1,7 +1,8 @@
-import {isZero, splitIntoPacks, TERRITORY_TAXES, type DraftLine} from '@trajin/domain';
+import {isZero, TERRITORY_TAXES, type DraftLine} from '@trajin/domain';
 import {useTranslation} from 'react-i18next';
 import {useWorkspace} from '../../hooks/core/index.ts';
 import {useEditorState} from '../../hooks/editor/useEditor.ts';
+import {formatPackedQuantity} from '../../i18n/documentTexts.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 
 interface LineTexts {
@@ -9,15 +10,14 @@ interface LineTexts {
   taxName: string;
   /** `€10.00 − 10%`. */
   formatPrice(line: Pick<DraftLine, 'unitPrice' | 'discountPct'>): string;
-  /** `2 boxes + 6`. Null below one box. */
-  formatPacks(qty: string, packSize: string | null): string | null;
+  formatPacks(line: Pick<DraftLine, 'qty' | 'packSize' | 'unit'>): string | null;
   formatStock(stockQty: string | null): string | null;
   formatTax(line: DraftLine): string;
 }
 
 export function useLineTexts(): LineTexts {
   const {t} = useTranslation(['editor', 'common']);
-  const {formatPercentage, formatQuantity, formatUnitPrice} = useFormat();
+  const {language, formatPercentage, formatUnitPrice} = useFormat();
   const {territory} = useWorkspace().company;
   const isOrder = useEditorState(state => state.content.type === 'order');
   const taxName = t(`common:taxNames.${TERRITORY_TAXES[territory].taxName}`);
@@ -27,14 +27,7 @@ export function useLineTexts(): LineTexts {
       const price = formatUnitPrice(unitPrice);
       return isZero(discountPct) ? price : `${price} − ${formatPercentage(discountPct)}`;
     },
-    formatPacks(qty, packSize) {
-      const packs = packSize === null ? null : splitIntoPacks(qty, packSize);
-      if (packs === null || isZero(packs.packCount)) {
-        return null;
-      }
-      const boxes = t('line.boxCount', {count: Number(packs.packCount)});
-      return isZero(packs.looseQty) ? boxes : `${boxes} + ${formatQuantity(packs.looseQty)}`;
-    },
+    formatPacks: line => formatPackedQuantity(line, language),
     formatStock: qty => (qty === null ? null : t(isOrder ? 'line.available' : 'line.stock', {qty})),
     formatTax({vatRate, surchargeRate, exemptionCode}) {
       if (exemptionCode !== null) {

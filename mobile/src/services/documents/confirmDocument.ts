@@ -24,27 +24,17 @@ import {runWrite, type WriteContext} from '../runWrite.ts';
 import {saveMasterRows} from '../saveMasterRows.ts';
 import type {ServiceContext} from '../serviceContext.ts';
 import {getChainContext} from '../verifactu/chainContext.ts';
+import {runRequiredSync} from './syncBeforeUse.ts';
 
+/** Syncs first if another user could be using the same source. Offline, that throws DomainError `syncRequired`. */
 export async function confirmDocument(context: ServiceContext, content: DocumentContent): Promise<SalesDocument> {
-  await syncSources(context, content);
+  if (content.sourceDocId !== null && (await isSyncRequired(context, content))) {
+    await runRequiredSync(context, content.sourceDocId);
+  }
   return runWrite(context, write => storeConfirmedDocument(write, content));
 }
 
-/** Syncs if another user could be using a source of `content` too. Offline, that throws DomainError `syncRequired`. */
-export async function syncSources(context: ServiceContext, content: DocumentContent): Promise<void> {
-  if (!(await isSyncRequired(context, content))) {
-    return;
-  }
-  await context.syncNow().catch(error => {
-    const isOffline = error instanceof DomainError && error.code === 'offline';
-    throw isOffline ? new DomainError('syncRequired', `source ${content.sourceDocId} cannot be used offline`) : error;
-  });
-}
-
 async function isSyncRequired(context: ServiceContext, content: DocumentContent): Promise<boolean> {
-  if (content.sourceDocId === null) {
-    return false;
-  }
   const {repositories} = context.database;
   const user = await repositories.rows.getById('users', context.userId);
   const {customer, sources} = await loadReferences(repositories, user, content);

@@ -38,7 +38,7 @@ function CatalogRowContent({entry}: {entry: CatalogEntry}): ReactNode {
         `${formatPrice(price)} / ${product.unit}`,
         price.priceSource !== 'basePrice' && t(`priceSources.${price.priceSource}`),
         formatStock(entry.stockQty),
-        formatPacks(qty, product.packSize),
+        formatPacks({...product, qty}),
       ]}
       isSelected={isPositive(qty)}
       onPress={openLine}

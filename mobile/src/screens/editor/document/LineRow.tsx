@@ -53,7 +53,7 @@ function LineRowContent({lineId}: {lineId: string}): ReactNode {
   const isOffer = OFFER_SOURCES.includes(line.priceSource);
   const isShort = !allowNegativeStock && !isOrder && stockQty !== null && compareDecimals(line.qty, stockQty) > 0;
   const priceSource = t(`priceSources.${line.priceSource}`);
-  const packs = formatPacks(line.qty, line.packSize);
+  const packs = formatPacks(line);
   return (
     <ListRow
       title={line.description}
