@@ -1,0 +1,72 @@
+import type {CellObject} from 'xlsx';
+import type {FileContent} from '../../platform/types.ts';
+
+const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+const DEFAULT_COLUMN_WIDTH = 16;
+const MS_PER_DAY = 86_400_000;
+/** Excel's serial number of 1970-01-01. */
+const UNIX_EPOCH_SERIAL = 25_569;
+/** `m/d/yy` is Excel's built-in format 14, which follows the reader's regional settings. */
+const NUMBER_FORMATS = {number: 'General', amount: '#,##0.00', unitPrice: '#,##0.00##', date: 'm/d/yy'};
+
+type CellType = 'text' | keyof typeof NUMBER_FORMATS;
+
+export interface SheetColumn<Row> {
+  title: string;
+  type: CellType;
+  /** Text, a decimal string or a `YYYY-MM-DD` date, by `type`. Null leaves the cell empty. */
+  getValue(row: Row): string | null;
+  /** In characters. */
+  width?: number;
+}
+
+interface Sheet {
+  name: string;
+  columnWidths: number[];
+  cells: (CellObject | null)[][];
+}
+
+export interface Spreadsheet {
+  /** Without the extension. */
+  baseName: string;
+  sheets: Sheet[];
+}
+
+function createCell(type: CellType, value: string | null): CellObject | null {
+  if (value === null) {
+    return null;
+  }
+  if (type === 'text') {
+    // A spreadsheet never evaluates a text cell, even one that starts with `=`.
+    return {t: 's', v: value};
+  }
+  const number = type === 'date' ? Date.parse(value) / MS_PER_DAY + UNIX_EPOCH_SERIAL : Number(value);
+  return {t: 'n', v: number, z: NUMBER_FORMATS[type]};
+}
+
+/** Excel limits `name` to 31 characters without `\ / ? * [ ] :`, so it must not be a user's text. */
+export function buildSheet<Row>(name: string, columns: readonly SheetColumn<Row>[], rows: readonly Row[]): Sheet {
+  return {
+    name,
+    columnWidths: columns.map(column => column.width ?? DEFAULT_COLUMN_WIDTH),
+    cells: [
+      columns.map(column => createCell('text', column.title)),
+      ...rows.map(row => columns.map(column => createCell(column.type, column.getValue(row)))),
+    ],
+  };
+}
+
+export async function createSpreadsheetFile({baseName, sheets}: Spreadsheet): Promise<FileContent> {
+  const {utils, write} = await import('xlsx');
+  const workbook = utils.book_new();
+  for (const {name, columnWidths, cells} of sheets) {
+    // The library's types omit its documented `dense` option, which stores cells in arrays.
+    const worksheet = utils.aoa_to_sheet(cells, {dense: true} as object);
+    worksheet['!cols'] = columnWidths.map(width => ({wch: width}));
+    worksheet['!autofilter'] = {ref: worksheet['!ref']!};
+    utils.book_append_sheet(workbook, worksheet, name);
+  }
+  // The library advises a shared string table (`bookSST`) for Numbers on iOS.
+  const base64: string = write(workbook, {type: 'base64', bookType: 'xlsx', bookSST: true, compression: true});
+  return {fileName: `${baseName}.xlsx`, mimeType: XLSX_MIME_TYPE, base64};
+}
