@@ -8,6 +8,7 @@ export * from './ids.ts';
 export * from './limits.ts';
 export * from './oauthClient.ts';
 export * from './taxId.ts';
+export * from './catalog/index.ts';
 export * from './documents/index.ts';
 export * from './editing/index.ts';
 export * from './imports/index.ts';

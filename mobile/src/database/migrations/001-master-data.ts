@@ -51,6 +51,7 @@ export const MASTER_DATA_STATEMENTS = [
      tracksStock INTEGER NOT NULL, barcode TEXT, family TEXT, packSize TEXT, externalId TEXT
    )`,
   'CREATE INDEX productsByName ON products (sortKey)',
+  'CREATE INDEX deletedProducts ON products (id) WHERE deleted = 1',
   'CREATE INDEX productsBySku ON products (sku)',
   'CREATE INDEX productsByBarcode ON products (barcode) WHERE barcode IS NOT NULL',
   'CREATE INDEX productsByFamily ON products (family, deleted, sortKey) WHERE family IS NOT NULL',
@@ -59,7 +60,7 @@ export const MASTER_DATA_STATEMENTS = [
      ${MASTER_COLUMNS}, priceListId TEXT NOT NULL, productId TEXT NOT NULL, price TEXT NOT NULL,
      discountPct TEXT NOT NULL, minQty TEXT NOT NULL, validFrom TEXT, validTo TEXT, buyQty TEXT, freeQty TEXT
    )`,
-  'CREATE INDEX priceListItemsByProduct ON priceListItems (priceListId, productId)',
+  'CREATE INDEX priceListItemsByProduct ON priceListItems (priceListId, productId, deleted)',
   `CREATE TABLE routes (
      ${MASTER_COLUMNS}, name TEXT NOT NULL, userId TEXT, weekdays TEXT NOT NULL, customerIds TEXT NOT NULL
    )`,

@@ -5,10 +5,12 @@ import {CustomerAccountRepository} from './customerAccounts.ts';
 import {CustomerRepository} from './customers.ts';
 import {DocumentListRepository} from './documentLists.ts';
 import {DocumentRepository} from './documents.ts';
+import {InventoryRepository} from './inventory.ts';
 import {LocalStateRepository} from './localState.ts';
 import {MonthlyDeliveryRepository} from './monthlyDeliveries.ts';
 import {PaymentRepository} from './payments.ts';
 import {PendingEffectRepository} from './pendingEffects.ts';
+import {PriceListRepository} from './priceLists.ts';
 import {ProductRepository} from './products.ts';
 import {RecordReviewRepository} from './recordReview.ts';
 import {RecentSaleRepository} from './recentSales.ts';
@@ -27,10 +29,12 @@ const REPOSITORY_CLASSES = {
   customers: CustomerRepository,
   documentLists: DocumentListRepository,
   documents: DocumentRepository,
+  inventory: InventoryRepository,
   localState: LocalStateRepository,
   monthlyDeliveries: MonthlyDeliveryRepository,
   payments: PaymentRepository,
   pendingEffects: PendingEffectRepository,
+  priceLists: PriceListRepository,
   products: ProductRepository,
   recordReview: RecordReviewRepository,
   recentSales: RecentSaleRepository,

@@ -1,5 +1,5 @@
-import type {PriceListItem, Product, Versioned} from '@trajin/domain';
-import {sql} from 'kysely';
+import {getStockLevelId, type PriceListItem, type Product, type Versioned} from '@trajin/domain';
+import {sql, type RawBuilder} from 'kysely';
 import {matchSearchText, toSqlList} from '../sqlFragments.ts';
 import type {PageRequest} from '../tables.ts';
 import {Repository} from './repository.ts';
@@ -11,6 +11,8 @@ export interface ProductFilter {
   includeInactive?: boolean;
   /** Leaves services out. */
   stockedOnly?: boolean;
+  /** Keeps the products whose quantity in this warehouse is not zero. */
+  heldInWarehouseId?: string | null;
 }
 
 /** iOS reports a 12-digit UPC-A code as the EAN-13 code with a leading zero, and Android does not. */
@@ -19,10 +21,22 @@ function listBarcodeForms(barcode: string): string[] {
   return upcDigits ? [upcDigits, `0${upcDigits}`] : [barcode];
 }
 
+/** A level's primary key starts with its warehouse, so this reads one key range. */
+function selectHeldProductIds(warehouseId: string): RawBuilder<string> {
+  const idPattern = getStockLevelId({warehouseId, productId: '*'});
+  return sql<string>`(SELECT productId FROM currentStock WHERE id GLOB ${idPattern} AND qtyThousandths != 0)`;
+}
+
 export class ProductRepository extends Repository {
   /** Sorted by name, without deleted products. */
   searchProducts(
-    {searchText = '', family = null, includeInactive = false, stockedOnly = false}: ProductFilter,
+    {
+      searchText = '',
+      family = null,
+      includeInactive = false,
+      stockedOnly = false,
+      heldInWarehouseId = null,
+    }: ProductFilter,
     {offset, limit}: PageRequest,
   ): Promise<Versioned<Product>[]> {
     return this.executor
@@ -33,6 +47,7 @@ export class ProductRepository extends Repository {
       .$if(family !== null, query => query.where('family', '=', family))
       .$if(!includeInactive, query => query.where('active', '=', true))
       .$if(stockedOnly, query => query.where('tracksStock', '=', true))
+      .$if(heldInWarehouseId !== null, query => query.where('id', 'in', selectHeldProductIds(heldInWarehouseId!)))
       .orderBy('sortKey')
       .offset(offset)
       .limit(limit)
@@ -48,6 +63,21 @@ export class ProductRepository extends Repository {
       .where('deleted', '=', false)
       .where('active', '=', true)
       .orderBy(sql`sku = ${barcode}`)
+      .limit(1)
+      .executeTakeFirst();
+    return product ?? null;
+  }
+
+  /** Returns another product, active or not, with this SKU in any letter case or this barcode in any form. */
+  async findDuplicate(productId: string, field: 'sku' | 'barcode', code: string): Promise<Product | null> {
+    const product = await this.executor
+      .selectFrom('products')
+      .selectAll()
+      .where(({eb}) =>
+        field === 'sku' ? eb(sql`sku COLLATE NOCASE`, '=', code) : eb('barcode', 'in', listBarcodeForms(code)),
+      )
+      .where('deleted', '=', false)
+      .where('id', '!=', productId)
       .limit(1)
       .executeTakeFirst();
     return product ?? null;

@@ -1,0 +1,3 @@
+export * from './priceChange.ts';
+export * from './priceTerms.ts';
+export * from './productInput.ts';

@@ -1,0 +1,53 @@
+import Big from 'big.js';
+import * as v from 'valibot';
+import {compareDecimals} from '../decimal.ts';
+import {priceListItemSchema} from '../schemas/priceList.ts';
+
+/** What an admin enters for one item of a price list. */
+export const priceTermsSchema = v.pipe(
+  v.pick(priceListItemSchema, ['price', 'discountPct', 'minQty', 'validFrom', 'validTo', 'buyQty', 'freeQty']),
+  v.forward(
+    v.check(
+      ({validFrom, validTo}) => validFrom === null || validTo === null || validFrom <= validTo,
+      'validityReversed',
+    ),
+    ['validTo'],
+  ),
+  v.forward(
+    v.check(({buyQty, freeQty}) => buyQty !== null || freeQty === null, 'required'),
+    ['buyQty'],
+  ),
+  v.forward(
+    v.check(({buyQty, freeQty}) => freeQty !== null || buyQty === null, 'required'),
+    ['freeQty'],
+  ),
+);
+export type PriceTerms = v.InferOutput<typeof priceTermsSchema>;
+
+/** True if both apply from the same quantity on the same dates. */
+export function isSameTier(left: PriceTerms, right: PriceTerms): boolean {
+  return (
+    compareDecimals(left.minQty, right.minQty) === 0 &&
+    left.validFrom === right.validFrom &&
+    left.validTo === right.validTo
+  );
+}
+
+/** Null for a price without validity dates. */
+export function getValidityStatus(
+  {validFrom, validTo}: PriceTerms,
+  date: string,
+): 'scheduled' | 'current' | 'expired' | null {
+  if (validFrom === null && validTo === null) {
+    return null;
+  }
+  if (validFrom !== null && date < validFrom) {
+    return 'scheduled';
+  }
+  return validTo !== null && date > validTo ? 'expired' : 'current';
+}
+
+/** For display only: a line applies its discount to the whole quantity before it rounds. */
+export function calculateDiscountedPrice({price, discountPct}: PriceTerms): string {
+  return new Big(100).minus(discountPct).times(price).div(100).round(4, Big.roundHalfUp).toFixed();
+}

@@ -1,0 +1,50 @@
+import type {UseMutationResult, UseQueryResult} from '@tanstack/react-query';
+import type {Product} from '@trajin/domain';
+import type {MoveSummary} from '../../database/repositories/inventory.ts';
+import type {ProductFilter} from '../../database/repositories/products.ts';
+import {findProductOverview, type ProductOverview} from '../../services/products/productOverview.ts';
+import {
+  createBlankProduct,
+  deleteProduct,
+  saveProduct,
+  type EditedProduct,
+} from '../../services/products/saveProduct.ts';
+import {attachStock, type ProductStock} from '../../services/stock/productStock.ts';
+import {listVisibleWarehouses, type StockScope} from '../../services/stock/stockScope.ts';
+import {useLocalQuery, usePagedQuery, useServiceMutation, useWorkspace, type PagedQuery} from '../core/index.ts';
+
+export function useProductList(filter: ProductFilter, scope: StockScope): PagedQuery<ProductStock> {
+  return usePagedQuery(['productList', filter, scope], async (repositories, page) =>
+    attachStock(repositories, await repositories.products.searchProducts(filter, page), scope),
+  );
+}
+
+export function useProductOverview(productId: string | null): UseQueryResult<ProductOverview | null> {
+  const warehouses = listVisibleWarehouses(useWorkspace());
+  return useLocalQuery(['productOverview', productId, warehouses], async repositories =>
+    productId === null ? null : findProductOverview(repositories, productId, warehouses),
+  );
+}
+
+export function useProductMoves(productId: string): PagedQuery<MoveSummary> {
+  const warehouseIds = listVisibleWarehouses(useWorkspace()).map(({id}) => id);
+  return usePagedQuery(['productMoves', productId, warehouseIds], ({inventory}, page) =>
+    inventory.listMoves(productId, warehouseIds, page),
+  );
+}
+
+/** Without a `productId`, returns a blank product with the company's default tax rate. */
+export function useEditedProduct(productId: string | undefined): UseQueryResult<EditedProduct | null> {
+  const {company} = useWorkspace();
+  return useLocalQuery<EditedProduct | null>(['editedProduct', productId], async ({rows}) =>
+    productId ? rows.findById('products', productId) : createBlankProduct(company),
+  );
+}
+
+export function useSaveProduct(): UseMutationResult<Product, Error, EditedProduct> {
+  return useServiceMutation(saveProduct);
+}
+
+export function useDeleteProduct(): UseMutationResult<void, Error, string> {
+  return useServiceMutation(deleteProduct);
+}

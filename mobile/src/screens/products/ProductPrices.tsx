@@ -1,0 +1,39 @@
+import {getValidityStatus, TERRITORY_TAXES} from '@trajin/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow, SectionHeading} from '../../components/index.ts';
+import {useWorkspace} from '../../hooks/core/index.ts';
+import {useFormat} from '../../i18n/useFormat.ts';
+import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
+import type {ProductOverview} from '../../services/products/productOverview.ts';
+import {PriceRow} from '../prices/PriceRow.tsx';
+
+export function ProductPrices({overview: {product, priceListItems}}: {overview: ProductOverview}): ReactNode {
+  const {t} = useTranslation(['products', 'common']);
+  const {formatPercentage, formatUnitPrice} = useFormat();
+  const navigation = useAppNavigation();
+  const {company, today} = useWorkspace();
+  const taxName = t(`common:taxNames.${TERRITORY_TAXES[company.territory].taxName}`);
+  const tax = product.exemptionCode === null ? `+ ${taxName} ${formatPercentage(product.vatRate)}` : t('form.exempt');
+  return (
+    <>
+      <SectionHeading icon="tag-outline" title={t('detail.prices')} />
+      <ListRow
+        title={t('fields.basePrice')}
+        amount={formatUnitPrice(product.basePrice)}
+        details={[t('detail.perUnit', {unit: product.unit}), tax]}
+      />
+      {priceListItems
+        .filter(item => getValidityStatus(item, today) !== 'expired')
+        .map(item => (
+          <PriceRow
+            key={item.id}
+            title={item.priceListName}
+            item={item}
+            unit={product.unit}
+            onPress={() => navigation.push('PriceListDetail', {priceListId: item.priceListId, searchText: product.sku})}
+          />
+        ))}
+    </>
+  );
+}
