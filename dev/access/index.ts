@@ -1,6 +1,7 @@
 import type {AccessCase} from './accessCase.ts';
 import {COMPANY_ACCESS_CASES} from './companies.ts';
 import {DOCUMENT_ACCESS_CASES} from './documents.ts';
+import {ERP_ACCESS_CASES} from './erp.ts';
 import {IMPORT_ACCESS_CASES} from './imports.ts';
 import {OPERATION_ACCESS_CASES} from './operation.ts';
 import {SYNC_ACCESS_CASES} from './sync.ts';
@@ -14,5 +15,6 @@ export const ACCESS_CASES: AccessCase[] = [
   ...SYNC_ACCESS_CASES,
   ...DOCUMENT_ACCESS_CASES,
   ...VERIFACTU_ACCESS_CASES,
+  ...ERP_ACCESS_CASES,
   ...IMPORT_ACCESS_CASES,
 ];

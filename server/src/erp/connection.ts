@@ -1,13 +1,5 @@
-import {
-  canKeepApiKey,
-  createId,
-  DomainError,
-  InvalidInputError,
-  isSameErpAddress,
-  type ErpConnectionInput,
-} from '@trajin/domain';
+import {canKeepApiKey, createId, InvalidInputError, isSameErpAddress, type ErpConnectionInput} from '@trajin/domain';
 import type {ErpConnectionRow} from '../database/models/erpModels.ts';
-import {getCompanySettings} from '../database/syncedRows.ts';
 import {decryptSecret, encryptSecret} from '../secrets.ts';
 import type {ErpContext} from './context.ts';
 import {requestRun} from './runRequests.ts';
@@ -27,12 +19,9 @@ export function getApiKey(
   return decryptSecret(secretKey, stored.encryptedApiKey);
 }
 
+/** The connection runs only while the company's mode is `erp`. */
 export async function saveConnection(context: ErpContext, companyId: string, input: ErpConnectionInput): Promise<void> {
   const {database, clock, secretKey} = context;
-  const {company} = await getCompanySettings({database, companyId});
-  if (company.mode !== 'erp') {
-    throw new DomainError('erpModeRequired', `mode must be erp, got ${company.mode}`);
-  }
   const {settings, isSameErp} = input;
   const stored = await database.erpConnections.findByPk(companyId, {raw: true});
   const fields = {settings, encryptedApiKey: encryptSecret(secretKey, getApiKey(context, stored, input))};

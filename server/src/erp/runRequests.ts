@@ -1,11 +1,15 @@
 import {createId, DomainError} from '@trajin/domain';
+import {Op} from 'sequelize';
 import type {ErpErrorRow, ErpExportRow} from '../database/models/erpModels.ts';
 import type {ErpContext} from './context.ts';
 import {queueErpSync} from './jobs.ts';
 
 /** Asks for a run that retries every failed export and reads everything. */
 export async function requestRun({database, jobs}: ErpContext, companyId: string): Promise<void> {
-  await database.erpExports.update({status: 'pending'}, {where: {companyId, status: 'failed'}});
+  // The ERP may hold such a record without its reference, so only that record's own Retry sends it again.
+  const lostRecords = await database.erpErrors.findAll({where: {companyId, code: 'erpReferenceLost'}, raw: true});
+  const recordId = {[Op.notIn]: lostRecords.map(error => error.recordKey)};
+  await database.erpExports.update({status: 'pending'}, {where: {companyId, status: 'failed', recordId}});
   const [connectionCount] = await database.erpConnections.update({requestId: createId()}, {where: {companyId}});
   if (connectionCount === 0) {
     throw new DomainError('notFound', `companyId ${companyId} has no ERP connection`);

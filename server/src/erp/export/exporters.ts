@@ -62,8 +62,8 @@ export async function prepareExport(run: RunScope, entity: ErpExportedEntity, id
   }
 }
 
-async function ensureCustomerExported(run: RunScope, customerId: string | null): Promise<void> {
-  if (customerId === null || (await findExternalIds(run, [customerId])).has(customerId)) {
+async function ensureCustomerExported(run: RunScope, customerId: string): Promise<void> {
+  if ((await findExternalIds(run, [customerId])).has(customerId)) {
     return;
   }
   if (!run.config.erpAllowNewCustomers) {
@@ -76,6 +76,13 @@ async function ensureCustomerExported(run: RunScope, customerId: string | null):
   await saveLinks(run, [{entity: 'customers', recordId: customerId, externalId, importedValues: {}}]);
 }
 
+/** A customer from before the link is not in the queue, so its first transaction exports it. */
+async function prepareCustomer(run: RunScope, customerId: string | null): Promise<void> {
+  if (customerId !== null && !(await hasUnfinishedExport(run, [customerId]))) {
+    await ensureCustomerExported(run, customerId);
+  }
+}
+
 async function exportDocument(run: RunScope, document: SalesDocument): Promise<void> {
   const {id, number, grossTotal} = document;
   // No ERP needs a delivery note to accept its invoice.
@@ -83,7 +90,7 @@ async function exportDocument(run: RunScope, document: SalesDocument): Promise<v
   if (await hasUnfinishedExport(run, requiredSourceIds)) {
     throw createDependencyError(requiredSourceIds.join());
   }
-  await ensureCustomerExported(run, document.customerId);
+  await prepareCustomer(run, document.customerId);
 
   const {externalId, grossTotal: erpGrossTotal} = await run.connector.exportDocument(
     await loadExportedDocument(run, document),
@@ -135,7 +142,7 @@ async function exportPayment(run: RunScope, payment: Payment, customer: Customer
   if (reversedPayment && (await hasUnfinishedExport(run, [reversedPayment.id]))) {
     throw createDependencyError(reversedPayment.id);
   }
-  await ensureCustomerExported(run, payment.customerId);
+  await prepareCustomer(run, payment.customerId);
   const externalIds = await findExternalIds(
     run,
     listDistinct([payment.customerId, ...payment.allocations.map(allocation => allocation.invoiceId)]),

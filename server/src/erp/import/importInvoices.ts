@@ -6,7 +6,6 @@ import {findRows} from '../../database/syncedRows.ts';
 import {storeServerTransactions} from '../../sync/workingSetStorage.ts';
 import {FULL_READ, type ErpInvoice, type RecordProblem} from '../connectors/connector.ts';
 import type {RunScope} from '../context.ts';
-import {findUnexportedEffects} from '../export/exportQueue.ts';
 import {findExternalIds, findRecordIds, saveLinks} from '../links.ts';
 import {writeInChunks, type ImportResult} from './importStep.ts';
 import {createImportedInvoice} from './invoiceTransactions.ts';
@@ -75,11 +74,10 @@ async function linkKnownInvoices(run: RunScope, invoices: ErpInvoice[]): Promise
   const candidates = documents.filter(({id, installationId}) => installationId !== null || !externalIds.has(id));
   const documentIdsByKey = new Map(candidates.map(document => [getKey(document), document.id]));
 
-  const {documentIds: unexportedIds} = await findUnexportedEffects(run);
   const linksByRecordId = new Map<string, ErpLink>();
   for (const invoice of invoices) {
     const recordId = documentIdsByKey.get(getKey(invoice));
-    if (recordId && !unexportedIds.has(recordId) && !externalIds.has(recordId)) {
+    if (recordId && !externalIds.has(recordId)) {
       linksByRecordId.set(recordId, createLink(recordId, invoice));
     }
   }

@@ -96,13 +96,9 @@ export class DolibarrClient {
 
 /** The reasons of a refusal are numbered properties beside `message`. */
 function getErrorMessage(body: unknown): string | undefined {
-  const error = (body as {error?: object} | null)?.error;
-  return (
-    error &&
-    Object.values(error)
-      .filter(value => typeof value === 'string')
-      .join(' ')
-  );
+  const {message, ...details} = (body as {error?: Record<string, unknown>} | null)?.error ?? {};
+  const reasons = Object.values(details).filter(value => typeof value === 'string' && value !== '');
+  return message ? [message, ...reasons].join('. ') : undefined;
 }
 
 /** `tms` is in the database's time zone, which the API does not tell. No zone is more than 12 hours behind UTC. */
