@@ -7,12 +7,14 @@ import {
   Icon,
   IconButton,
   Logo,
+  MaxTextScaleContext,
   Text,
   Touchable,
   useColors,
   useLayout,
   type IconButtonProps,
 } from '../components/index.ts';
+import {MAX_TEXT_SCALE} from '../constants/fonts.ts';
 import {RADIUS, SPACING, TOUCH_TARGET} from '../constants/spacing.ts';
 import {useWorkspace} from '../hooks/core/index.ts';
 import {SCREENS} from './screens.ts';
@@ -61,18 +63,20 @@ export function SideMenu({onSelect, onDismiss}: SideMenuProps): ReactNode {
             <IconButton icon="close" color="onTopBar" label={t('actions.close')} onPress={onDismiss} />
           </View>
           <View style={[styles.account, {backgroundColor: colors.topBarHighlight}]}>
-            <Text variant="heading" color="onTopBar">
-              {user.name}
-            </Text>
-            <Text variant="caption" color="onTopBarMuted">
-              {user.email}
-            </Text>
-            <Text variant="medium" color="onTopBar" style={styles.company}>
-              {company.name}
-            </Text>
-            <Text variant="caption" color="onTopBarMuted">
-              {t(`roles.${user.role}`)}
-            </Text>
+            <MaxTextScaleContext value={MAX_TEXT_SCALE.pinned}>
+              <Text variant="heading" color="onTopBar">
+                {user.name}
+              </Text>
+              <Text variant="caption" color="onTopBarMuted">
+                {user.email}
+              </Text>
+              <Text variant="medium" color="onTopBar" style={styles.company}>
+                {company.name}
+              </Text>
+              <Text variant="caption" color="onTopBarMuted">
+                {t(`roles.${user.role}`)}
+              </Text>
+            </MaxTextScaleContext>
           </View>
           <View style={styles.sections}>
             {sections.map(({screen, icon}) => (

@@ -1,7 +1,9 @@
 import {createContext, useCallback, useContext, useMemo, useState, type PropsWithChildren, type ReactNode} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {Snackbar} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MAX_TEXT_SCALE} from '../../constants/fonts.ts';
+import {TOP_BAR_HEIGHT} from '../../constants/spacing.ts';
 import {translateError} from '../../i18n/translateError.ts';
 import {Text} from '../basics/Text.tsx';
 
@@ -24,6 +26,7 @@ export function useSnackbar(): SnackbarActions {
 }
 
 export function SnackbarProvider({children}: PropsWithChildren): ReactNode {
+  const insets = useSafeAreaInsets();
   const [message, setMessage] = useState<{text: string; durationMs: number} | null>(null);
   const clearMessage = useCallback(() => setMessage(null), []);
   const actions = useMemo((): SnackbarActions => {
@@ -40,7 +43,7 @@ export function SnackbarProvider({children}: PropsWithChildren): ReactNode {
     <SnackbarContext value={actions}>
       {children}
       {message && (
-        <View style={styles.layer}>
+        <View style={[styles.layer, {marginTop: insets.top}]}>
           <Snackbar
             key={message.text}
             visible
@@ -58,7 +61,7 @@ export function SnackbarProvider({children}: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Clear of the tab bar, and transparent to touches so that it never delays the next tap.
-  layer: {position: 'absolute', top: 0, right: 0, bottom: 64, left: 0, pointerEvents: 'none'},
-  snackbar: {maxWidth: 560, alignSelf: 'center'},
+  // Under the top bar, because the bottom holds totals and main buttons. Touches pass through it.
+  layer: {position: 'absolute', top: TOP_BAR_HEIGHT, right: 0, bottom: 0, left: 0, pointerEvents: 'none'},
+  snackbar: {position: 'relative', maxWidth: 560, alignSelf: 'center'},
 });

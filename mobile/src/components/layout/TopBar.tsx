@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {MAX_TEXT_SCALE} from '../../constants/fonts.ts';
-import {SPACING} from '../../constants/spacing.ts';
+import {SPACING, TOP_BAR_HEIGHT} from '../../constants/spacing.ts';
 import {IconButton, type IconButtonProps} from '../basics/IconButton.tsx';
 import {Text} from '../basics/Text.tsx';
 import {useColors} from '../theme/useColors.ts';
@@ -33,7 +33,7 @@ export function TopBar({title, leadingAction, actions = []}: TopBarProps): React
 }
 
 const styles = StyleSheet.create({
-  bar: {minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs},
+  bar: {minHeight: TOP_BAR_HEIGHT, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs},
   title: {flex: 1, marginHorizontal: SPACING.xs},
   firstTitle: {marginLeft: SPACING.md},
 });

@@ -36,6 +36,7 @@ export const sync = {
     andMore: 'and {{count}} more',
     author: 'By {{name}}',
   },
+  counts: {pending: 'To send', conflict: 'Conflicts', failed: 'Errors'},
   statuses: {
     pending: 'Waiting',
     sent: 'Sent',
@@ -43,7 +44,6 @@ export const sync = {
     failed: 'Failed',
   },
   conflict: {
-    explanation: 'This was changed somewhere else first, so your edit was not applied.',
     lostValue: 'Your edit',
     currentValue: 'Current',
     keepCurrent: 'Keep current',
@@ -140,6 +140,11 @@ export const sync = {
     van: 'Van',
   },
   errors: {
+    itemTooLarge: 'This is too large to sync. Split it into smaller parts.',
+    installationUnknown: 'The server does not recognise this device. Sign in again.',
+    epochChanged: 'The server was restored from a backup. Sync again.',
+    editConflict: 'This was changed somewhere else first, so your edit was not applied.',
+    duplicateId: 'The server already holds a different version of this change. Tell an administrator.',
     requestRefused: 'The server refused this request.',
   },
 };

@@ -36,6 +36,7 @@ export const sync = {
     andMore: 'y {{count}} más',
     author: 'De {{name}}',
   },
+  counts: {pending: 'Por enviar', conflict: 'Conflictos', failed: 'Errores'},
   statuses: {
     pending: 'Pendiente',
     sent: 'Enviado',
@@ -43,7 +44,6 @@ export const sync = {
     failed: 'Con error',
   },
   conflict: {
-    explanation: 'Se cambió antes desde otro sitio, así que tu cambio no se ha aplicado.',
     lostValue: 'Tu cambio',
     currentValue: 'Actual',
     keepCurrent: 'Dejar el actual',
@@ -140,6 +140,11 @@ export const sync = {
     van: 'Furgoneta',
   },
   errors: {
+    itemTooLarge: 'Es demasiado grande para sincronizarlo. Divídelo en partes más pequeñas.',
+    installationUnknown: 'El servidor no reconoce este dispositivo. Vuelve a iniciar sesión.',
+    epochChanged: 'El servidor se ha restaurado desde una copia de seguridad. Vuelve a sincronizar.',
+    editConflict: 'Se cambió antes desde otro sitio, así que tu cambio no se ha aplicado.',
+    duplicateId: 'El servidor ya tiene otra versión de este cambio. Avisa a un administrador.',
     requestRefused: 'El servidor ha rechazado la petición.',
   },
 };

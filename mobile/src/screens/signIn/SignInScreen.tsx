@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ErrorNotice, Logo, Notice, Text} from '../../components/index.ts';
 import {CenteredPage} from '../../components/layout/CenteredPage.tsx';
+import {MAX_TEXT_SCALE} from '../../constants/fonts.ts';
 import {useSignIn} from '../../hooks/account/useSignIn.ts';
 import {useSyncStatus} from '../../hooks/core/index.ts';
 
@@ -12,7 +13,7 @@ export function SignInScreen(): ReactNode {
   return (
     <CenteredPage>
       <Logo variant="page" />
-      <Text color="secondaryText" align="center">
+      <Text color="secondaryText" align="center" maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}>
         {t('signIn.tagline')}
       </Text>
       {isConnected ? (

@@ -2,18 +2,19 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, DetailRow, Text} from '../../components/index.ts';
-import type {LostChange} from '../../services/sync/listQueueEntries.ts';
+import {translateErrorCode} from '../../i18n/translateError.ts';
+import type {QueueEntry} from '../../services/sync/listQueueEntries.ts';
 import {useFieldTexts} from './useFieldTexts.ts';
 
 const MAX_SHOWN_CHANGES = 12;
 
 /** The edit that lost a conflict, field by field beside the value that won. */
-export function LostChanges({changes}: {changes: LostChange[]}): ReactNode {
+export function LostChanges({entry: {errorCode, lostChanges: changes}}: {entry: QueueEntry}): ReactNode {
   const {t} = useTranslation('sync');
   const {getFieldLabel, formatFieldValue} = useFieldTexts();
   return (
     <Card>
-      <Text>{t('conflict.explanation')}</Text>
+      <Text>{translateErrorCode(errorCode ?? 'editConflict')}</Text>
       {changes.slice(0, MAX_SHOWN_CHANGES).map(({subject, field, lostValue, currentValue}, index) => (
         <View key={index}>
           <Text variant="strong">{[subject, getFieldLabel(field)].filter(Boolean).join(' · ')}</Text>

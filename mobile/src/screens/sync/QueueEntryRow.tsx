@@ -1,7 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Button, ButtonRow, ListRow, Notice, useSnackbar} from '../../components/index.ts';
 import type {Tone} from '../../constants/colors.ts';
+import {SPACING} from '../../constants/spacing.ts';
 import {useSession} from '../../hooks/core/index.ts';
 import {useQueueAction, type QueueAction} from '../../hooks/sync/useSyncQueue.ts';
 import {translateErrorCode} from '../../i18n/translateError.ts';
@@ -49,8 +51,8 @@ export function QueueEntryRow({entry}: {entry: QueueEntry}): ReactNode {
         />
       )}
       {entry.status === 'conflict' && (
-        <>
-          <LostChanges changes={entry.lostChanges} />
+        <View style={styles.conflict}>
+          <LostChanges entry={entry} />
           <ButtonRow>
             <Button
               variant="outlined"
@@ -60,8 +62,12 @@ export function QueueEntryRow({entry}: {entry: QueueEntry}): ReactNode {
             />
             <Button label={t('conflict.applyAgain')} disabled={disabled} onPress={() => runAction('reapply')} />
           </ButtonRow>
-        </>
+        </View>
       )}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  conflict: {gap: SPACING.sm, marginTop: SPACING.xs},
+});

@@ -68,6 +68,12 @@ describe('a conflict', () => {
     return company;
   }
 
+  test('says why the edit was not applied', async () => {
+    await renderConflict();
+
+    expect(await screen.findByText(/^This was changed somewhere else first/)).toBeVisible();
+  });
+
   test('shows the edit that lost beside the current value', async () => {
     await renderConflict();
 

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice, Section, StatusCard, Text} from '../../components/index.ts';
+import {Columns, KeyFigure, Notice, Section, StatusCard, Text} from '../../components/index.ts';
 import {useSyncStatus, useWorkspace} from '../../hooks/core/index.ts';
 import {translateErrorCode} from '../../i18n/translateError.ts';
 import {DownloadProgress} from './DownloadProgress.tsx';
@@ -9,7 +9,7 @@ import {useSyncSummary} from './useSyncSummary.ts';
 export function SyncStatusCard(): ReactNode {
   const {t} = useTranslation('sync');
   const {company, installation} = useWorkspace();
-  const {errorCode, firstPullProgress} = useSyncStatus();
+  const {errorCode, firstPullProgress, pendingCount, conflictCount, failedCount} = useSyncStatus();
   const {state, tone, stateText, lastSyncText, remarks} = useSyncSummary();
   return (
     <Section>
@@ -22,6 +22,11 @@ export function SyncStatusCard(): ReactNode {
         ))}
         {firstPullProgress && <DownloadProgress label={t('downloadingHistory')} progress={firstPullProgress} />}
       </StatusCard>
+      <Columns minColumnWidth={90}>
+        <KeyFigure label={t('counts.pending')} value={String(pendingCount)} />
+        <KeyFigure label={t('counts.conflict')} value={String(conflictCount)} />
+        <KeyFigure label={t('counts.failed')} value={String(failedCount)} />
+      </Columns>
       {state === 'offline' && <Notice tone={tone} icon="cloud-off-outline" message={t('offlineHint')} />}
       {state !== 'offline' && errorCode !== null && <Notice tone={tone} message={translateErrorCode(errorCode)} />}
     </Section>
