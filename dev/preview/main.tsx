@@ -19,6 +19,7 @@ import {BrowserPdfView} from './BrowserPdfView.tsx';
 import type {PreviewControls} from './controls.ts';
 import {loadFonts} from './loadFonts.ts';
 import {PREVIEW_PATHS} from './paths.ts';
+import {preloadModules} from './preloadModules.ts';
 
 const deviceState = createFakeDeviceState();
 const fakeServices = createFakeDeviceServices(deviceState);
@@ -58,3 +59,6 @@ await loadFonts();
 AppRegistry.registerComponent('Trajin', () => () => <App platformServices={platformServices} />);
 // react-native-web takes an element where React Native takes a number.
 AppRegistry.runApplication('Trajin', {rootTag: document.getElementById('root') as never, initialProps: {}});
+if (import.meta.env.DEV) {
+  void preloadModules();
+}

@@ -42,7 +42,7 @@ async function createSceneContext(browser: Browser, {server, previewUrl}: TestEn
   }
 
   const {admin, seller} = await createTestLogins(server.context);
-  return {server, seller, openApp, app: await openApp(admin), device: await openNodeDevice(server, admin)};
+  return {server, admin, seller, openApp, app: await openApp(admin), device: await openNodeDevice(server, admin)};
 }
 
 async function captureScene(

@@ -9,6 +9,7 @@ export interface SceneContext {
   /** The same admin on a device in Node, for finding and arranging data. */
   device: TestDevice;
   server: TestServer;
+  admin: TestAccount;
   seller: TestAccount;
   /** Launches a fresh install, and signs `account` in if one is given. */
   openApp(account?: TestAccount): Promise<BrowserApp>;
