@@ -76,7 +76,7 @@ export const settings = {
     },
   },
   errors: {
-    invalidLogo: 'Choose a PNG or JPEG image.',
+    invalidLogo: 'Choose a PNG or JPEG image of at most 3000 × 3000 pixels.',
     verifactuLocked: 'VERI*FACTU cannot be turned off, because this company has issued real invoices with it.',
     wrongCredentials: 'The password is not correct.',
   },

@@ -78,7 +78,7 @@ export const settings = {
     },
   },
   errors: {
-    invalidLogo: 'Elige una imagen PNG o JPEG.',
+    invalidLogo: 'Elige una imagen PNG o JPEG de 3000 × 3000 píxeles como máximo.',
     verifactuLocked: 'VERI*FACTU no se puede desactivar, porque esta empresa ya ha emitido facturas reales con él.',
     wrongCredentials: 'La contraseña no es correcta.',
   },

@@ -87,7 +87,7 @@ describe('company settings', () => {
 
     await pressControl('button', 'Choose image');
 
-    expect(await screen.findByText('Choose a PNG or JPEG image.')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Choose a PNG or JPEG image/)).toBeOnTheScreen();
   });
 });
 
