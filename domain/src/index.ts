@@ -18,6 +18,7 @@ export * from './payments/index.ts';
 export * from './permissions/index.ts';
 export * from './pricing/index.ts';
 export * from './schemas/index.ts';
+export * from './stock/index.ts';
 export * from './sync/index.ts';
 export * from './team/index.ts';
 export * from './verifactu/index.ts';

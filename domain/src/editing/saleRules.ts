@@ -1,48 +1,17 @@
-import {groupByKey} from '../collections.ts';
-import {
-  compareDecimals,
-  isNegative,
-  isPositive,
-  negateQuantity,
-  subtractAmounts,
-  sumAmounts,
-  sumQuantities,
-} from '../decimal.ts';
+import {isPositive, subtractAmounts, sumAmounts} from '../decimal.ts';
 import {calculateDocumentTotals} from '../documents/totals.ts';
-import {DomainError} from '../errors.ts';
 import {listDocumentMoves} from '../ledger/stockMoves.ts';
 import type {Customer} from '../schemas/customer.ts';
 import type {DocumentContent, DocumentWithState, DraftLine, SalesDocument} from '../schemas/document.ts';
+import {InsufficientStockError, listShortItems} from '../stock/shortage.ts';
 import {isAlreadyDelivered} from './sourceLines.ts';
 
-export interface ShortSaleItem extends Pick<DraftLine, 'sku' | 'description' | 'unit'> {
-  productId: string;
-  requiredQty: string;
-  availableQty: string;
-}
-
-export class ShortSaleError extends DomainError<{items: ShortSaleItem[]}> {
-  constructor(items: ShortSaleItem[]) {
-    const shortages = items.map(
-      item => `qty of ${item.sku} must be at most ${item.availableQty}, got ${item.requiredQty}`,
-    );
-    super('shortSale', shortages.join('; '), {items});
-  }
-}
-
-/** Throws ShortSaleError with every product of which `document` takes more than `stockQuantities` holds. */
+/** Throws InsufficientStockError `shortSale` with every product of which `document` takes more than `stockQuantities` holds. */
 export function assertSaleInStock(document: SalesDocument, stockQuantities: ReadonlyMap<string, string>): void {
   const linesByProduct = new Map(document.lines.map(line => [line.productId, line]));
-  const outgoingMoves = listDocumentMoves(document).filter(move => isNegative(move.qty));
-  const shortItems = [...groupByKey(outgoingMoves, move => move.productId)]
-    .map(([productId, moves]): ShortSaleItem => {
-      const {sku, description, unit} = linesByProduct.get(productId)!;
-      const requiredQty = negateQuantity(sumQuantities(moves.map(move => move.qty)));
-      return {productId, sku, description, unit, requiredQty, availableQty: stockQuantities.get(productId) ?? '0'};
-    })
-    .filter(item => compareDecimals(item.requiredQty, item.availableQty) > 0);
+  const shortItems = listShortItems(listDocumentMoves(document), linesByProduct, stockQuantities);
   if (shortItems.length > 0) {
-    throw new ShortSaleError(shortItems);
+    throw new InsufficientStockError(shortItems, 'shortSale');
   }
 }
 

@@ -62,3 +62,6 @@ export interface PageRequest {
   offset: number;
   limit: number;
 }
+
+/** SQLite reads a negative LIMIT as no limit. */
+export const ALL_ROWS: PageRequest = {offset: 0, limit: -1};

@@ -1,4 +1,4 @@
-import {ShortSaleError} from '@trajin/domain';
+import {InsufficientStockError} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dialog, ErrorNotice, StatusCard} from '../../../components/index.ts';
@@ -11,7 +11,7 @@ export interface FailureDialogProps extends DismissProps {
 
 export function FailureDialog({title, error, onDismiss}: FailureDialogProps): ReactNode {
   const {t} = useTranslation(['editor', 'common']);
-  const shortItems = error instanceof ShortSaleError ? error.details.items : [];
+  const shortItems = error instanceof InsufficientStockError ? error.details.items : [];
   return (
     <Dialog
       title={shortItems.length > 0 ? t('line.short') : title}

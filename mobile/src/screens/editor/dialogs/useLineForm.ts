@@ -2,7 +2,6 @@ import {
   assertPricingAllowed,
   calculateLineNet,
   canChangePrices,
-  combinePacks,
   draftLineSchema,
   getDefaultPricing,
   isPositive,
@@ -10,12 +9,12 @@ import {
   parseDecimalInput,
   positiveQuantitySchema,
   resolvePriceSource,
-  splitIntoPacks,
   upsertLine,
   type DraftLine,
   type LinePricing,
 } from '@trajin/domain';
 import * as v from 'valibot';
+import {formatQuantityValues, parseBaseQty, type QuantityValues} from '../../../components/catalog/packedQuantity.ts';
 import {parseAmount, parseDecimal, parseText, useForm, type Form} from '../../../components/index.ts';
 import {useWorkspace} from '../../../hooks/core/index.ts';
 import {useEditor} from '../../../hooks/editor/useEditor.ts';
@@ -28,11 +27,8 @@ const lineInputSchema = v.object({
   packCount: nonNegativeQuantitySchema,
 });
 
-interface LineValues {
+interface LineValues extends QuantityValues {
   description: string;
-  packCount: string;
-  /** For a product with a pack size, the units besides the boxes. */
-  qty: string;
   /** The price fields are null until the user types in them, and meanwhile follow the quantity's tier. */
   unitPrice: string | null;
   discountPct: string | null;
@@ -47,18 +43,8 @@ interface LineForm {
   preview: {qty: string; lineNet: string} | null;
 }
 
-/** Text that is not a number passes through, for the schema to report. */
-function parseBaseQty(values: LineValues, packSize: string | null): string | null {
-  if (packSize === null) {
-    return parseDecimal(values.qty);
-  }
-  const looseQty = parseDecimal(values.qty) ?? '0';
-  const packCount = parseDecimalInput(values.packCount) ?? '0';
-  return v.is(nonNegativeQuantitySchema, looseQty) ? combinePacks({packCount, looseQty}, packSize) : looseQty;
-}
-
 export function useLineForm(line: DraftLine, item: CatalogItem | undefined, onSaved: () => void): LineForm {
-  const {formatDecimalInput} = useFormat();
+  const {language, formatDecimalInput} = useFormat();
   const workspace = useWorkspace();
   const editor = useEditor();
 
@@ -84,14 +70,11 @@ export function useLineForm(line: DraftLine, item: CatalogItem | undefined, onSa
     };
   }
 
-  const {packCount, looseQty} =
-    line.packSize === null ? {packCount: '0', looseQty: line.qty} : splitIntoPacks(line.qty, line.packSize);
   const isPriceTyped = line.priceSource === 'manual';
   const form = useForm<LineValues, typeof lineInputSchema>({
     initialValues: {
       description: line.description,
-      packCount,
-      qty: formatDecimalInput(looseQty),
+      ...formatQuantityValues(line.qty, line.packSize, language),
       unitPrice: isPriceTyped && canChangePrices(workspace) ? formatDecimalInput(parseAmount(line.unitPrice)) : null,
       discountPct: isPriceTyped ? formatDecimalInput(line.discountPct) : null,
       vatRate: line.vatRate,

@@ -1,0 +1,3 @@
+export * from './adjustment.ts';
+export * from './entry.ts';
+export * from './shortage.ts';
