@@ -2,6 +2,7 @@
 import {spawn, type ChildProcess} from 'node:child_process';
 import {createRequire} from 'node:module';
 import path from 'node:path';
+import {ERP_LOGIN, startErpDemo} from './erp/erpDemo.ts';
 import {PREVIEW_PATHS} from './preview/paths.ts';
 import {startLivePreview} from './preview/previewServer.ts';
 import {startDevServer} from './server/startDevServer.ts';
@@ -28,7 +29,7 @@ function startMetro(serverUrl: string): ChildProcess {
 }
 
 function printSummary(serverUrl: string): void {
-  const loginLines = Object.entries(TEST_LOGINS).map(
+  const loginLines = Object.entries({...TEST_LOGINS, erp: ERP_LOGIN}).map(
     ([name, {email, password}]) => `  ${name.padEnd(10)} ${email.padEnd(22)} ${password}`,
   );
   console.log(`
@@ -53,6 +54,7 @@ async function startServices(): Promise<void> {
     extraRedirectUris: [PREVIEW_URL + PREVIEW_PATHS.callback],
   });
   await createTestLogins(server.context);
+  const {erp} = await startErpDemo(server.context);
   const preview = await startLivePreview({port: PREVIEW_PORT, serverUrl: server.url});
   const metro = startMetro(server.url);
   metro.on(
@@ -63,7 +65,7 @@ async function startServices(): Promise<void> {
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {
-      await Promise.all([preview.close(), server.stop()]);
+      await Promise.all([preview.close(), server.stop(), erp.server.close()]);
       process.exit();
     });
   }
