@@ -8,6 +8,7 @@ export interface ProductFilter {
   /** Words of the name, SKU or barcode. */
   searchText?: string;
   family?: string | null;
+  ids?: readonly string[];
   includeInactive?: boolean;
   /** Leaves services out. */
   stockedOnly?: boolean;
@@ -33,6 +34,7 @@ export class ProductRepository extends Repository {
     {
       searchText = '',
       family = null,
+      ids,
       includeInactive = false,
       stockedOnly = false,
       heldInWarehouseId = null,
@@ -45,6 +47,7 @@ export class ProductRepository extends Repository {
       .where('deleted', '=', false)
       .where(matchSearchText('products', searchText))
       .$if(family !== null, query => query.where('family', '=', family))
+      .$if(ids !== undefined, query => query.where('id', 'in', toSqlList(ids!)))
       .$if(!includeInactive, query => query.where('active', '=', true))
       .$if(stockedOnly, query => query.where('tracksStock', '=', true))
       .$if(heldInWarehouseId !== null, query => query.where('id', 'in', selectHeldProductIds(heldInWarehouseId!)))
