@@ -31,9 +31,12 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return moment.utc(endDate).diff(moment.utc(startDate), 'days');
 }
 
-/** Returns the ISO weekday: 1 is Monday and 7 is Sunday. */
-export function getWeekday(date: string): number {
-  return moment.utc(date).isoWeekday();
+/** ISO weekdays: 1 is Monday and 7 is Sunday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
+
+export function getWeekday(date: string): Weekday {
+  return moment.utc(date).isoWeekday() as Weekday;
 }
 
 /** Both dates are inclusive. */

@@ -17,6 +17,7 @@ export * from './ledger/index.ts';
 export * from './payments/index.ts';
 export * from './permissions/index.ts';
 export * from './pricing/index.ts';
+export * from './routes/index.ts';
 export * from './schemas/index.ts';
 export * from './stock/index.ts';
 export * from './sync/index.ts';

@@ -1,6 +1,14 @@
 import * as v from 'valibot';
 import {LIMITS} from '../limits.ts';
-import {createIntegerSchema, dateSchema, idSchema, instantSchema, masterRowEntries, nameSchema, noteSchema} from './fields.ts';
+import {
+  createIntegerSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  masterRowEntries,
+  nameSchema,
+  noteSchema,
+} from './fields.ts';
 
 export const routeSchema = v.object({
   ...masterRowEntries,
@@ -12,6 +20,8 @@ export const routeSchema = v.object({
   customerIds: v.pipe(v.array(idSchema), v.maxLength(LIMITS.stopsPerRoute, 'tooManyItems')),
 });
 export type Route = v.InferOutput<typeof routeSchema>;
+
+export const routeInputSchema = v.pick(routeSchema, ['name', 'userId', 'weekdays', 'customerIds']);
 
 export const VISIT_OUTCOMES = ['order', 'noOrder', 'closed'] as const;
 
@@ -25,3 +35,6 @@ export const visitSchema = v.object({
   note: v.nullable(noteSchema),
 });
 export type Visit = v.InferOutput<typeof visitSchema>;
+
+export const visitInputSchema = v.pick(visitSchema, ['customerId', 'outcome', 'note']);
+export type VisitInput = v.InferOutput<typeof visitInputSchema>;

@@ -11,9 +11,11 @@ export interface CustomerPickerProps {
   onDismiss(): void;
   /** A row above the results that stands for no customer, such as "All customers". */
   firstRow?: ListRowProps;
+  /** Draws a checkbox on each row, for a caller that keeps the picker open to choose several customers. */
+  selectedIds?: readonly string[];
 }
 
-export function CustomerPicker({firstRow, ...dialogProps}: CustomerPickerProps): ReactNode {
+export function CustomerPicker({firstRow, selectedIds, ...dialogProps}: CustomerPickerProps): ReactNode {
   const {t} = useTranslation('editor');
   const [searchText, setSearchText] = useState('');
   const query = useCustomerSearch({searchText});
@@ -27,6 +29,8 @@ export function CustomerPicker({firstRow, ...dialogProps}: CustomerPickerProps):
       getKey={customer => customer.id}
       getRowProps={customer => ({
         title: getDisplayName(customer),
+        icon: selectedIds && (selectedIds.includes(customer.id) ? 'checkbox-marked' : 'checkbox-blank-outline'),
+        isSelected: selectedIds?.includes(customer.id),
         details: [customer.code, customer.tradeName && customer.name, customer.taxId],
       })}
       header={firstRow && <ListRow {...firstRow} />}

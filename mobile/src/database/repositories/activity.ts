@@ -1,0 +1,135 @@
+import type {DateRange, DocumentState, SalesDocument, Visit} from '@trajin/domain';
+import {sql, type RawBuilder, type SqlBool} from 'kysely';
+import {fromCents, selectCents, sumCents} from '../sqlFragments.ts';
+import type {PageRequest} from '../tables.ts';
+import {Repository} from './repository.ts';
+
+export interface ActivityFilter {
+  period: DateRange;
+  /** Null includes every user. */
+  userId: string | null;
+}
+
+export interface Sales {
+  salesTotal: string;
+  /** Documents that add to the total. Conversions, returns and rectifications are not counted. */
+  saleCount: number;
+}
+
+export type DailySales = Sales & {date: string};
+
+/** `customerId` and `customerName` are null for walk-in sales. */
+export type CustomerSales = Sales & {customerId: string | null; customerName: string | null};
+
+export type LoggedVisit = Visit & {customerName: string; userName: string | null};
+
+const DOCUMENT_COLUMNS = [
+  'number',
+  'invoiceType',
+  'recipient',
+  'netTotal',
+  'vatTotal',
+  'surchargeTotal',
+  'grossTotal',
+] as const;
+
+export type DocumentSales = Pick<SalesDocument, (typeof DOCUMENT_COLUMNS)[number]> &
+  Pick<DocumentState, 'type' | 'date' | 'status' | 'salesTotal'> & {userName: string | null};
+
+const SALES_COLUMNS = [
+  sumCents('salesTotal').as('cents'),
+  sql<number>`sum(${selectCents('salesTotal')} > 0)`.as('saleCount'),
+] as const;
+
+function matchFilter(
+  table: 'documentStates' | 'payments' | 'visits',
+  {period, userId}: ActivityFilter,
+): RawBuilder<SqlBool> {
+  return sql<SqlBool>`${sql.ref(`${table}.date`)} BETWEEN ${period.startDate} AND ${period.endDate}
+    AND (${userId} IS NULL OR ${sql.ref(`${table}.userId`)} = ${userId})`;
+}
+
+/** Sales, collections and visits by period and user. */
+export class ActivityRepository extends Repository {
+  /** Oldest first. A date without documents has no row. */
+  async listDailySales(filter: ActivityFilter): Promise<DailySales[]> {
+    const rows = await this.executor
+      .selectFrom('documentStates')
+      .select(['date', ...SALES_COLUMNS])
+      .where(matchFilter('documentStates', filter))
+      .groupBy('date')
+      .orderBy('date')
+      .execute();
+    return rows.map(({cents, ...row}) => ({...row, salesTotal: fromCents(cents)}));
+  }
+
+  /** Highest total first, without the customers whose total is zero. */
+  async listCustomerSales(filter: ActivityFilter, {offset, limit}: PageRequest): Promise<CustomerSales[]> {
+    const totals = this.executor
+      .selectFrom('documentStates')
+      .select(['customerId', ...SALES_COLUMNS])
+      .where(matchFilter('documentStates', filter))
+      .groupBy('customerId')
+      .having(sql`cents`, '!=', 0)
+      .orderBy('cents', 'desc')
+      .offset(offset)
+      .limit(limit);
+    const rows = await this.executor
+      .selectFrom(totals.as('totals'))
+      .leftJoin('customers', 'customers.id', 'totals.customerId')
+      .selectAll('totals')
+      .select(({fn}) => fn.coalesce('tradeName', 'name').as('customerName'))
+      .orderBy('cents', 'desc')
+      .execute();
+    return rows.map(({cents, ...row}) => ({...row, salesTotal: fromCents(cents)}));
+  }
+
+  /** Oldest first. */
+  listDocumentSales(filter: ActivityFilter): Promise<DocumentSales[]> {
+    return this.executor
+      .selectFrom('documentStates')
+      .innerJoin('documents', 'documents.id', 'documentStates.id')
+      .leftJoin('users', 'users.id', 'documentStates.userId')
+      .select(DOCUMENT_COLUMNS)
+      .select(['documentStates.type', 'documentStates.date', 'status', 'salesTotal', 'users.name as userName'])
+      .where(matchFilter('documentStates', filter))
+      .orderBy('documentStates.date')
+      .orderBy('documentStates.confirmedAt')
+      .execute();
+  }
+
+  /** Collections minus refunds and reversals. */
+  async sumPayments(filter: ActivityFilter): Promise<string> {
+    const {cents} = await this.executor
+      .selectFrom('payments')
+      .select(sumCents('amount').as('cents'))
+      .where(matchFilter('payments', filter))
+      .executeTakeFirstOrThrow();
+    return fromCents(cents);
+  }
+
+  async countVisits(filter: ActivityFilter): Promise<number> {
+    const {visitCount} = await this.executor
+      .selectFrom('visits')
+      .select(({fn}) => fn.countAll<number>().as('visitCount'))
+      .where(matchFilter('visits', filter))
+      .executeTakeFirstOrThrow();
+    return visitCount;
+  }
+
+  /** Newest first. */
+  listVisits(filter: ActivityFilter, {offset, limit}: PageRequest): Promise<LoggedVisit[]> {
+    return this.executor
+      .selectFrom('visits')
+      .innerJoin('customers', 'customers.id', 'visits.customerId')
+      .leftJoin('users', 'users.id', 'visits.userId')
+      .selectAll('visits')
+      .select(({fn}) => [fn.coalesce('tradeName', 'customers.name').as('customerName'), 'users.name as userName'])
+      .where(matchFilter('visits', filter))
+      .orderBy('date', 'desc')
+      .orderBy('at', 'desc')
+      .offset(offset)
+      .limit(limit)
+      .execute();
+  }
+}
