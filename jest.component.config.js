@@ -14,7 +14,11 @@ export default {
   roots: ['mobile/src'],
   testMatch: ['**/*.test.tsx'],
   transform: {
-    '^.+\\.(js|ts|tsx)$': ['babel-jest', {configFile: './mobile/babel.config.js'}],
+    // The React Native preset leaves import() to Metro.
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      {configFile: './mobile/babel.config.js', plugins: ['@babel/plugin-transform-dynamic-import']},
+    ],
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
