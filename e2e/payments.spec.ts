@@ -1,8 +1,9 @@
-import type {Customer} from '@trajin/domain';
+import {addDays, getLocalDate, HISTORY_DAYS, type Customer} from '@trajin/domain';
 import {addCustomer} from '../dev/testing/deviceActions.ts';
 import {addCashCredit, collectInvoice, issueInvoice} from '../dev/testing/paymentActions.ts';
 import {readPageTexts} from '../dev/testing/readPdf.ts';
 import {formatAmount} from '../mobile/src/i18n/format.ts';
+import {reversePayment} from '../mobile/src/services/payments/reversePayment.ts';
 import {expect, test as baseTest} from './support/fixtures.ts';
 
 interface PaymentFixtures {
@@ -148,6 +149,24 @@ test('an offline reversal opens the invoice again', async ({
   await app.getText('This entry has been reversed.').waitFor();
 
   await expectSyncedBalance('32.67');
+});
+
+test('a new device reverses the payment of an invoice older than its history', async ({
+  device,
+  customer,
+  company,
+  openDevice,
+}) => {
+  device.currentTime = new Date(addDays(getLocalDate(new Date(), 'UTC'), -2 * HISTORY_DAYS));
+  const invoice = await issueInvoice(device, customer, '32.67');
+  device.currentTime = null;
+  const payment = await collectInvoice(device, invoice, {method: 'cheque'});
+  await device.syncNow();
+  const newDevice = await openDevice(company.admin);
+
+  await reversePayment(newDevice.context, {paymentId: payment.id, note: 'Cheque devuelto'});
+
+  expect((await newDevice.repositories.balances.getBalance(customer.id)).balance).toBe('32.67');
 });
 
 test('part of the credit is refunded offline', async ({

@@ -5,7 +5,7 @@ import type {Allocation} from '../schemas/payment.ts';
 export type OpenInvoice = Pick<SalesDocument, 'id' | 'number' | 'date' | 'confirmedAt' | 'dueDate' | 'grossTotal'> &
   Pick<DocumentState, 'openTotal'>;
 
-export interface AllocationResult {
+interface AllocationResult {
   allocations: Allocation[];
   /** What is left after every invoice is paid. */
   creditAmount: string;

@@ -14,7 +14,10 @@ export function calculateTakings(payments: readonly Payment[]): Settlement['taki
 
 /** Checks `settlement` against the `payments` that it names. */
 export function verifySettlement(settlement: Settlement, payments: readonly Payment[]): void {
-  payments.forEach(payment => assertFieldsMatch('ownershipMismatch', payment, {userId: settlement.userId}));
+  // Two users can reverse one payment at the same time, and the stored reversal names only the first.
+  payments
+    .filter(payment => payment.kind !== 'reversal')
+    .forEach(payment => assertFieldsMatch('ownershipMismatch', payment, {userId: settlement.userId}));
   const takings = calculateTakings(payments);
   assertFieldsMatch('arithmeticMismatch', settlement, {
     takings,

@@ -8,7 +8,7 @@ import type {MapViewProps} from '../../platform/types.ts';
 import {MaxTextScaleContext} from '../basics/Text.tsx';
 import {Notice} from '../feedback/Notice.tsx';
 
-export type LocationMapProps = Pick<MapViewProps, 'markers' | 'onMarkerPress' | 'onMapPress'>;
+type LocationMapProps = Pick<MapViewProps, 'markers' | 'onMarkerPress' | 'onMapPress'>;
 
 /** Fills its parent with the map and the user's position. Without tiles or a position it says so and keeps the markers. */
 export function LocationMap(mapProps: LocationMapProps): ReactNode {

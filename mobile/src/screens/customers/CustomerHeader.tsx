@@ -1,18 +1,14 @@
 import {getDisplayName, type Customer} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking, StyleSheet, View} from 'react-native';
-import {DetailList, IconButton, Text, useColors, useLayout, useSnackbar} from '../../components/index.ts';
-import {SPACING, TOUCH_TARGET} from '../../constants/spacing.ts';
+import {Linking} from 'react-native';
+import {DetailList, Text, useSnackbar, type IconButtonProps} from '../../components/index.ts';
+import {PaneHeader} from '../../components/layout/PaneHeader.tsx';
 import {usePlatform} from '../../hooks/core/index.ts';
 import {useTitleActions} from './useTitleActions.ts';
 
-const MIN_TEXT_WIDTH = 160;
-
 export function CustomerHeader({customer, hasTitle}: {customer: Customer; hasTitle: boolean}): ReactNode {
   const {t} = useTranslation('customers');
-  const colors = useColors();
-  const {fontScale} = useLayout();
   const {showMessage} = useSnackbar();
   const {location} = usePlatform();
   const titleActions = useTitleActions(customer);
@@ -30,46 +26,19 @@ export function CustomerHeader({customer, hasTitle}: {customer: Customer; hasTit
     Linking.openURL(`tel:${phoneNumber.replace(/[^\d+]/g, '')}`).catch(() => showMessage(t('detail.cannotCall')));
   }
 
+  const contactActions: IconButtonProps[] = [];
+  if (phone !== null) {
+    contactActions.push({icon: 'phone-outline', label: t('detail.call'), onPress: () => callNumber(phone)});
+  }
+  if (coordinates !== null || address !== null) {
+    contactActions.push({icon: 'navigation-variant-outline', label: t('detail.directions'), onPress: openDirections});
+  }
   return (
-    <View style={[styles.header, {backgroundColor: colors.contextRow, borderColor: colors.divider}]}>
-      <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
-        {hasTitle && (
-          <Text role="heading" aria-level={2} variant="heading">
-            {getDisplayName(customer)}
-          </Text>
-        )}
-        {address !== null && <Text>{address.replaceAll('\n', ', ')}</Text>}
-        <DetailList details={[customer.code, customer.tradeName && customer.name, customer.taxId]} />
-      </View>
-      <View style={styles.actions}>
-        {phone !== null && (
-          <IconButton icon="phone-outline" label={t('detail.call')} onPress={() => callNumber(phone)} />
-        )}
-        {(coordinates !== null || address !== null) && (
-          <IconButton icon="navigation-variant-outline" label={t('detail.directions')} onPress={openDirections} />
-        )}
-        {hasTitle && titleActions.map(action => <IconButton key={action.label} {...action} />)}
-      </View>
-    </View>
+    <PaneHeader
+      title={hasTitle ? getDisplayName(customer) : undefined}
+      actions={hasTitle ? [...contactActions, ...titleActions] : contactActions}>
+      {address !== null && <Text>{address.replaceAll('\n', ', ')}</Text>}
+      <DetailList details={[customer.code, customer.tradeName && customer.name, customer.taxId]} />
+    </PaneHeader>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
-  texts: {
-    flexGrow: 1,
-    flexShrink: 1,
-    maxWidth: '100%',
-    gap: 2,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
-  actions: {flexDirection: 'row', paddingHorizontal: SPACING.xs},
-});

@@ -5,6 +5,7 @@ import {
   getReversalFields,
   type Payment,
 } from '@trajin/domain';
+import {downloadMissingDocument} from '../documents/downloadDocument.ts';
 import {recordTransaction} from '../recordTransaction.ts';
 import {runWrite} from '../runWrite.ts';
 import type {ServiceContext} from '../serviceContext.ts';
@@ -16,10 +17,14 @@ export interface ReversalRequest {
 }
 
 /** Throws DomainError `forbidden`, `paymentAlreadyReversed` or `creditAlreadyUsed`. */
-export function reversePayment(context: ServiceContext, {paymentId, note}: ReversalRequest): Promise<Payment> {
+export async function reversePayment(context: ServiceContext, {paymentId, note}: ReversalRequest): Promise<Payment> {
+  const original = await context.database.repositories.rows.getById('payments', paymentId);
+  // A recent payment can have settled an invoice that is older than the device's history.
+  for (const {invoiceId} of original.allocations) {
+    await downloadMissingDocument(context, invoiceId);
+  }
   return runWrite(context, async write => {
     const {rows, documents, balances} = write.repositories;
-    const original = await rows.getById('payments', paymentId);
     if (!canReversePayment(write.user, original)) {
       throw new DomainError('forbidden', `user ${write.user.id} cannot reverse ${original.kind} ${paymentId}`);
     }

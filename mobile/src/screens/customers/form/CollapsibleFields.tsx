@@ -1,7 +1,5 @@
-import {useState, type PropsWithChildren, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Icon, Section, Text, Touchable, useColors} from '../../../components/index.ts';
-import {SPACING, TOUCH_TARGET} from '../../../constants/spacing.ts';
+import type {PropsWithChildren, ReactNode} from 'react';
+import {CollapsibleSection} from '../../../components/forms/CollapsibleSection.tsx';
 import type {CustomerField, CustomerFormState} from './useCustomerForm.ts';
 
 interface CollapsibleFieldsProps extends PropsWithChildren {
@@ -13,46 +11,12 @@ interface CollapsibleFieldsProps extends PropsWithChildren {
 }
 
 /** Starts collapsed unless one of its fields is required, and expands when one has an error. */
-export function CollapsibleFields({form, fields, title, summary, children}: CollapsibleFieldsProps): ReactNode {
-  const colors = useColors();
-  const [isExpanded, setIsExpanded] = useState(fields.some(field => form.requiredFields.includes(field)));
-  if (!isExpanded && fields.some(form.getError)) {
-    setIsExpanded(true);
-  }
+export function CollapsibleFields({form, fields, ...sectionProps}: CollapsibleFieldsProps): ReactNode {
   return (
-    <>
-      <Touchable
-        aria-label={title}
-        aria-expanded={isExpanded}
-        accessibilityHint={summary}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={[styles.header, {borderColor: colors.divider}]}>
-        <View style={styles.texts}>
-          <Text variant="heading" color="primary">
-            {title}
-          </Text>
-          {!isExpanded && (
-            <Text variant="caption" color="secondaryText">
-              {summary}
-            </Text>
-          )}
-        </View>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="primary" />
-      </Touchable>
-      {isExpanded && <Section>{children}</Section>}
-    </>
+    <CollapsibleSection
+      {...sectionProps}
+      isInitiallyExpanded={fields.some(field => form.requiredFields.includes(field))}
+      hasError={fields.some(form.getError)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
-  texts: {flex: 1},
-});
