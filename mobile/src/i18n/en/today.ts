@@ -1,1 +1,44 @@
-export const today = {};
+export const today = {
+  map: 'Today’s map',
+  figures: {sales: 'Sales today', collected: 'Collected', pending: 'Pending sync'},
+  actions: {newSale: 'New sale', loadVan: 'Load van', closeDay: 'Close the day'},
+  alerts: {open_one: '{{count}} open alert', open_other: '{{count}} open alerts', review: 'Review'},
+  route: {
+    none: 'No route today',
+    noneHint: 'You do not need one to sell: tap New sale.',
+    plan: 'Plan routes',
+    progress: '{{visitedCount}} of {{stopCount}} visited',
+    finished: 'Route finished',
+    finishedHint: 'You have visited every stop.',
+  },
+  lists: {label: 'List', stops: 'Stops ({{stopCount}})', deliveries: 'Deliveries due ({{dueDeliveryCount}})'},
+  nextStop: {title: 'Next stop', open: 'Open customer', logVisit: 'Log visit to {{name}}'},
+  statuses: {
+    pending: 'To visit',
+    next: 'Next',
+    order: 'Sale',
+    delivery: 'Delivered',
+    collection: 'Collected',
+    noOrder: 'No order',
+    closed: 'Closed',
+  },
+  reminders: {delivery: 'Order to deliver', overdue: '{{overdueTotal, amount}} overdue'},
+  deliveries: {ordered: 'Ordered {{date, date}}', late_one: '{{count}} day late', late_other: '{{count}} days late'},
+  firstSteps: {
+    title: 'First steps',
+    import: 'Import from Excel',
+    done: 'Done',
+    steps: {
+      erp: 'Connect your ERP',
+      product: 'Add a product',
+      customer: 'Add a customer',
+      invoice: 'Issue your first invoice',
+    },
+    hints: {
+      erp: 'It brings your customers, products and prices',
+      product: 'Or a service, with its price and VAT',
+      customer: 'A name is enough to start',
+      invoice: 'It works without a connection too',
+    },
+  },
+};

@@ -1,1 +1,48 @@
-export const today = {};
+export const today = {
+  map: 'Mapa de hoy',
+  figures: {sales: 'Ventas de hoy', collected: 'Cobrado', pending: 'Por enviar'},
+  actions: {newSale: 'Nueva venta', loadVan: 'Cargar furgoneta', closeDay: 'Cerrar el día'},
+  alerts: {open_one: '{{count}} aviso sin resolver', open_other: '{{count}} avisos sin resolver', review: 'Revisar'},
+  route: {
+    none: 'Hoy no tienes ruta',
+    noneHint: 'No la necesitas para vender: pulsa Nueva venta.',
+    plan: 'Planificar rutas',
+    progress: '{{visitedCount}} de {{stopCount}} visitadas',
+    finished: 'Ruta terminada',
+    finishedHint: 'Has visitado todas las paradas.',
+  },
+  lists: {label: 'Lista', stops: 'Paradas ({{stopCount}})', deliveries: 'Por entregar ({{dueDeliveryCount}})'},
+  nextStop: {title: 'Siguiente parada', open: 'Abrir cliente', logVisit: 'Registrar visita a {{name}}'},
+  statuses: {
+    pending: 'Por visitar',
+    next: 'Siguiente',
+    order: 'Venta',
+    delivery: 'Entregado',
+    collection: 'Cobrado',
+    noOrder: 'Sin pedido',
+    closed: 'Cerrado',
+  },
+  reminders: {delivery: 'Pedido por entregar', overdue: '{{overdueTotal, amount}} vencidos'},
+  deliveries: {
+    ordered: 'Pedido el {{date, date}}',
+    late_one: '{{count}} día de retraso',
+    late_other: '{{count}} días de retraso',
+  },
+  firstSteps: {
+    title: 'Primeros pasos',
+    import: 'Importar de Excel',
+    done: 'Hecho',
+    steps: {
+      erp: 'Conecta tu ERP',
+      product: 'Añade un producto',
+      customer: 'Añade un cliente',
+      invoice: 'Emite tu primera factura',
+    },
+    hints: {
+      erp: 'Trae tus clientes, productos y tarifas',
+      product: 'O un servicio, con su precio y su IVA',
+      customer: 'Para empezar basta con el nombre',
+      invoice: 'También funciona sin conexión',
+    },
+  },
+};

@@ -1,4 +1,8 @@
 import type {ScreenTable} from '../../navigation/types.ts';
+import {RouteFormScreen} from './form/RouteFormScreen.tsx';
+import {RouteListScreen} from './RouteListScreen.tsx';
+import {RouteMapScreen} from './RouteMapScreen.tsx';
+import {VisitFormScreen} from './VisitFormScreen.tsx';
 
 export type RoutesParams = {
   RouteList: undefined;
@@ -7,4 +11,9 @@ export type RoutesParams = {
   VisitForm: {customerId: string};
 };
 
-export const ROUTES_SCREENS: ScreenTable<keyof RoutesParams> = {};
+export const ROUTES_SCREENS: ScreenTable<keyof RoutesParams> = {
+  RouteList: RouteListScreen,
+  RouteForm: RouteFormScreen,
+  RouteMap: RouteMapScreen,
+  VisitForm: VisitFormScreen,
+};
