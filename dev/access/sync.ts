@@ -11,6 +11,12 @@ export const SYNC_ACCESS_CASES: AccessCase[] = [
     otherCompanyStatus: 409,
   },
   {
+    route: 'POST /sync/recovery',
+    access: 'member',
+    prepareRequest: admin => ({body: {epoch: admin.epoch, copies: []}}),
+    otherCompanyStatus: 409,
+  },
+  {
     route: 'GET /sync/pull',
     access: 'member',
     prepareRequest: admin => ({privateText: admin.account.email}),

@@ -90,6 +90,7 @@ export class FakeCompanyStore {
       completeVersion: this.version,
       phase: 'changes',
       totalRowCount: null,
+      serverTime: new Date().toISOString(),
       lastItem: null,
     };
   }

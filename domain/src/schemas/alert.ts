@@ -16,6 +16,8 @@ export interface AlertDetails {
   duplicateCustomerCode: {code: string; customerName: string};
   /** The installation. */
   clonedInstallation: {subSeries: string};
+  /** The installation. After a restore, it supplied rows that the server had lost. */
+  recoveredData: {subSeries: string};
   /** The sync item, which the server keeps for review. `label` is its document number, amount or date. */
   quarantinedItem: {entity: string; label: string; errorCode: string};
   /** The record. Its link does not match the preceding record. */
@@ -27,7 +29,19 @@ export interface AlertDetails {
 }
 export type AlertKind = keyof AlertDetails;
 
-const ALERT_KINDS: AlertKind[] = ['negativeStock', 'negativeCredit', 'duplicateConversion', 'duplicateNumber', 'duplicateCustomerCode', 'clonedInstallation', 'quarantinedItem', 'brokenChain', 'aeatSubmissionBlocked', 'erpTotalMismatch'];
+const ALERT_KINDS: AlertKind[] = [
+  'negativeStock',
+  'negativeCredit',
+  'duplicateConversion',
+  'duplicateNumber',
+  'duplicateCustomerCode',
+  'clonedInstallation',
+  'recoveredData',
+  'quarantinedItem',
+  'brokenChain',
+  'aeatSubmissionBlocked',
+  'erpTotalMismatch',
+];
 
 /** The server raises alerts; an admin resolves one by editing `resolvedAt`. */
 export const alertSchema = v.object({
@@ -44,6 +58,19 @@ export function getAlertId(kind: AlertKind, subjectId: string): string {
   return deriveId('alert', kind, subjectId);
 }
 
-export function createAlert<Kind extends AlertKind>(kind: Kind, subjectId: string, details: AlertDetails[Kind], now: Date): Alert {
-  return {id: getAlertId(kind, subjectId), kind, subjectId, details, resolvedAt: null, updatedAt: now.toISOString(), deleted: false};
+export function createAlert<Kind extends AlertKind>(
+  kind: Kind,
+  subjectId: string,
+  details: AlertDetails[Kind],
+  now: Date,
+): Alert {
+  return {
+    id: getAlertId(kind, subjectId),
+    kind,
+    subjectId,
+    details,
+    resolvedAt: null,
+    updatedAt: now.toISOString(),
+    deleted: false,
+  };
 }

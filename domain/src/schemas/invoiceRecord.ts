@@ -1,6 +1,17 @@
 import * as v from 'valibot';
+import {isCalendarDate} from '../dates.ts';
 import {INVOICE_TYPES} from './document.ts';
-import {amountSchema, codeSchema, counterSchema, createTextSchema, dateSchema, descriptionSchema, idSchema, nameSchema, taxIdSchema} from './fields.ts';
+import {
+  amountSchema,
+  codeSchema,
+  counterSchema,
+  createTextSchema,
+  dateSchema,
+  descriptionSchema,
+  idSchema,
+  nameSchema,
+  taxIdSchema,
+} from './fields.ts';
 
 const hashSchema = v.pipe(v.string(), v.regex(/^[\dA-F]{64}$/, 'invalidValue'));
 
@@ -30,8 +41,9 @@ export const invoiceRecordSchema = v.object({
   hash: hashSchema,
   generatedAt: v.pipe(
     v.string(),
-    v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d[+-]\d\d:\d\d$/, 'invalidDate'),
+    v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d[+-](0\d|1[0-4]):\d\d$/, 'invalidDate'),
     v.isoTimestamp('invalidDate'),
+    v.check(text => isCalendarDate(text.slice(0, 10)), 'invalidDate'),
   ),
   qrPayload: descriptionSchema,
   appVersion: createTextSchema(50),

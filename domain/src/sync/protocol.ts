@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {LIMITS} from '../limits.ts';
-import {counterSchema, idSchema} from '../schemas/fields.ts';
+import {counterSchema, idSchema, instantSchema} from '../schemas/fields.ts';
 import {invoiceRecordSchema, submissionStateSchema} from '../schemas/invoiceRecord.ts';
 import {syncItemSchema} from './items.ts';
 
@@ -52,6 +52,8 @@ export const pullResponseSchema = v.object({
   phase: v.picklist(['masterData', 'openDocuments', 'history', 'changes']),
   /** The approximate number of rows of the whole first pull; only on its first page. */
   totalRowCount: v.nullable(counterSchema),
+  /** Dates the history and the sent items, because a device's clock can be wrong. */
+  serverTime: instantSchema,
   /** The latest item received from the installation. A device that did not create it is a clone. */
   lastItem: v.nullable(v.object({id: idSchema, sequence: counterSchema})),
 });

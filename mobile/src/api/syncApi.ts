@@ -1,10 +1,13 @@
 import {
   pullResponseSchema,
   pushResponseSchema,
+  recoveryResponseSchema,
   submitResponseSchema,
   type PullResponse,
   type PushRequest,
   type PushResponse,
+  type RecoveryRequest,
+  type RecoveryResponse,
   type SubmitRequest,
   type SubmitResponse,
 } from '@trajin/domain';
@@ -16,6 +19,10 @@ export function postSyncItems(api: ApiClient, request: PushRequest): Promise<Pus
 
 export function fetchChanges(api: ApiClient, since: string | null): Promise<PullResponse> {
   return api.request(pullResponseSchema, {method: 'GET', url: '/sync/pull', params: {since}});
+}
+
+export function postCopies(api: ApiClient, request: RecoveryRequest): Promise<RecoveryResponse> {
+  return api.request(recoveryResponseSchema, {method: 'POST', url: '/sync/recovery', data: request});
 }
 
 export function postRecords(api: ApiClient, request: SubmitRequest): Promise<SubmitResponse> {

@@ -9,6 +9,7 @@ import {runCompanyTransaction, type WriteScope} from '../database/companyScope.t
 import {findRows} from '../database/syncedRows.ts';
 import type {ServerContext} from '../dependencies.ts';
 import type {AccountActor} from '../http/actor.ts';
+import {getMaxInstallationNumber} from './installationNumbers.ts';
 import {findMembership} from './membership.ts';
 
 type Numbering = Pick<Installation, 'number' | 'subSeries'>;
@@ -72,7 +73,7 @@ async function claimInstallation(
 }
 
 /** A number below the counter that no installation holds was lost in a restore. */
-async function canReinstate(
+export async function canReinstate(
   {database, companyId, transaction}: WriteScope,
   {number, subSeries}: Numbering,
 ): Promise<boolean> {
@@ -86,6 +87,12 @@ async function reserveNumbering(scope: WriteScope): Promise<Numbering> {
   const {database, companyId, transaction} = scope;
   const counter = await database.companyVersions.findByPk(companyId, {transaction, rejectOnEmpty: true});
   const number = counter.lastInstallationNumber + 1;
+  const maxNumber = getMaxInstallationNumber(scope.now);
+  if (number > maxNumber) {
+    throw new DomainError('rateLimited', `installation number must be at most ${maxNumber} for now, got ${number}`, {
+      retryAfterSeconds: 60,
+    });
+  }
   await counter.update({lastInstallationNumber: number}, {transaction});
   const [company] = await findRows(scope, 'companies');
   return {number, subSeries: `${company.seriesPrefix}${number}`};

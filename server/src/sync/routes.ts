@@ -4,12 +4,15 @@ import {
   pullResponseSchema,
   pushRequestSchema,
   pushResponseSchema,
+  recoveryRequestSchema,
+  recoveryResponseSchema,
   submitRequestSchema,
   submitResponseSchema,
 } from '@trajin/domain';
 import {defineRoute, SerializedJson} from '../http/route.ts';
 import {pullChanges} from './pull/pullChanges.ts';
 import {pushItems, type SyncContext} from './push/pushItems.ts';
+import {receiveCopies} from './push/receiveCopies.ts';
 import {submitRecords} from './push/submitRecords.ts';
 
 export const SYNC_ROUTES = [
@@ -32,6 +35,16 @@ export const SYNC_ROUTES = [
     response: pullResponseSchema,
     handle: async (context: SyncContext, {actor, query}) =>
       new SerializedJson(await pullChanges(context, actor, query.since)),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/sync/recovery',
+    access: 'member',
+    summary: 'Upload copies of rows that the server lost in a restore',
+    body: recoveryRequestSchema,
+    bodyLimitBytes: LIMITS.requestBodyBytes,
+    response: recoveryResponseSchema,
+    handle: (context: SyncContext, {actor, body}) => receiveCopies(context, actor, body),
   }),
   defineRoute({
     method: 'post',

@@ -16,6 +16,8 @@ import type {StoredRow} from '../database/models/syncedModels.ts';
 export type RowLoader = (table: SyncedTable, ids: string[]) => Promise<StoredRow<SyncedTable>[]>;
 export type ChangedRows = {[Table in SyncedTable]?: StoredRow<Table>[]};
 
+export class UnloadedRowError extends Error {}
+
 /**
  * The rows that one database transaction reads and changes. They are loaded in bulk, changed in memory item by item
  * and saved in bulk, so the number of queries does not depend on the number of items.
@@ -48,7 +50,7 @@ export class WorkingSet {
   findRow<Table extends SyncedTable>(table: Table, id: string): StoredRow<Table> | null {
     const row = this.rowsByKey.get(`${table}/${id}`);
     if (row === undefined) {
-      throw new Error(`${table}/${id} was read before loadKeys loaded it`);
+      throw new UnloadedRowError(`${table}/${id} was read before loadKeys loaded it`);
     }
     return row as StoredRow<Table> | null;
   }

@@ -1,8 +1,10 @@
 import type {Executor} from '../tables.ts';
+import {ActivityRepository} from './activity.ts';
 import {AdministrationRepository} from './administration.ts';
 import {BalanceRepository} from './balances.ts';
 import {CustomerAccountRepository} from './customerAccounts.ts';
 import {CustomerRepository} from './customers.ts';
+import {DeliveryRepository} from './deliveries.ts';
 import {DocumentListRepository} from './documentLists.ts';
 import {DocumentRepository} from './documents.ts';
 import {InventoryRepository} from './inventory.ts';
@@ -15,18 +17,23 @@ import {ProductRepository} from './products.ts';
 import {RecordReviewRepository} from './recordReview.ts';
 import {RecentSaleRepository} from './recentSales.ts';
 import {RecordRepository} from './records.ts';
+import {RecoveryRepository} from './recovery.ts';
+import {RouteRepository} from './routes.ts';
 import {StatementRepository} from './statements.ts';
 import {SettlementRepository} from './settlements.ts';
 import {StockRepository} from './stock.ts';
 import {SyncedRowRepository} from './syncedRows.ts';
 import {SyncItemRepository} from './syncItems.ts';
 import {UnsavedDocumentRepository} from './unsavedDocuments.ts';
+import {WorkdayRepository} from './workday.ts';
 
 const REPOSITORY_CLASSES = {
+  activity: ActivityRepository,
   administration: AdministrationRepository,
   balances: BalanceRepository,
   customerAccounts: CustomerAccountRepository,
   customers: CustomerRepository,
+  deliveries: DeliveryRepository,
   documentLists: DocumentListRepository,
   documents: DocumentRepository,
   inventory: InventoryRepository,
@@ -39,12 +46,15 @@ const REPOSITORY_CLASSES = {
   recordReview: RecordReviewRepository,
   recentSales: RecentSaleRepository,
   records: RecordRepository,
+  recovery: RecoveryRepository,
+  routes: RouteRepository,
   rows: SyncedRowRepository,
   statements: StatementRepository,
   settlements: SettlementRepository,
   stock: StockRepository,
   syncItems: SyncItemRepository,
   unsavedDocuments: UnsavedDocumentRepository,
+  workday: WorkdayRepository,
 };
 
 export type Repositories = {[Name in keyof typeof REPOSITORY_CLASSES]: InstanceType<(typeof REPOSITORY_CLASSES)[Name]>};

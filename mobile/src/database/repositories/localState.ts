@@ -1,4 +1,4 @@
-import type {InstallationResponse} from '@trajin/domain';
+import type {Installation, InstallationResponse} from '@trajin/domain';
 import {sql} from 'kysely';
 import {insertRows} from '../bulkInsert.ts';
 import {Repository} from './repository.ts';
@@ -11,6 +11,10 @@ export interface PullProgress {
 /** Values that belong to this device and never sync. */
 interface LocalValues {
   registration: InstallationResponse;
+  /** What this database was registered as before. Queued items can still name them. */
+  earlierInstallations: Installation[];
+  /** Set once the server has been restored from a backup; see recoverLostRows. */
+  restoreStatus: 'recovering' | 'recovered';
   pullCursor: string;
   /** Set while the first pull is incomplete. */
   firstPullProgress: PullProgress;

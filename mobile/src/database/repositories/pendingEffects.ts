@@ -77,11 +77,4 @@ export class PendingEffectRepository extends Repository {
       RETURNING targetTable, targetId`.execute(this.executor);
     return rows;
   }
-
-  /** Versions of an earlier epoch cannot be compared with new commit versions. */
-  async clearTargetVersions(): Promise<void> {
-    for (const table of ['stockLevels', 'customerCredits', 'documentStates'] as const) {
-      await this.executor.updateTable(table).set({version: 0}).execute();
-    }
-  }
 }

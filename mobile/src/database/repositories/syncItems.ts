@@ -112,10 +112,10 @@ export class SyncItemRepository extends Repository {
     return new Set(rows.map(row => row.rowId));
   }
 
-  async saveOutcomes(outcomes: readonly ItemOutcome[], now: Date): Promise<void> {
+  async saveOutcomes(outcomes: readonly ItemOutcome[]): Promise<void> {
     await sql`
       UPDATE syncItems
-      SET status = value ->> 'status', errorCode = value ->> 'errorCode', error = value ->> 'error', sentAt = ${now.toISOString()}
+      SET status = value ->> 'status', errorCode = value ->> 'errorCode', error = value ->> 'error'
       FROM json_each(${JSON.stringify(outcomes)}) WHERE syncItems.id = value ->> 'id'`.execute(this.executor);
   }
 
@@ -157,6 +157,16 @@ export class SyncItemRepository extends Repository {
 
   async deleteItem(itemId: string): Promise<void> {
     await this.executor.deleteFrom('syncItems').where('id', '=', itemId).execute();
+  }
+
+  /** Starts the retention period of the items that were sent since the previous call. */
+  async stampSentItems(serverTime: string): Promise<void> {
+    await this.executor
+      .updateTable('syncItems')
+      .set({sentAt: serverTime})
+      .where('status', '=', 'sent')
+      .where('sentAt', 'is', null)
+      .execute();
   }
 
   async deleteItemsSentBefore(date: string): Promise<void> {

@@ -100,6 +100,12 @@ export const team = {
         summary: '{{customerName}} shares the code {{code}} with another customer.',
         advice: 'Change one of the two codes. If they are the same customer, delete the one with no documents.',
       },
+      recoveredData: {
+        title: 'Data recovered',
+        summary: 'The device with series {{subSeries}} supplied data that the server had lost.',
+        advice:
+          'The server was restored from a backup. Review the documents and payments since that backup, and repeat any import or team change.',
+      },
       clonedInstallation: {
         title: 'Copied device',
         summary: 'Two devices have used series {{subSeries}}.',

@@ -101,6 +101,12 @@ export const team = {
         summary: '{{customerName}} comparte el código {{code}} con otro cliente.',
         advice: 'Cambia uno de los dos códigos. Si son el mismo cliente, elimina el que no tenga documentos.',
       },
+      recoveredData: {
+        title: 'Datos recuperados',
+        summary: 'El dispositivo con la serie {{subSeries}} ha aportado datos que el servidor había perdido.',
+        advice:
+          'El servidor se restauró de una copia de seguridad. Revisa los documentos y cobros posteriores a esa copia, y repite las importaciones y los cambios de equipo.',
+      },
       clonedInstallation: {
         title: 'Dispositivo copiado',
         summary: 'Dos dispositivos han usado la serie {{subSeries}}.',

@@ -25,6 +25,7 @@ export function getSubjectLink({kind, subjectId, details}: Alert): SubjectLink |
     case 'brokenChain':
       return ['DocumentDetail', {documentId: details.invoiceId}];
     case 'clonedInstallation':
+    case 'recoveredData':
       return ['Installations', undefined];
     case 'aeatSubmissionBlocked':
       return ['VerifactuSettings', undefined];

@@ -1,4 +1,4 @@
-import {addDays, getLocalDate, HISTORY_DAYS, type PullResponse} from '@trajin/domain';
+import {addDays, HISTORY_DAYS, type PullResponse} from '@trajin/domain';
 import {fetchChanges} from '../../api/syncApi.ts';
 import type {Repositories} from '../../database/repositories/index.ts';
 import {applyPage} from './applyPage.ts';
@@ -15,6 +15,7 @@ export interface PullObserver {
 export interface PullOutcome {
   isComplete: boolean;
   hasChanges: boolean;
+  historyStartDate: string;
 }
 
 /** Pulls page after page. Each page commits with its cursor, so an interrupted pull resumes where it stopped. */
@@ -37,7 +38,7 @@ export async function pullChanges(context: SyncContext, observer: PullObserver):
       await observer.onDataChanged();
     }
     if (!nextPage) {
-      return {isComplete, hasChanges};
+      return {isComplete, hasChanges, historyStartDate: getHistoryStartDate(page)};
     }
     page = await nextPage;
   }
@@ -56,9 +57,13 @@ async function isClone({api, database}: SyncContext, {lastItem}: PullResponse): 
   return lastItem.sequence > (await localState.getCounter(getItemCounterId(api.installationId!)));
 }
 
+function getHistoryStartDate({serverTime}: PullResponse): string {
+  return addDays(serverTime.slice(0, 10), -HISTORY_DAYS);
+}
+
 function storePage({database, clock, userId}: SyncContext, page: PullResponse): Promise<boolean> {
   const now = clock.getCurrentTime();
-  const historyStartDate = addDays(getLocalDate(now, 'UTC'), -HISTORY_DAYS);
+  const historyStartDate = getHistoryStartDate(page);
   return database.runTransaction(async repositories => {
     const hasChanges = await applyPage(repositories, page);
     await saveProgress(repositories, page);
@@ -70,6 +75,7 @@ function storePage({database, clock, userId}: SyncContext, page: PullResponse): 
     }
     if (page.completeVersion !== null) {
       await repositories.localState.setValues({lastSyncAt: now.toISOString()});
+      await repositories.syncItems.stampSentItems(page.serverTime);
       await repositories.syncItems.deleteItemsSentBefore(historyStartDate);
     }
     return hasChanges;

@@ -13,7 +13,7 @@ export function isRegistrationError(error: unknown): boolean {
 
 /** Pushes the oldest pending items and stores their results. Returns the items; none when the queue is empty. */
 export async function pushNextBatch(context: SyncContext, maxPayloadLength: number): Promise<SyncItem[]> {
-  const {database, clock, userId} = context;
+  const {database, userId} = context;
   const user = await database.repositories.rows.getById('users', userId);
   const items = await database.repositories.syncItems.listNextBatch(
     user.role === 'admin' ? null : userId,
@@ -26,7 +26,7 @@ export async function pushNextBatch(context: SyncContext, maxPayloadLength: numb
   if (isCloned) {
     await registerNewInstallation(context);
   }
-  await database.runTransaction(repositories => saveResults(repositories, items, results, clock.getCurrentTime()));
+  await database.runTransaction(repositories => saveResults(repositories, items, results));
   return items;
 }
 
@@ -45,14 +45,9 @@ async function sendBatch({api, database}: SyncContext, items: SyncItem[]): Promi
   }
 }
 
-async function saveResults(
-  repositories: Repositories,
-  items: SyncItem[],
-  results: ItemResult[],
-  now: Date,
-): Promise<void> {
+async function saveResults(repositories: Repositories, items: SyncItem[], results: ItemResult[]): Promise<void> {
   const sentResults = results.filter(result => result.status === 'sent');
-  await repositories.syncItems.saveOutcomes(results, now);
+  await repositories.syncItems.saveOutcomes(results);
   await repositories.syncItems.deleteSupersededEdits(sentResults.map(result => result.id));
   await repositories.pendingEffects.setCommitVersions(sentResults);
   for (const result of results.filter(candidate => candidate.status === 'conflict')) {

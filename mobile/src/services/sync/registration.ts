@@ -27,15 +27,21 @@ async function register(
     if (previousRegistration && previousRegistration.epoch !== registration.epoch) {
       await prepareResend(repositories);
     }
+    if (previousRegistration && previousRegistration.installation.id !== registration.installation.id) {
+      const installations = (await repositories.localState.getValue('earlierInstallations')) ?? [];
+      await repositories.localState.setValues({
+        earlierInstallations: [...installations, previousRegistration.installation],
+      });
+    }
     await repositories.localState.setValues({registration});
   });
   api.installationId = registration.installation.id;
 }
 
 /** The server was restored from a backup: push every kept item again, which it deduplicates, and pull from the start. */
-async function prepareResend({syncItems, pendingEffects, localState}: Repositories): Promise<void> {
+async function prepareResend({syncItems, pendingEffects, recovery, localState}: Repositories): Promise<void> {
   await syncItems.requeueSentItems();
   await pendingEffects.clearCommitVersions();
-  await pendingEffects.clearTargetVersions();
-  await localState.setValues({pullCursor: null});
+  await recovery.clearVersions();
+  await localState.setValues({pullCursor: null, restoreStatus: 'recovering'});
 }

@@ -2,6 +2,7 @@ import {DomainError, type BusinessTransaction} from '@trajin/domain';
 import type {SyncStore} from '../../store/syncStore.ts';
 import {pullChanges} from './pullChanges.ts';
 import {isRegistrationError, pushNextBatch} from './pushItems.ts';
+import {recoverLostRows} from './recoverLostRows.ts';
 import {registerInstallation} from './registration.ts';
 import {submitPendingRecords} from './submitRecords.ts';
 import type {SyncContext} from './syncContext.ts';
@@ -89,7 +90,7 @@ export class SyncEngine {
       }
       this.hasNewRecords = false;
     }
-    const {isComplete, hasChanges} = await pullChanges(this.context, {
+    const {isComplete, hasChanges, historyStartDate} = await pullChanges(this.context, {
       onDataChanged: () => this.publishChange(),
       shouldPause: () => this.isRoundRequested,
     });
@@ -98,6 +99,10 @@ export class SyncEngine {
       hasChanges && isComplete ? await this.context.database.repositories.syncItems.requeueDependentItems() : 0;
     if (requeuedCount > 0) {
       await this.pushQueue();
+    }
+    if (isComplete && (await recoverLostRows(this.context, historyStartDate))) {
+      await this.publishChange();
+      this.isRoundRequested = true;
     }
     this.isRoundRequested ||= !isComplete;
   }

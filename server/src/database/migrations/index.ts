@@ -6,6 +6,7 @@ import {VERIFACTU_SQL} from './005-verifactu.ts';
 import {ERP_SQL} from './006-erp.ts';
 import {IMPORTS_SQL} from './007-imports.ts';
 import {DOCUMENT_SEARCH_SQL} from './008-document-search.ts';
+import {RESTORES_SQL} from './009-restores.ts';
 
 /** The name of the last entry is the version of the database format. A released entry never changes. */
 export const MIGRATIONS = [
@@ -17,4 +18,5 @@ export const MIGRATIONS = [
   {name: '006-erp', sql: ERP_SQL},
   {name: '007-imports', sql: IMPORTS_SQL},
   {name: '008-document-search', sql: DOCUMENT_SEARCH_SQL},
+  {name: '009-restores', sql: RESTORES_SQL},
 ];

@@ -11,6 +11,7 @@ interface CompanyVersionRow {
   epoch: string;
   version: number;
   lastInstallationNumber: number;
+  restoredAt?: Date | null;
 }
 
 export interface InstallationRow extends Installation {
@@ -49,6 +50,7 @@ export function defineSyncStateModels(sequelize: Sequelize): SyncStateModels {
       epoch: UUID,
       version: INTEGER,
       lastInstallationNumber: INTEGER,
+      restoredAt: DATE,
     }),
     installations: sequelize.define('installations', {
       companyId: {type: UUID, primaryKey: true},

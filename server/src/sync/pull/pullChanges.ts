@@ -46,6 +46,7 @@ export async function pullChanges(
     completeVersion: nextPass ? null : pass.targetVersion,
     phase: nextPass ? steps[nextPass.stepIndex].phase : 'changes',
     totalRowCount: since === undefined ? await countFirstPullRows(context, pass) : null,
+    serverTime: now.toISOString(),
     lastItem: position.lastItem,
   };
   const envelopeMembers = JSON.stringify(envelope).slice(1, -1);

@@ -99,11 +99,14 @@ export function getItemContext(
 ): ItemContext {
   const user = workingSet.findRow('users', userId);
   const installation = installations.get(installationId);
-  if (!user || !installation || (userId !== actor.userId && actor.role !== 'admin')) {
+  if (userId !== actor.userId && actor.role !== 'admin') {
     throw new DomainError(
       'ownershipMismatch',
       `user ${actor.userId} cannot upload for userId ${userId} and installationId ${installationId}`,
     );
+  }
+  if (!user || !installation) {
+    throw new DomainError('missingReference', `the company lacks userId ${userId} or installationId ${installationId}`);
   }
   const configEntries = Object.keys(DEFAULT_CONFIG).flatMap(key => workingSet.findRow('configEntries', key) ?? []);
   return {
@@ -138,7 +141,7 @@ function evaluateItem(context: BatchContext, item: ParsedItem): ItemReceipt {
   if (isMasterTable(entity)) {
     return {...refusal, status: CONFLICT_CODES.includes(error.code) ? 'conflict' : 'failed'};
   }
-  return {...refusal, status: 'failed', quarantinedPayload: JSON.stringify(item.payload ?? null)};
+  return {...refusal, status: 'failed', quarantinedPayload: item.payloadJson};
 }
 
 /** Returns the rule that `change` broke, or null if it was applied. */

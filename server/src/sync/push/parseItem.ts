@@ -2,23 +2,30 @@ import {hash} from 'node:crypto';
 import {DomainError, parseChange, type Change, type SyncItem} from '@trajin/domain';
 
 export interface ParsedItem extends SyncItem {
+  payloadJson: string;
   payloadHash: string;
   /** The validated payload, or the reason why it is invalid. */
   change: Change | DomainError;
 }
 
 export function parseItem(item: SyncItem): ParsedItem {
-  const payloadHash = hash(
-    'sha256',
-    JSON.stringify([item.entity, item.userId, item.installationId, item.payload]),
-    'base64',
-  );
+  const payloadJson = serializePayload(item.payload);
+  const payloadHash = hash('sha256', [item.entity, item.userId, item.installationId, payloadJson].join(), 'base64');
   try {
-    return {...item, payloadHash, change: parseChange(item)};
+    return {...item, payloadJson, payloadHash, change: parseChange(item)};
   } catch (error) {
     if (error instanceof DomainError) {
-      return {...item, payloadHash, change: error};
+      return {...item, payloadJson, payloadHash, change: error};
     }
     throw error;
+  }
+}
+
+/** JSON.parse accepts nesting that overflows the stack of JSON.stringify. No valid payload has it. */
+function serializePayload(payload: unknown): string {
+  try {
+    return JSON.stringify(payload ?? null);
+  } catch {
+    return 'null';
   }
 }

@@ -1,4 +1,5 @@
 import {
+  DomainError,
   groupByKey,
   indexById,
   listDistinct,
@@ -7,7 +8,7 @@ import {
   type PushResponse,
   type SyncItem,
 } from '@trajin/domain';
-import {Op} from 'sequelize';
+import {DatabaseError, Op, ValidationError} from 'sequelize';
 import {insertRows} from '../../database/bulkInsert.ts';
 import {runCompanyTransaction, type WriteScope} from '../../database/companyScope.ts';
 import type {ItemReceipt} from '../../database/models/syncStateModels.ts';
@@ -15,11 +16,11 @@ import {findRows} from '../../database/syncedRows.ts';
 import type {ServerContext} from '../../dependencies.ts';
 import type {Actor} from '../../http/actor.ts';
 import {assertSameEpoch} from '../epoch.ts';
-import type {ChangedRows, WorkingSet} from '../workingSet.ts';
+import {UnloadedRowError, type ChangedRows, type WorkingSet} from '../workingSet.ts';
 import {createWorkingSet, saveWorkingSet} from '../workingSetStorage.ts';
 import {raiseDuplicateAlerts} from './duplicateAlerts.ts';
 import {evaluateBatch} from './evaluateBatch.ts';
-import {parseItem} from './parseItem.ts';
+import {parseItem, type ParsedItem} from './parseItem.ts';
 
 /** Runs inside the push transaction, after its rows are saved, to queue the jobs that follow from them. */
 export type PushListener = (scope: WriteScope, changedRows: ChangedRows) => Promise<void>;
@@ -30,11 +31,50 @@ export interface SyncContext extends ServerContext {
 
 const REEVALUATED_ATTRIBUTES = ['status', 'commitVersion', 'errorCode', 'error', 'quarantinedPayload'];
 
+/** The SQLSTATE classes for data exceptions, constraint violations and exceeded limits. */
+const DATA_ERROR_PATTERN = /^(21|22|23|54)/;
+
+export function pushItems(context: SyncContext, actor: Actor, {epoch, items}: PushRequest): Promise<PushResponse> {
+  return storeOrSplitBatch(context, actor, epoch, items.map(parseItem));
+}
+
+/** An item that would fail its batch on every retry is found by bisection and quarantined, so it blocks no queue. */
+async function storeOrSplitBatch(
+  context: SyncContext,
+  actor: Actor,
+  epoch: string,
+  items: ParsedItem[],
+): Promise<PushResponse> {
+  try {
+    return await storeBatch(context, actor, epoch, items);
+  } catch (error) {
+    if (!isCausedByData(error)) {
+      throw error;
+    }
+    if (items.length === 1) {
+      context.logger.error({err: error, companyId: actor.companyId}, 'Sync item cannot be stored');
+      const change = new DomainError('unexpected', `item ${items[0].id} cannot be stored`);
+      return storeBatch(context, actor, epoch, [{...items[0], change}]);
+    }
+    const middleIndex = Math.ceil(items.length / 2);
+    const first = await storeOrSplitBatch(context, actor, epoch, items.slice(0, middleIndex));
+    const second = await storeOrSplitBatch(context, actor, epoch, items.slice(middleIndex));
+    return {results: [...first.results, ...second.results], isCloned: first.isCloned || second.isCloned};
+  }
+}
+
+/** False for an outage, which must leave the items pending on the device. */
+function isCausedByData(error: unknown): boolean {
+  if (error instanceof DatabaseError) {
+    return DATA_ERROR_PATTERN.test((error.parent as {code?: string}).code ?? '');
+  }
+  return [ValidationError, UnloadedRowError, TypeError, RangeError].some(errorClass => error instanceof errorClass);
+}
+
 /** Stores a batch, its effects and its results in one transaction, so that a replay changes nothing. */
-export function pushItems(context: SyncContext, actor: Actor, request: PushRequest): Promise<PushResponse> {
-  const items = request.items.map(parseItem);
+function storeBatch(context: SyncContext, actor: Actor, epoch: string, items: ParsedItem[]): Promise<PushResponse> {
   return runCompanyTransaction(context, actor.companyId, async scope => {
-    assertSameEpoch(request.epoch, scope.epoch);
+    assertSameEpoch(epoch, scope.epoch);
     const workingSet = createWorkingSet(scope);
     const installations = await findInstallations(scope, items);
     const receipts = await findReceipts(scope, items);
@@ -91,12 +131,11 @@ function findReceipts(
   });
 }
 
-/** A new item with a sequence that is already taken comes from a second copy of the installation. */
+/** An item that shares its sequence with another comes from a copy of the installation. A replay reports it again. */
 function listClonedInstallationIds(items: readonly SyncItem[], receipts: readonly ItemReceipt[]): string[] {
-  const receivedIds = new Set(receipts.map(receipt => receipt.id));
-  const takenSequences = new Set(receipts.map(receipt => `${receipt.installationId}/${receipt.sequence}`));
-  const collidingItems = items.filter(
-    item => !receivedIds.has(item.id) && takenSequences.has(`${item.installationId}/${item.sequence}`),
+  const receiptsBySequence = groupByKey(receipts, receipt => `${receipt.installationId}/${receipt.sequence}`);
+  const collidingItems = items.filter(item =>
+    receiptsBySequence.get(`${item.installationId}/${item.sequence}`)?.some(receipt => receipt.id !== item.id),
   );
   return listDistinct(collidingItems.map(item => item.installationId));
 }

@@ -15,6 +15,9 @@ import type {ItemContext} from './checkTransaction.ts';
 /** Errors for which the server's row wins and the item's result is `conflict`. */
 export const CONFLICT_CODES = ['editConflict', 'forbidden', 'readOnlyField', 'verifactuLocked'];
 
+/** The writer of a row that was recovered from a device's copy. Any edit replaces such a row without a conflict. */
+export const RECOVERY_WRITER_ID = '00000000-0000-0000-0000-000000000000';
+
 export interface MasterContext extends ItemContext {
   hasProductionRecords: boolean;
 }
@@ -55,7 +58,8 @@ function assertNoConflict(
   storedRow: StoredRow<MasterTable>,
   installationId: string,
 ): void {
-  if (storedRow.version > baseVersion && storedRow.writerInstallationId !== installationId) {
+  const writerId = storedRow.writerInstallationId;
+  if (storedRow.version > baseVersion && writerId !== installationId && writerId !== RECOVERY_WRITER_ID) {
     throw new DomainError(
       'editConflict',
       `baseVersion of row ${row.id} must be ${storedRow.version}, got ${baseVersion}`,
