@@ -1,7 +1,9 @@
 import Big from 'big.js';
 import * as v from 'valibot';
 import {compareDecimals} from '../decimal.ts';
-import {priceListItemSchema} from '../schemas/priceList.ts';
+import {createId} from '../ids.ts';
+import {PRICE_LIST_ITEM_DEFAULTS, priceListItemSchema, type PriceListItem} from '../schemas/priceList.ts';
+import type {Product} from '../schemas/product.ts';
 
 /** What an admin enters for one item of a price list. */
 export const priceTermsSchema = v.pipe(
@@ -23,6 +25,10 @@ export const priceTermsSchema = v.pipe(
   ),
 );
 export type PriceTerms = v.InferOutput<typeof priceTermsSchema>;
+
+export function createBasePriceItem(priceListId: string, product: Product): Omit<PriceListItem, 'updatedAt'> {
+  return {...PRICE_LIST_ITEM_DEFAULTS, id: createId(), priceListId, productId: product.id, price: product.basePrice};
+}
 
 /** True if both apply from the same quantity on the same dates. */
 export function isSameTier(left: PriceTerms, right: PriceTerms): boolean {

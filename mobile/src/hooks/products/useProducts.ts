@@ -1,5 +1,5 @@
 import type {UseMutationResult, UseQueryResult} from '@tanstack/react-query';
-import type {Product} from '@trajin/domain';
+import {listVisibleWarehouses, type Product, type StockScope} from '@trajin/domain';
 import type {MoveSummary} from '../../database/repositories/inventory.ts';
 import type {ProductFilter} from '../../database/repositories/products.ts';
 import {findProductOverview, type ProductOverview} from '../../services/products/productOverview.ts';
@@ -10,7 +10,6 @@ import {
   type EditedProduct,
 } from '../../services/products/saveProduct.ts';
 import {attachStock, type ProductStock} from '../../services/stock/productStock.ts';
-import {listVisibleWarehouses, type StockScope} from '../../services/stock/stockScope.ts';
 import {useLocalQuery, usePagedQuery, useServiceMutation, useWorkspace, type PagedQuery} from '../core/index.ts';
 
 export function useProductList(filter: ProductFilter, scope: StockScope): PagedQuery<ProductStock> {

@@ -21,6 +21,7 @@ export const prices = {
   },
   detail: {
     title: 'Price list',
+    isDeleted: 'This price list has been deleted',
     readOnlyErp: 'Prices are managed in the ERP.',
     readOnlySeller: 'Only an administrator can change prices.',
     empty: 'No prices here yet',
@@ -56,7 +57,6 @@ export const prices = {
     directions: {raise: 'Raise', lower: 'Lower'},
     percentage: 'Percentage',
     roundingHint: 'Rounded to the cent, unless the price already has more decimals.',
-    wholeList: 'Applies to every price in this list.',
     filtered: 'Applies only to the prices that match the current search and family.',
     more: 'and {{count, quantity}} more',
     submit_one: 'Apply to {{count, quantity}} price',

@@ -6,11 +6,12 @@ export const stock = {
   empty: 'No products with stock',
   emptyHint: 'Products appear here once they are in the Products tab. Services do not.',
   emptyVan: 'The van is empty',
+  notInVan: 'Nothing in the van matches',
   showAll: 'Show all products',
   managedInErp: 'Stock is managed in the ERP.',
   moreActions: 'More actions',
   adjust: 'Adjust',
-  export: {action: 'Export to Excel', saved: 'Spreadsheet saved to your files.'},
+  export: {vanColumn: 'Van ({{name}})', action: 'Export to Excel', saved: 'Spreadsheet saved to your files.'},
   reasons: {
     load: 'Van load',
     unload: 'Van unload',
@@ -23,7 +24,6 @@ export const stock = {
   },
   load: {
     title: 'Load van',
-    hint: 'Put goods on the van',
     lines: 'To load ({{lineCount}})',
     submit: 'Confirm load',
     done_one: '{{count}} product loaded',
@@ -46,7 +46,6 @@ export const stock = {
     done_other: '{{count}} products received',
   },
   entry: {
-    products: 'Products',
     noLines: 'Nothing added yet',
     noLinesHint: 'Set a quantity on each product. Tap or scan one to enter boxes.',
     unavailable: 'You cannot record this movement',

@@ -24,6 +24,7 @@ export const prices = {
   },
   detail: {
     title: 'Tarifa',
+    isDeleted: 'Esta tarifa se ha eliminado',
     readOnlyErp: 'Los precios se gestionan en el ERP.',
     readOnlySeller: 'Solo un administrador puede cambiar los precios.',
     empty: 'Aquí aún no hay precios',
@@ -59,7 +60,6 @@ export const prices = {
     directions: {raise: 'Subir', lower: 'Bajar'},
     percentage: 'Porcentaje',
     roundingHint: 'Se redondea al céntimo, salvo que el precio ya tenga más decimales.',
-    wholeList: 'Se aplica a todos los precios de esta tarifa.',
     filtered: 'Solo se aplica a los precios que coinciden con la búsqueda y la familia elegidas.',
     more: 'y {{count, quantity}} más',
     submit_one: 'Aplicar a {{count, quantity}} precio',

@@ -2,15 +2,20 @@ export const stock = {
   title: 'Stock',
   product: 'Producto',
   figures: {vanQty: 'Furgoneta', warehouseQty: 'Almacén', reservedQty: 'Reservado'},
-  filter: {label: 'Mostrar', all: 'Todo', inVan: 'En furgoneta'},
+  filter: {label: 'Mostrar', all: 'Todos los productos', inVan: 'En la furgoneta'},
   empty: 'No hay productos con stock',
   emptyHint: 'Los productos aparecen aquí cuando están en la pestaña Productos. Los servicios, no.',
   emptyVan: 'La furgoneta está vacía',
+  notInVan: 'No hay nada así en la furgoneta',
   showAll: 'Ver todos los productos',
   managedInErp: 'El stock se gestiona en el ERP.',
   moreActions: 'Más acciones',
   adjust: 'Ajustar',
-  export: {action: 'Exportar a Excel', saved: 'Hoja de cálculo guardada en tus archivos.'},
+  export: {
+    vanColumn: 'Furgoneta ({{name}})',
+    action: 'Exportar a Excel',
+    saved: 'Hoja de cálculo guardada en tus archivos.',
+  },
   reasons: {
     load: 'Carga',
     unload: 'Descarga',
@@ -23,7 +28,6 @@ export const stock = {
   },
   load: {
     title: 'Cargar furgoneta',
-    hint: 'Sube mercancía a la furgoneta',
     lines: 'Carga ({{lineCount}})',
     submit: 'Confirmar carga',
     done_one: '{{count}} producto cargado',
@@ -46,7 +50,6 @@ export const stock = {
     done_other: '{{count}} productos recibidos',
   },
   entry: {
-    products: 'Productos',
     noLines: 'Aún no has añadido nada',
     noLinesHint: 'Indica la cantidad de cada producto. Tócalo o escanéalo para contar por cajas.',
     unavailable: 'No puedes registrar este movimiento',

@@ -1,4 +1,4 @@
-import {canRunStockOperation, isNegative, isZero, type Product} from '@trajin/domain';
+import {canRunStockOperation, getStockScope, isNegative, isZero, type Product, type StockFigure} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Columns, DetailRow, KeyFigure, Section, SectionHeading, type ButtonProps} from '../../components/index.ts';
@@ -6,7 +6,6 @@ import {useSession, useWorkspace} from '../../hooks/core/index.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
 import type {ProductOverview} from '../../services/products/productOverview.ts';
-import {getStockScope, type StockFigure} from '../../services/stock/stockScope.ts';
 import {useStockTexts} from '../stock/useStockTexts.ts';
 
 const MIN_FIGURE_WIDTH = 96;

@@ -1,4 +1,4 @@
-import {canCreateRow} from '@trajin/domain';
+import {canCreateRow, getStockScope, type StockScope} from '@trajin/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FamilyRow} from '../../components/catalog/index.ts';
@@ -17,7 +17,6 @@ import {useProductList} from '../../hooks/products/useProducts.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 import type {ScreenProps} from '../../navigation/types.ts';
 import type {ProductStock} from '../../services/stock/productStock.ts';
-import {getStockScope, type StockScope} from '../../services/stock/stockScope.ts';
 import {useStockTexts} from '../stock/useStockTexts.ts';
 import {SelectedProductPane} from './ProductPane.tsx';
 import {ProductSearchField} from './ProductSearchField.tsx';

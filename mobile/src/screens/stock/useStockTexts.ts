@@ -1,9 +1,8 @@
-import type {Product} from '@trajin/domain';
+import {listStockFigures, type Product, type StockScope} from '@trajin/domain';
 import {useTranslation} from 'react-i18next';
 import {formatPackedQuantity} from '../../i18n/documentTexts.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 import type {ProductStock} from '../../services/stock/productStock.ts';
-import {listStockFigures, type StockScope} from '../../services/stock/stockScope.ts';
 
 interface StockTexts {
   /** `54 ud`. */

@@ -1,6 +1,5 @@
-import type {Product} from '@trajin/domain';
+import type {Product, StockFigure, StockScope} from '@trajin/domain';
 import type {Repositories} from '../../database/repositories/index.ts';
-import type {StockFigure, StockScope} from './stockScope.ts';
 
 /** A quantity that is outside the scope is `0`. */
 export interface ProductStock extends Record<StockFigure, string> {

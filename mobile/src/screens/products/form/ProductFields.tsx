@@ -2,17 +2,9 @@ import {listDistinct, listExemptionCodes, normalizeDecimal, TERRITORY_TAXES, typ
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScannerDialog} from '../../../components/catalog/index.ts';
+import {SuggestionField} from '../../../components/fields/SuggestionField.tsx';
 import {CollapsibleSection} from '../../../components/forms/CollapsibleSection.tsx';
-import {
-  Columns,
-  NumberField,
-  OptionPicker,
-  Section,
-  SelectField,
-  SwitchRow,
-  TextField,
-  type IconButtonProps,
-} from '../../../components/index.ts';
+import {Columns, NumberField, Section, SelectField, SwitchRow, TextField} from '../../../components/index.ts';
 import {useProductFamilies} from '../../../hooks/catalog/useProductSearch.ts';
 import {useWorkspace} from '../../../hooks/core/index.ts';
 import {useFormat} from '../../../i18n/useFormat.ts';
@@ -61,6 +53,7 @@ export function MainFields({form, isNew}: {form: ProductFormState; isNew: boolea
 export function OptionalFields({form}: {form: ProductFormState}): ReactNode {
   const {t} = useTranslation('products');
   const {company} = useWorkspace();
+  const families = useProductFamilies();
   const stockProps = form.getFieldProps('tracksStock');
   return (
     <CollapsibleSection
@@ -70,7 +63,12 @@ export function OptionalFields({form}: {form: ProductFormState}): ReactNode {
       hasError={['barcode', 'family', 'packSize'].some(form.getError)}>
       <BarcodeField form={form} />
       <Columns minColumnWidth={220}>
-        <FamilyField form={form} />
+        <SuggestionField
+          {...form.getFieldProps('family')}
+          label={t('fields.family')}
+          suggestions={families}
+          suggestionsLabel={t('form.chooseFamily')}
+        />
         <NumberField
           {...form.getFieldProps('packSize')}
           label={t('fields.packSize')}
@@ -109,32 +107,6 @@ function BarcodeField({form}: {form: ProductFormState}): ReactNode {
         action={{icon: 'barcode-scan', label: t('common:actions.scan'), onPress: () => setIsScanning(true)}}
       />
       {isScanning && <ScannerDialog onScan={acceptBarcode} onDismiss={() => setIsScanning(false)} />}
-    </>
-  );
-}
-
-function FamilyField({form}: {form: ProductFormState}): ReactNode {
-  const {t} = useTranslation('products');
-  const families = useProductFamilies();
-  const [isChoosing, setIsChoosing] = useState(false);
-  const fieldProps = form.getFieldProps('family');
-  const chooseAction: IconButtonProps = {
-    icon: 'chevron-down',
-    label: t('form.chooseFamily'),
-    onPress: () => setIsChoosing(true),
-  };
-  return (
-    <>
-      <TextField {...fieldProps} label={t('fields.family')} action={families.length > 0 ? chooseAction : undefined} />
-      {isChoosing && (
-        <OptionPicker
-          label={t('form.chooseFamily')}
-          options={families.map(family => ({value: family, label: family}))}
-          value={fieldProps.value}
-          onChange={fieldProps.onChange}
-          onDismiss={() => setIsChoosing(false)}
-        />
-      )}
     </>
   );
 }

@@ -1,5 +1,12 @@
-import type {Warehouse} from '@trajin/domain';
-import type {Workspace} from '../workspace.ts';
+import type {AccessContext} from '../permissions/masterData.ts';
+import {canRunStockOperation} from '../permissions/transactions.ts';
+import type {Warehouse} from '../schemas/stock.ts';
+import type {StockEntry} from './entry.ts';
+
+interface StockAccess extends AccessContext {
+  warehouses: readonly Warehouse[];
+  centralWarehouseId: string | null;
+}
 
 /** The van and the central warehouse whose quantities a screen shows. Null hides that quantity. */
 export interface StockScope {
@@ -10,7 +17,7 @@ export interface StockScope {
 export type StockFigure = 'vanQty' | 'warehouseQty' | 'reservedQty';
 
 export function getStockScope(
-  {user, config, centralWarehouseId}: Workspace,
+  {user, config, centralWarehouseId}: StockAccess,
   vanId: string | null = user.vanWarehouseId,
 ): StockScope {
   // A user without a van sells from the central warehouse, whether or not loads are taken from it.
@@ -24,7 +31,7 @@ export function listStockFigures({vanId, centralWarehouseId}: StockScope): Stock
 }
 
 /** The user's own van and, for an admin, the others by name. */
-export function listVisibleVans({user, warehouses}: Workspace): Warehouse[] {
+export function listVisibleVans({user, warehouses}: StockAccess): Warehouse[] {
   const ownVans = warehouses.filter(({id}) => id === user.vanWarehouseId);
   const otherVans = warehouses
     .filter(({id, kind}) => kind === 'van' && id !== user.vanWarehouseId)
@@ -33,7 +40,16 @@ export function listVisibleVans({user, warehouses}: Workspace): Warehouse[] {
 }
 
 /** The visible vans, then the central warehouse. */
-export function listVisibleWarehouses(workspace: Workspace): Warehouse[] {
-  const {centralWarehouseId} = getStockScope(workspace);
-  return [...listVisibleVans(workspace), ...workspace.warehouses.filter(({id}) => id === centralWarehouseId)];
+export function listVisibleWarehouses(access: StockAccess): Warehouse[] {
+  const {centralWarehouseId} = getStockScope(access);
+  return [...listVisibleVans(access), ...access.warehouses.filter(({id}) => id === centralWarehouseId)];
+}
+
+const WAREHOUSE_KINDS = {load: ['van'], unload: ['van'], receive: ['central'], adjust: ['van', 'central']};
+
+/** The visible warehouses on which the user can run an operation of `kind`. */
+export function listOperableWarehouses(access: StockAccess, kind: StockEntry['kind'] | 'adjust'): Warehouse[] {
+  return listVisibleWarehouses(access).filter(
+    warehouse => WAREHOUSE_KINDS[kind].includes(warehouse.kind) && canRunStockOperation(access, kind, warehouse),
+  );
 }
