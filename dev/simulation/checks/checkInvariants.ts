@@ -1,0 +1,97 @@
+import type {SyncedRows, SyncedTable} from '@trajin/domain';
+import type {World} from '../world.ts';
+import {assertEqual} from './assertEqual.ts';
+import {checkConvergence, checkQueueIsDrained} from './deviceChecks.ts';
+import {
+  calculateBalances,
+  calculateGrossCents,
+  calculateOpenAmounts,
+  calculateStock,
+  createTally,
+  listJournalRows,
+  parseCents,
+  parseThousandths,
+  type JournalRows,
+  type Tally,
+} from './oracle.ts';
+import {checkAeat, checkChains, checkErp} from './outboundChecks.ts';
+import {readServerRows, type ServerRows} from './serverRows.ts';
+
+/** Throws an error that names the first broken invariant. */
+export async function checkInvariants(world: World): Promise<void> {
+  const expected = listJournalRows([...world.journal.values()]);
+  const stored = await readServerRows(world);
+  for (const device of world.devices) {
+    await checkQueueIsDrained(device);
+  }
+  checkExactlyOnce(stored, expected);
+  checkNumbers(stored);
+  checkChains(stored);
+  checkMoney(stored, expected);
+  await checkStock(world, stored, expected);
+  checkAeat(world, stored);
+  checkErp(world, stored);
+  for (const device of world.devices) {
+    await checkConvergence(device, stored);
+  }
+  const falseAlerts = stored.alerts.filter(({kind}) => kind === 'clonedInstallation' || kind === 'duplicateNumber');
+  assertEqual('No false alert of a clone', falseAlerts, []);
+}
+
+function checkExactlyOnce(stored: ServerRows, {records: invoiceRecords, ...otherRows}: JournalRows): void {
+  const listIds = (rows: {id: string}[]): string[] => rows.map(row => row.id).sort();
+  for (const [table, rows] of Object.entries({...otherRows, invoiceRecords})) {
+    assertEqual(`Exactly once (${table})`, listIds(stored[table as SyncedTable]), listIds(rows));
+  }
+  for (const document of otherRows.documents) {
+    const storedDocument = stored.documents.find(({id}) => id === document.id);
+    assertEqual(`Unchanged (${document.number})`, storedDocument, {...storedDocument, ...document});
+  }
+}
+
+function checkNumbers({documents}: ServerRows): void {
+  for (const [prefix, numbers] of Map.groupBy(documents, ({series, date}) => `${series}-${date.slice(0, 4)}`)) {
+    assertEqual(
+      'Unique and gapless numbers',
+      numbers.map(({number}) => number).sort(),
+      numbers.map((_document, index) => `${prefix}-${String(index + 1).padStart(6, '0')}`),
+    );
+  }
+}
+
+function checkMoney(stored: ServerRows, expected: JournalRows): void {
+  assertEqual(
+    'Document totals',
+    stored.documents.map(({grossTotal}) => parseCents(grossTotal)),
+    stored.documents.map(calculateGrossCents),
+  );
+
+  const invoices = stored.documentStates.filter(({type}) => type === 'invoice');
+  assertEqual(
+    'Open amounts',
+    createTally(invoices.map(({id, openTotal}) => [id, parseCents(openTotal)])),
+    calculateOpenAmounts(expected),
+  );
+
+  const balances = createTally([
+    ...invoices.flatMap<[string, bigint]>(({customerId, openTotal}) =>
+      customerId ? [[customerId, parseCents(openTotal)]] : [],
+    ),
+    ...stored.customerCredits.map<[string, bigint]>(({id, amount}) => [id, -parseCents(amount)]),
+  ]);
+  assertEqual('Customer balances', balances, calculateBalances(expected));
+}
+
+async function checkStock({server, companyId, erp}: World, stored: ServerRows, expected: JournalRows): Promise<void> {
+  const tallyQuantities = (rows: Omit<SyncedRows['stockLevels'], 'id'>[]): Tally =>
+    createTally(rows.map(({warehouseId, productId, qty}) => [`${warehouseId}:${productId}`, parseThousandths(qty)]));
+  const levels = tallyQuantities(stored.stockLevels);
+  const moves = await server.context.database.stockMoves.findAll({where: {companyId}, raw: true});
+  assertEqual('Stock levels are the sum of the moves', levels, tallyQuantities(moves));
+
+  // An ERP sets the level of the central warehouse, which checkErp compares.
+  const countedIds = stored.warehouses.filter(({kind}) => !erp || kind === 'van').map(({id}) => id);
+  const keepCounted = (tally: Tally): Tally =>
+    new Map([...tally].filter(([key]) => countedIds.includes(key.split(':')[0])));
+  assertEqual('Stock levels', keepCounted(levels), keepCounted(calculateStock(expected)));
+}

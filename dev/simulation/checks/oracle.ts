@@ -1,0 +1,134 @@
+// The expected ledger, worked out from the journal in integer arithmetic. It calls no function of the product.
+import type {BusinessTransaction, DocumentLine, SalesDocument} from '@trajin/domain';
+
+/** The distinct rows of a journal. Two devices that cancel or reverse the same thing create one row. */
+export type JournalRows = {
+  [Key in 'document' | 'cancellation' | 'payment' | 'visit' | 'settlement' | 'record' as `${Key}s`]: NonNullable<
+    BusinessTransaction[Key]
+  >[];
+} & Required<Pick<BusinessTransaction, 'stockOperations'>>;
+
+/** Integer sums by key. A sum of zero has no entry, so two tallies are equal if their sums are. */
+export type Tally = Map<string, bigint>;
+
+export function createTally(entries: [key: string, amount: bigint][]): Tally {
+  const tally: Tally = new Map();
+  entries.forEach(([key, amount]) => tally.set(key, (tally.get(key) ?? 0n) + amount));
+  return new Map([...tally].filter(([, sum]) => sum !== 0n));
+}
+
+function parseScaled(decimal: string, decimalCount: number): bigint {
+  const [integerPart, fraction = ''] = decimal.split('.');
+  return BigInt(integerPart + fraction.padEnd(decimalCount, '0'));
+}
+
+export const parseCents = (amount: string): bigint => parseScaled(amount, 2);
+
+export const parseThousandths = (qty: string): bigint => parseScaled(qty, 3);
+
+/** Rounds half away from zero. */
+function divideRounded(dividend: bigint, divisor: bigint): bigint {
+  return (dividend + (dividend < 0n ? -divisor : divisor) / 2n) / divisor;
+}
+
+export function listJournalRows(transactions: BusinessTransaction[]): JournalRows {
+  function collectRows<Row extends {id: string}>(
+    getRows: (transaction: BusinessTransaction) => Row | Row[] | null | undefined,
+  ): Row[] {
+    const rows = transactions.flatMap(transaction => getRows(transaction) ?? []);
+    return [...new Map(rows.map(row => [row.id, row])).values()];
+  }
+  return {
+    documents: collectRows(transaction => transaction.document),
+    cancellations: collectRows(transaction => transaction.cancellation),
+    payments: collectRows(transaction => transaction.payment),
+    visits: collectRows(transaction => transaction.visit),
+    settlements: collectRows(transaction => transaction.settlement),
+    records: collectRows(transaction => transaction.record),
+    stockOperations: collectRows(transaction => transaction.stockOperations),
+  };
+}
+
+export function calculateGrossCents({lines}: SalesDocument): bigint {
+  const calculateNet = ({qty, unitPrice, discountPct}: DocumentLine): bigint =>
+    divideRounded(
+      parseThousandths(qty) * parseScaled(unitPrice, 4) * (10_000n - parseScaled(discountPct, 2)),
+      10n ** 9n,
+    );
+  let grossCents = 0n;
+  for (const [rates, netCents] of createTally(
+    lines.map(line => [`${line.vatRate}/${line.surchargeRate}`, calculateNet(line)]),
+  )) {
+    const [vatCents, surchargeCents] = rates
+      .split('/')
+      .map(rate => divideRounded(netCents * parseScaled(rate, 2), 10_000n));
+    grossCents += netCents + vatCents + surchargeCents;
+  }
+  return grossCents;
+}
+
+function listUncancelledDocuments({documents, cancellations}: JournalRows): SalesDocument[] {
+  return documents.filter(document => !cancellations.some(({documentId}) => documentId === document.id));
+}
+
+/** Returns thousandths of a unit by `warehouseId:productId`. */
+export function calculateStock(rows: JournalRows): Tally {
+  const orderIds = rows.documents.filter(({type}) => type === 'order').map(({id}) => id);
+  const entries: [string, bigint][] = [];
+  for (const {type, lines, warehouseId, returnCondition} of listUncancelledDocuments(rows)) {
+    for (const {productId, qty, source, tracksStock} of lines) {
+      const movesGoods = qty.startsWith('-')
+        ? returnCondition === 'saleable'
+        : !source || orderIds.includes(source.documentId);
+      if (type !== 'order' && tracksStock && movesGoods) {
+        entries.push([`${warehouseId}:${productId}`, -parseThousandths(qty)]);
+      }
+    }
+  }
+  for (const {lines, warehouseId, counterpartWarehouseId} of rows.stockOperations) {
+    for (const {productId, qty} of lines) {
+      entries.push([`${warehouseId}:${productId}`, parseThousandths(qty)]);
+      if (counterpartWarehouseId) {
+        entries.push([`${counterpartWarehouseId}:${productId}`, -parseThousandths(qty)]);
+      }
+    }
+  }
+  return createTally(entries);
+}
+
+/** A replacement (F3) repeats a simplified invoice and adds no debt. */
+function listBilledInvoices(rows: JournalRows): SalesDocument[] {
+  return listUncancelledDocuments(rows).filter(({invoiceType}) => invoiceType !== null && invoiceType !== 'F3');
+}
+
+/** Returns the cents that each customer was billed, minus the cents that it paid. */
+export function calculateBalances(rows: JournalRows): Tally {
+  return createTally([
+    ...listBilledInvoices(rows).flatMap<[string, bigint]>(({customerId, grossTotal}) =>
+      customerId ? [[customerId, parseCents(grossTotal)]] : [],
+    ),
+    ...rows.payments.flatMap<[string, bigint]>(({customerId, amount}) =>
+      customerId ? [[customerId, -parseCents(amount)]] : [],
+    ),
+  ]);
+}
+
+/** Returns the cents left to collect of each invoice. A rectification counts against its original. */
+export function calculateOpenAmounts(rows: JournalRows): Tally {
+  const tally = createTally([
+    ...listBilledInvoices(rows).map<[string, bigint]>(({id, invoiceType, sourceDocId, grossTotal}) => [
+      invoiceType!.startsWith('R') ? sourceDocId! : id,
+      parseCents(grossTotal),
+    ]),
+    ...rows.payments
+      .flatMap(payment => payment.allocations)
+      .map<[string, bigint]>(({invoiceId, amount}) => [invoiceId, -parseCents(amount)]),
+  ]);
+  // Refunds can take back more than was paid, and an invoice is never open for more than its total.
+  return createTally(
+    listBilledInvoices(rows).map(({id, grossTotal}) => {
+      const openCents = tally.get(id) ?? 0n;
+      return [id, openCents <= 0n ? 0n : openCents > parseCents(grossTotal) ? parseCents(grossTotal) : openCents];
+    }),
+  );
+}

@@ -1,0 +1,83 @@
+import {requestRun} from '../../server/src/erp/runRequests.ts';
+import {runErpSync} from '../../server/src/erp/runErpSync.ts';
+import {submitCompanyRecords} from '../../server/src/verifactu/submission/submitCompanyRecords.ts';
+import type {TestServer} from '../testing/testServer.ts';
+import {checkInvariants} from './checks/checkInvariants.ts';
+import {DEVICE_STEPS, setNetworkFaults} from './deviceSteps.ts';
+import {SERVER_STEPS} from './serverSteps.ts';
+import {createWorld, setUpCompany, type SimulationEvent, type World} from './world.ts';
+
+const STEP_COUNT = 120;
+const MAX_STEP_MS = 2 * 60_000;
+/** Two hours before the year ends in Madrid, which is about the middle of a run. */
+const START_TIME = '2027-12-31T21:00:00Z';
+const RESEND_ROUND_COUNT = 3;
+const MAX_SUBMISSION_COUNT = 20;
+
+export interface RunResult {
+  seed: number;
+  /** Null if every invariant held. */
+  failure: string | null;
+  events: SimulationEvent[];
+  transactionCount: number;
+}
+
+/** Runs one seed in a new company. Runs on one server must not overlap, because they share its clock. */
+export async function runSimulation(server: TestServer, seed: number): Promise<RunResult> {
+  server.clock.setTime(START_TIME);
+  server.aeat.reset();
+  const world = await createWorld(server, seed);
+  let failure: string | null = null;
+  try {
+    await setUpCompany(world);
+    await runSteps(world);
+    await drainQueues(world);
+    await checkInvariants(world);
+  } catch (error) {
+    failure = (error as Error).stack ?? String(error);
+  } finally {
+    await Promise.all(world.devices.map(device => device.runtime.dispose()));
+    await world.erp?.server.close();
+  }
+  return {seed, failure, events: world.events, transactionCount: world.journal.size};
+}
+
+async function runSteps(world: World): Promise<void> {
+  const {server, random, devices} = world;
+  setNetworkFaults(world, true);
+  for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
+    server.clock.advanceTime(random.pickInteger(1000, MAX_STEP_MS));
+    devices.forEach(device => device.updateClock());
+    const runStep = random.pickWeighted([...DEVICE_STEPS, ...SERVER_STEPS]);
+    await runStep(world, random.pickItem(devices));
+  }
+  setNetworkFaults(world, false);
+}
+
+/** The faults end. Users sign in where they must, and nobody presses Retry. */
+async function drainQueues(world: World): Promise<void> {
+  const {server, companyId} = world;
+  await syncDevices(world);
+  // After a restore, an item can depend on a row that a later device resends.
+  for (let roundIndex = 0; world.backup && roundIndex < RESEND_ROUND_COUNT; roundIndex++) {
+    await syncDevices(world);
+  }
+
+  let dueAt = await submitCompanyRecords(server.context, companyId);
+  for (let submissionCount = 1; dueAt && submissionCount < MAX_SUBMISSION_COUNT; submissionCount++) {
+    server.clock.setTime(dueAt);
+    dueAt = await submitCompanyRecords(server.context, companyId);
+  }
+  if (world.erp) {
+    await requestRun(server.context, companyId);
+    await runErpSync(server.context, companyId);
+  }
+  await syncDevices(world);
+}
+
+async function syncDevices({devices}: World): Promise<void> {
+  for (const device of devices) {
+    await device.signInOrSync();
+    await device.settings.network.deliverDelayedRequests();
+  }
+}
