@@ -1,8 +1,10 @@
 import {calculateDocumentTotals, getLocalDate, type DocumentFilter, type DocumentSummary} from '@trajin/domain';
-import {sql, type SelectQueryBuilder} from 'kysely';
+import {sql, type SelectQueryBuilder, type SqlBool} from 'kysely';
 import {matchSearchText} from '../sqlFragments.ts';
 import type {PageRequest, Tables} from '../tables.ts';
 import {Repository} from './repository.ts';
+
+const MAX_SORTED_MATCH_COUNT = 2000;
 
 export class DocumentListRepository extends Repository {
   /** Returns confirmed documents, newest first. */
@@ -11,7 +13,10 @@ export class DocumentListRepository extends Repository {
     if (status === 'draft') {
       return [];
     }
-    let query = this.selectSummaries().where(matchSearchText('documents', searchText));
+    // SQLite would read and sort every match. The unary plus makes it scan by date and stop at a full page instead.
+    const isMatch = matchSearchText('documents', searchText);
+    const shouldScan = searchText !== '' && (await this.hasManyMatches(searchText));
+    let query = this.selectSummaries().where(shouldScan ? sql<SqlBool>`+(${isMatch})` : isMatch);
     if (status) {
       // A literal lets SQLite use the partial index openDocumentStates.
       query = status === 'open' ? query.where(sql<boolean>`isOpen = 1`) : query.where('status', '=', status);
@@ -67,6 +72,17 @@ export class DocumentListRepository extends Repository {
         consumedQuantities: {},
       }))
       .filter(({date}) => (!startDate || date >= startDate) && (!endDate || date <= endDate));
+  }
+
+  private async hasManyMatches(searchText: string): Promise<boolean> {
+    const match = await this.executor
+      .selectFrom('documents')
+      .select('id')
+      .where(matchSearchText('documents', searchText))
+      .offset(MAX_SORTED_MATCH_COUNT)
+      .limit(1)
+      .executeTakeFirst();
+    return match !== undefined;
   }
 
   private selectSummaries(): SelectQueryBuilder<Tables, 'documentStates' | 'documents', DocumentSummary> {

@@ -14,9 +14,6 @@ export interface PdfQuery {
   refetch(): unknown;
 }
 
-/** A PDF that is already rendered, or what to render. */
-export type PdfSource = FileContent | PrintTarget;
-
 /** Every sync reloads the printout, which is cheap. The PDF is rendered again only if the printout has changed. */
 export function usePdfFile(target: PrintTarget, medium: PrintoutOptions['medium']): PdfQuery {
   const {language} = useFormat();
@@ -34,35 +31,30 @@ export function usePdfFile(target: PrintTarget, medium: PrintoutOptions['medium'
   return {data: fileQuery.data, error, refetch};
 }
 
-function useResolvePdf(): (source: PdfSource) => Promise<FileContent> {
+function useCreatePdfFile(): (target: PrintTarget) => Promise<FileContent> {
   const context = useServiceContext();
   const {language} = useFormat();
-  return async source =>
-    'base64' in source ? source : createPdfFile(await loadPrintout(context, source, {language, medium: 'file'}));
+  return async target => createPdfFile(await loadPrintout(context, target, {language, medium: 'file'}));
 }
 
-export function useSharePdf(): UseMutationResult<ShareOutcome, Error, PdfSource> {
+export function useSharePdf(): UseMutationResult<ShareOutcome, Error, PrintTarget> {
   const platform = usePlatform();
-  const resolvePdf = useResolvePdf();
-  return useMutation({mutationFn: async (source: PdfSource) => shareOrSaveFile(platform, await resolvePdf(source))});
+  const createFile = useCreatePdfFile();
+  return useMutation({mutationFn: async (target: PrintTarget) => shareOrSaveFile(platform, await createFile(target))});
 }
 
-export function useSavePdf(): UseMutationResult<'saved' | 'cancelled', Error, PdfSource> {
+export function useSavePdf(): UseMutationResult<'saved' | 'cancelled', Error, PrintTarget> {
   const {files} = usePlatform();
-  const resolvePdf = useResolvePdf();
-  return useMutation({mutationFn: async (source: PdfSource) => files.saveFile(await resolvePdf(source))});
+  const createFile = useCreatePdfFile();
+  return useMutation({mutationFn: async (target: PrintTarget) => files.saveFile(await createFile(target))});
 }
 
-interface PdfPrintJob {
-  target: PrintTarget;
-  file: FileContent;
-}
-
-export function usePrintPdf(): UseMutationResult<ShareOutcome, Error, PdfPrintJob> {
+export function usePrintPdf(): UseMutationResult<ShareOutcome, Error, PrintTarget> {
   const platform = usePlatform();
-  return useServiceMutation(async (context, {target, file}: PdfPrintJob) => {
-    const outcome = await printPdf(context, platform, target, file);
-    // The print view must show the duplicate mark before the next print.
+  const {language} = useFormat();
+  return useServiceMutation(async (context, target: PrintTarget) => {
+    const outcome = await printPdf(context, platform, target, language);
+    // The print view now has to show the duplicate mark.
     await context.notifyLocalWrite();
     return outcome;
   });

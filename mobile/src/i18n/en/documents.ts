@@ -132,7 +132,6 @@ export const documents = {
       notReturned: 'The customer keeps them, and stock does not change.',
     },
     available: 'Up to {{qty, quantity}} {{unit}}',
-    quantity: 'Quantity of {{description}}',
     refundMethod: 'Refund by',
     refund: 'Give {{amount, amount}} back to the buyer. It comes off today’s takings.',
     credit: '{{amount, amount}} has already been paid and becomes customer credit.',

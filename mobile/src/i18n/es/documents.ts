@@ -132,7 +132,6 @@ export const documents = {
       notReturned: 'Se lo queda el cliente y el stock no cambia.',
     },
     available: 'Hasta {{qty, quantity}} {{unit}}',
-    quantity: 'Cantidad de {{description}}',
     refundMethod: 'Forma de reembolso',
     refund: 'Devuelve {{amount, amount}} al comprador. Se restan de lo cobrado hoy.',
     credit: 'Ya se han cobrado {{amount, amount}}, que quedan como saldo a favor del cliente.',

@@ -16,10 +16,13 @@ import {
   PagedList,
   QueryState,
   Screen,
+  ScrollBody,
   Stepper,
   TotalsFooter,
+  TwoPane,
   useDiscardGuard,
   useForm,
+  useLayout,
   type Form,
 } from '../../components/index.ts';
 import {useConfirmReturn, useDocumentDetail} from '../../hooks/documents/useDocument.ts';
@@ -28,7 +31,7 @@ import {useFormat} from '../../i18n/useFormat.ts';
 import type {ScreenProps} from '../../navigation/types.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
 import type {DocumentDetail} from '../../services/documents/getDocumentDetail.ts';
-import {ClosingFields, OpeningFields} from './ReturnFields.tsx';
+import {ReturnNotes, ReturnOptions} from './ReturnFields.tsx';
 import {
   buildReturnInput,
   calculateReturnTotals,
@@ -52,6 +55,7 @@ export function ReturnEntryScreen({route}: ScreenProps<'ReturnEntry'>): ReactNod
 function ReturnForm({source, initialReason}: {source: DocumentDetail; initialReason: RectificationReason}): ReactNode {
   const {t} = useTranslation(['documents', 'common']);
   const navigation = useAppNavigation();
+  const {isTwoPane} = useLayout();
   const confirmReturn = useConfirmReturn();
   const {document, state, actions} = source;
   const lines = useMemo(() => listRemainingLines(document, state), [document, state]);
@@ -72,26 +76,22 @@ function ReturnForm({source, initialReason}: {source: DocumentDetail; initialRea
   const totals = calculateReturnTotals(source, form.values);
   const customerName = document.recipient ? getDisplayName(document.recipient) : t('common:walkInCustomer');
   const errorMessage = form.getError('quantities') ?? form.errorMessage;
-  return (
+  const fieldProps = {form, source, excessAmount: calculateRectificationExcess(state, totals.grossTotal)};
+  const fieldPane = isTwoPane && (
+    <ScrollBody>
+      <ReturnOptions {...fieldProps} />
+      <ReturnNotes {...fieldProps} />
+    </ScrollBody>
+  );
+  const linePane = (
     <>
-      <ContextRow
-        icon="file-document-outline"
-        label={t('detail.title')}
-        value={`${document.number} · ${customerName}`}
-      />
       <PagedList
         query={{rows: lines}}
         getKey={line => line.id}
         renderRow={line => <ReturnLineRow line={line} form={form} />}
         empty={{icon: 'check', title: t('returns.nothingLeft')}}
-        header={<OpeningFields form={form} source={document} />}
-        footer={
-          <ClosingFields
-            form={form}
-            source={document}
-            excessAmount={calculateRectificationExcess(state, totals.grossTotal)}
-          />
-        }
+        header={isTwoPane ? undefined : <ReturnOptions {...fieldProps} />}
+        footer={isTwoPane ? undefined : <ReturnNotes {...fieldProps} />}
       />
       {errorMessage ? <Notice isBanner tone="error" message={errorMessage} /> : null}
       <TotalsFooter totals={totals} territory={document.issuer.territory}>
@@ -102,6 +102,16 @@ function ReturnForm({source, initialReason}: {source: DocumentDetail; initialRea
           onPress={form.submit}
         />
       </TotalsFooter>
+    </>
+  );
+  return (
+    <>
+      <ContextRow
+        icon="file-document-outline"
+        label={t('detail.title')}
+        value={`${document.number} · ${customerName}`}
+      />
+      <TwoPane left={fieldPane} right={linePane} singlePane="right" />
     </>
   );
 }
@@ -123,7 +133,7 @@ function ReturnLineRow({line, form}: {line: DraftLine; form: Form<ReturnValues>}
       trailing={
         isPartial && (
           <Stepper
-            label={t('returns.quantity', {description})}
+            label={description}
             value={quantities[id] ?? '0'}
             maximum={qty}
             onChange={returnedQty => form.setValues({quantities: {...quantities, [id]: returnedQty}})}

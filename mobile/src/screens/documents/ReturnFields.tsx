@@ -1,4 +1,4 @@
-import {isPositive, PAYMENT_METHODS, RECTIFICATION_REASONS, type SalesDocument} from '@trajin/domain';
+import {isPositive, RECTIFICATION_REASONS, type DocumentWithState} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -10,17 +10,21 @@ import {
   type Form,
   type Option,
 } from '../../components/index.ts';
+import {useMethodOptions} from '../payments/useMethodOptions.ts';
 import type {ReturnValues} from './returnForm.ts';
 
 export interface ReturnFieldsProps {
   form: Form<ReturnValues>;
-  source: SalesDocument;
+  source: DocumentWithState;
+  /** What the buyer will have overpaid. */
+  excessAmount: string;
 }
 
-/** The fields above the lines. */
-export function OpeningFields({form, source}: ReturnFieldsProps): ReactNode {
+export function ReturnOptions({form, source: {document, state}, excessAmount}: ReturnFieldsProps): ReactNode {
   const {t} = useTranslation('documents');
-  const isInvoice = source.type === 'invoice';
+  const methodOptions = useMethodOptions();
+  const isInvoice = document.type === 'invoice';
+  const isPaidWalkInSale = document.customerId === null && isPositive(state.paidTotal);
   const conditionOptions: Option<ReturnValues['returnCondition']>[] = [
     {value: 'saleable', label: t('conditions.saleable')},
     {value: 'damaged', label: t('conditions.damaged')},
@@ -33,6 +37,14 @@ export function OpeningFields({form, source}: ReturnFieldsProps): ReactNode {
           label={t('facts.reason')}
           options={RECTIFICATION_REASONS.map(reason => ({value: reason, label: t(`reasons.${reason}`)}))}
           {...form.bindField('reason')}
+        />
+      )}
+      {isPaidWalkInSale && (
+        <SelectField
+          label={t('returns.refundMethod')}
+          hint={t('returns.refund', {amount: excessAmount})}
+          options={methodOptions}
+          {...form.bindField('refundMethod')}
         />
       )}
       <SegmentedChoice
@@ -53,26 +65,12 @@ export function OpeningFields({form, source}: ReturnFieldsProps): ReactNode {
   );
 }
 
-/** The fields below the lines. `excessAmount` is what the buyer will have overpaid. */
-export function ClosingFields({form, source, excessAmount}: ReturnFieldsProps & {excessAmount: string}): ReactNode {
-  const {t} = useTranslation(['documents', 'common']);
-  const hasExcess = source.type === 'invoice' && isPositive(excessAmount);
-  const isWalkIn = source.customerId === null;
+export function ReturnNotes({form, source: {document}, excessAmount}: ReturnFieldsProps): ReactNode {
+  const {t} = useTranslation('documents');
+  const createsCredit = document.customerId !== null && isPositive(excessAmount);
   return (
     <Section>
-      {hasExcess && (
-        <Notice
-          tone={isWalkIn ? 'warning' : 'info'}
-          message={t(isWalkIn ? 'returns.refund' : 'returns.credit', {amount: excessAmount})}
-        />
-      )}
-      {hasExcess && isWalkIn && (
-        <SegmentedChoice
-          label={t('returns.refundMethod')}
-          options={PAYMENT_METHODS.map(method => ({value: method, label: t(`common:paymentMethods.${method}`)}))}
-          {...form.bindField('refundMethod')}
-        />
-      )}
+      {createsCredit && <Notice message={t('returns.credit', {amount: excessAmount})} />}
       <TextField label={t('returns.notes')} multiline {...form.bindField('notes')} />
     </Section>
   );

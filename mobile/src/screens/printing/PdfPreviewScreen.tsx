@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow, Footer, Screen, Text, useLayout, useSnackbar} from '../../components/index.ts';
 import {usePdfFile, usePrintPdf} from '../../hooks/printing/usePdf.ts';
 import type {ScreenProps} from '../../navigation/types.ts';
-import type {FileContent} from '../../platform/types.ts';
 import {PdfPane} from './PdfPane.tsx';
 import {usePrintActions} from './usePrintActions.ts';
 
@@ -14,13 +13,12 @@ export function PdfPreviewScreen({route: {params: target}, navigation}: ScreenPr
   const {save, isSharing} = usePrintActions();
   const printPdf = usePrintPdf();
   const query = usePdfFile(target, 'paper');
-  const pdfFile = query.data;
 
-  function printFile(file: FileContent): void {
-    printPdf.mutate(
-      {target, file},
-      {onSuccess: outcome => outcome === 'saved' && showMessage(t('actions.savedInstead')), onError: showError},
-    );
+  function printTarget(): void {
+    printPdf.mutate(target, {
+      onSuccess: outcome => outcome === 'saved' && showMessage(t('actions.savedInstead')),
+      onError: showError,
+    });
   }
 
   return (
@@ -41,16 +39,16 @@ export function PdfPreviewScreen({route: {params: target}, navigation}: ScreenPr
             variant="outlined"
             icon="tray-arrow-down"
             label={t('actions.savePdf')}
-            disabled={!pdfFile}
+
             isLoading={isSharing}
-            onPress={() => save(pdfFile!)}
+            onPress={() => save(target)}
           />
           <Button
             icon="printer-outline"
             label={t('common:actions.print')}
-            disabled={!pdfFile}
+
             isLoading={printPdf.isPending}
-            onPress={() => printFile(pdfFile!)}
+            onPress={printTarget}
           />
         </ButtonRow>
       </Footer>

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useConfirm, useSnackbar} from '../../components/index.ts';
-import {useSavePdf, useSharePdf, type PdfSource} from '../../hooks/printing/usePdf.ts';
+import {useSavePdf, useSharePdf} from '../../hooks/printing/usePdf.ts';
 import {usePrintReceipt} from '../../hooks/printing/usePrinter.ts';
 import {translateError} from '../../i18n/translateError.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
@@ -10,8 +10,8 @@ interface PrintActions {
   /** Prints on the paired receipt printer, or else opens the print view. */
   print(target: PrintTarget): Promise<void>;
   /** Saves the PDF instead if the device cannot share it. */
-  share(source: PdfSource): void;
-  save(source: PdfSource): void;
+  share(target: PrintTarget): void;
+  save(target: PrintTarget): void;
   isPrinting: boolean;
   /** True while `share` or `save` runs. */
   isSharing: boolean;
@@ -44,13 +44,13 @@ export function usePrintActions(): PrintActions {
 
   return {
     print,
-    share: source =>
-      sharePdf.mutate(source, {
+    share: target =>
+      sharePdf.mutate(target, {
         onSuccess: outcome => outcome === 'saved' && showMessage(t('actions.savedInstead')),
         onError: showError,
       }),
-    save: source =>
-      savePdf.mutate(source, {
+    save: target =>
+      savePdf.mutate(target, {
         onSuccess: outcome => outcome === 'saved' && showMessage(t('actions.saved')),
         onError: showError,
       }),

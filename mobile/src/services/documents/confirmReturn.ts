@@ -1,17 +1,16 @@
 import {
   calculateRectificationExcess,
-  createId,
   createRectification,
   createReturnNote,
+  getRefundFields,
   isPositive,
-  negateAmount,
-  type Payment,
   type PaymentMethod,
   type RectificationInput,
   type SalesDocument,
 } from '@trajin/domain';
+import {createPayment} from '../payments/createPayment.ts';
 import {recordTransaction} from '../recordTransaction.ts';
-import {runWrite, type WriteContext} from '../runWrite.ts';
+import {runWrite} from '../runWrite.ts';
 import type {ServiceContext} from '../serviceContext.ts';
 import {storeConfirmedDocument} from './confirmDocument.ts';
 import {syncBeforeUse} from './syncBeforeUse.ts';
@@ -34,33 +33,12 @@ export async function confirmReturn(context: ServiceContext, request: ReturnRequ
 
     const excessAmount = calculateRectificationExcess(source.state, document.grossTotal);
     if (document.customerId === null && isPositive(excessAmount)) {
-      const payment = createWalkInRefund(write, source.document, excessAmount, request.refundMethod);
-      await recordTransaction(write, 'payments', {payment});
+      const refund = getRefundFields(
+        {amount: excessAmount, method: request.refundMethod, note: null},
+        {refundableAmount: excessAmount, walkInInvoice: source.document},
+      );
+      await recordTransaction(write, 'payments', {payment: createPayment(write, {customerId: null, ...refund})});
     }
     return document;
   });
-}
-
-function createWalkInRefund(
-  {user, now, today}: WriteContext,
-  invoice: SalesDocument,
-  refundedAmount: string,
-  method: PaymentMethod,
-): Payment {
-  const amount = negateAmount(refundedAmount);
-  return {
-    id: createId(),
-    kind: 'refund',
-    customerId: null,
-    userId: user.id,
-    amount,
-    changeAmount: '0.00',
-    method,
-    at: now.toISOString(),
-    date: today,
-    allocations: [{invoiceId: invoice.id, invoiceNumber: invoice.number, amount}],
-    reversedPaymentId: null,
-    note: null,
-    externalId: null,
-  };
 }

@@ -33,7 +33,7 @@ export function buildLineTable(context: PrintoutContext, document: SalesDocument
       figureSummary: listTexts(
         `${quantity} x ${unitPrice}`,
         discount && `-${discount}`,
-        document.taxGroups.length > 1 && (line.exemptionCode ? taxRate : `${taxName}\u00a0${taxRate}`),
+        document.taxGroups.length > 1 && (line.exemptionCode ? taxRate : `${taxName} ${taxRate}`),
       ).join(' '),
     };
   }

@@ -57,7 +57,7 @@ test('starts an invoice with the QR between its legends', () => {
 });
 
 test('prints the base and the tax of each rate', () => {
-  expect(printDocument(INVOICE).text).toContain('IVA 21 % sobre 27,00 € 5,67 €');
+  expect(printDocument(INVOICE).text).toContain('IVA 21% sobre 27,00 € 5,67 €');
 });
 
 test.each([

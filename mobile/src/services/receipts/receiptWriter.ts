@@ -89,7 +89,12 @@ export class ReceiptWriter {
     return this.encoder.cut('partial').encode();
   }
 
+  /** Printers disagree about the no-break space. Before `%` it is dropped, so that a rate is never split over two lines. */
   private substituteCharacters(text: string): string {
-    return text.normalize('NFC').replace(/[^ -~]/gu, character => this.substitutes[character] ?? character);
+    return text
+      .normalize('NFC')
+      .replaceAll('\u00a0%', '%')
+      .replaceAll('\u00a0', ' ')
+      .replace(/[^ -~]/gu, character => this.substitutes[character] ?? character);
   }
 }
