@@ -26,7 +26,7 @@ export const SAMPLE_PRODUCER = {
 };
 
 /** What happens to one request instead of a prompt answer. With `drop` and `delay`, the records are stored first. */
-export type Disruption =
+type Disruption =
   | {kind: 'drop'}
   | {kind: 'delay'; until: Promise<unknown>}
   | {kind: 'fault'; side: 'Client' | 'Server'; code: number}

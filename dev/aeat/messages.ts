@@ -36,7 +36,7 @@ export interface TaxDetail {
   CuotaRecargoEquivalencia?: string;
 }
 
-export interface ChainedRecord {
+interface ChainedRecord {
   RefExterna?: string;
   RechazoPrevio?: string;
   Encadenamiento: {PrimerRegistro?: string; RegistroAnterior?: InvoiceKey & {Huella: string}};

@@ -3,10 +3,10 @@ import {
   convertToIsoDate,
   findFirstError,
   findRejection,
-  findWarning,
   type RecordError,
   type ValidationContext,
 } from './validations.ts';
+import {findWarning} from './warnings.ts';
 
 /** AEAT keeps only the latest record of each invoice. */
 export interface HeldInvoice {

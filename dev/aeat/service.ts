@@ -31,7 +31,7 @@ export function createDefaultBehavior(): ServiceBehavior {
   };
 }
 
-export interface ServiceCall {
+interface ServiceCall {
   behavior: ServiceBehavior;
   registry: Registry;
   /** The tax ID in the client certificate. */

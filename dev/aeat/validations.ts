@@ -1,9 +1,7 @@
 // AEAT's checks of one record. They use the XML text alone and nothing of @trajin/domain, so that the two can disagree.
-import {createHash} from 'node:crypto';
-import type {Cancellation, ChainedRecord, InvoiceKey, Party, Registration, TaxDetail} from './messages.ts';
+import type {Cancellation, InvoiceKey, Party, Registration, TaxDetail} from './messages.ts';
 
 const TOLERANCE_EUROS = 10;
-const MAX_TIMESTAMP_OFFSET_MS = 240_000;
 const SURCHARGE_RULES: Record<number, {code: number; rates: number[]}> = {
   21: {code: 1162, rates: [5.2, 1.75]},
   10: {code: 1163, rates: [1.4]},
@@ -26,7 +24,7 @@ export interface ValidationContext {
   census: Record<string, string> | null;
 }
 
-type Rule = [code: number, isBroken: boolean, description: string];
+export type Rule = [code: number, isBroken: boolean, description: string];
 
 export function findFirstError(rules: Rule[]): RecordError | null {
   const brokenRule = rules.find(([, isBroken]) => isBroken);
@@ -175,70 +173,12 @@ function listTaxedDetailRules(detail: TaxDetail, isVat: boolean, record: Registr
   ];
 }
 
-/** Returns the error with which AEAT stores the record anyway. */
-export function findWarning(
-  record: Registration | Cancellation,
-  {now, isIncident}: ValidationContext,
-  isChainStarted: boolean,
-): RecordError | null {
-  const offsetMs = Math.abs(now.getTime() - Date.parse(record.FechaHoraHusoGenRegistro));
-  return findFirstError([
-    [2000, computeHash(record) !== record.Huella, 'La huella no corresponde al registro.'],
-    [2007, isChainStarted && 'PrimerRegistro' in record.Encadenamiento, 'Este sistema ya envió su primer registro.'],
-    ...('TipoFactura' in record ? listTotalRules(record) : []),
-    [
-      2004,
-      !isIncident && offsetMs > MAX_TIMESTAMP_OFFSET_MS,
-      'El registro no se ha generado en los últimos 240 segundos.',
-    ],
-  ]);
-}
-
-function listTotalRules({
-  Desglose: {DetalleDesglose: details},
-  CuotaTotal,
-  ImporteTotal,
-  Destinatarios,
-}: Registration): Rule[] {
-  const taxTotal = sumDetails(details, 'CuotaRepercutida', 'CuotaRecargoEquivalencia');
-  return [
-    [2006, exceedsTolerance(Number(CuotaTotal), taxTotal), 'CuotaTotal no es la suma del desglose.'],
-    [
-      2005,
-      exceedsTolerance(Number(ImporteTotal), taxTotal + sumDetails(details, 'BaseImponibleOimporteNoSujeto')),
-      'ImporteTotal no es la suma del desglose.',
-    ],
-    [
-      2001,
-      Destinatarios?.IDDestinatario.some(recipient => recipient.IDOtro?.IDType === '07') ?? false,
-      'El destinatario no está censado.',
-    ],
-  ];
-}
-
-function computeHash(record: ChainedRecord & (Registration | Cancellation)): string {
-  const fields = {
-    ...record.IDFactura,
-    ...('TipoFactura' in record && {
-      TipoFactura: record.TipoFactura,
-      CuotaTotal: record.CuotaTotal,
-      ImporteTotal: record.ImporteTotal,
-    }),
-    Huella: record.Encadenamiento.RegistroAnterior?.Huella ?? '',
-    FechaHoraHusoGenRegistro: record.FechaHoraHusoGenRegistro,
-  };
-  const text = Object.entries(fields)
-    .map(field => field.join('='))
-    .join('&');
-  return createHash('sha256').update(text).digest('hex').toUpperCase();
-}
-
-function sumDetails(details: TaxDetail[], ...fields: (keyof TaxDetail)[]): number {
+export function sumDetails(details: TaxDetail[], ...fields: (keyof TaxDetail)[]): number {
   return details
     .flatMap(detail => fields.map(field => Number(detail[field] ?? 0)))
     .reduce((sum, amount) => sum + amount);
 }
 
-function exceedsTolerance(actual: number, expected: number): boolean {
+export function exceedsTolerance(actual: number, expected: number): boolean {
   return Math.abs(actual - expected) > TOLERANCE_EUROS;
 }

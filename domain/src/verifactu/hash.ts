@@ -3,7 +3,7 @@ import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
 import {formatAeatDate} from '../dates.ts';
 import {roundAmount} from '../decimal.ts';
 
-export interface CancellationHashInput {
+interface CancellationHashInput {
   issuerTaxId: string;
   invoiceNumber: string;
   /** `YYYY-MM-DD`. */
@@ -44,6 +44,8 @@ export function computeCancellationHash(input: CancellationHashInput): string {
 }
 
 function hashFields(fields: Record<string, string>): string {
-  const canonicalText = Object.entries(fields).map(([name, value]) => `${name}=${value.trim()}`).join('&');
+  const canonicalText = Object.entries(fields)
+    .map(([name, value]) => `${name}=${value.trim()}`)
+    .join('&');
   return bytesToHex(sha256(utf8ToBytes(canonicalText))).toUpperCase();
 }

@@ -8,7 +8,7 @@ const VALIDATION_URLS: Record<Environment, string> = {
   production: 'https://www2.agenciatributaria.gob.es/wlpl/TIKE-CONT/ValidarQR',
 };
 
-export interface QrPayloadInput {
+interface QrPayloadInput {
   environment: Environment;
   issuerTaxId: string;
   invoiceNumber: string;

@@ -48,7 +48,7 @@ const CAUSES = {
   cancellationRejected: {codes: [], remedies: ['repeatCancellation']},
   other: {codes: [], remedies: ['amend', 'rectify', 'cancel']},
 } satisfies Record<string, {codes: string[]; remedies: Remedy[]}>;
-export type ProblemCause = keyof typeof CAUSES;
+type ProblemCause = keyof typeof CAUSES;
 
 const CAUSES_BY_CODE = new Map<string | null, ProblemCause>(
   Object.entries(CAUSES).flatMap(([cause, {codes}]) => codes.map(code => [code, cause as ProblemCause] as const)),

@@ -77,6 +77,26 @@ test('tells a seller that cancelling takes an administrator', async () => {
   expect(screen.queryByRole('button', {name: 'Cancel invoice'})).toBeNull();
 });
 
+test("opens from the invoice's record history", async () => {
+  const {device, invoiceId} = await createRejectedInvoice('1239');
+  await renderApp(device, {screen: 'DocumentDetail', params: {documentId: invoiceId}});
+  await screen.findByText('AEAT: Rejected');
+
+  await pressButton('Correct');
+
+  expect(await screen.findByRole('heading', {name: 'Correct record'})).toBeOnTheScreen();
+});
+
+test('opens from the warning on Today', async () => {
+  const {device} = await createRejectedInvoice('1239', {role: 'seller'});
+  await renderApp(device);
+  await screen.findByText('AEAT rejected the record of 1 invoice.');
+
+  await pressButton('Correct');
+
+  expect(await screen.findByRole('heading', {name: 'Correct record'})).toBeOnTheScreen();
+});
+
 test('opens from the list of invoices to correct', async () => {
   const {device} = await createRejectedInvoice('1239', {role: 'seller'});
   await renderApp(device, {screen: 'VerifactuSettings'});

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  Button,
   ContextRow,
   ListRow,
   Notice,
@@ -34,9 +35,6 @@ function CorrectionContent({invoice: {document: invoice, history, problem}}: {in
   const {formatAmount, formatDate} = useFormat();
   const navigation = useAppNavigation();
   const {customerId} = invoice;
-  const customerAction = customerId
-    ? {label: t('correction.openCustomer'), onPress: () => navigation.navigate('CustomerDetail', {customerId})}
-    : undefined;
   const isPending = history.at(-1)?.submitStatus === 'pending';
   return (
     <>
@@ -61,9 +59,15 @@ function CorrectionContent({invoice: {document: invoice, history, problem}}: {in
               <Notice
                 tone={SUBMIT_STATUS_TONES[problem.record.submitStatus]}
                 title={t(`problems.${problem.cause}.title`)}
-                message={t(`problems.${problem.cause}.message`)}
-                action={problem.cause === 'recipientUnidentified' ? customerAction : undefined}
-              />
+                message={t(`problems.${problem.cause}.message`)}>
+                {problem.cause === 'recipientUnidentified' && customerId !== null && (
+                  <Button
+                    variant="text"
+                    label={t('correction.openCustomer')}
+                    onPress={() => navigation.navigate('CustomerDetail', {customerId})}
+                  />
+                )}
+              </Notice>
               <RemedyList invoice={invoice} problem={problem} />
             </>
           ) : (

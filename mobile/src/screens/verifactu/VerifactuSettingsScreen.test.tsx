@@ -42,6 +42,16 @@ test.each([
   expect(await screen.findByText(badgeText)).toBeOnTheScreen();
 });
 
+test('warns an admin on Today of a certificate that expires soon', async () => {
+  const {device, backend} = await createFakeCompany();
+  device.currentTime = new Date('2027-03-15T09:00:00Z');
+  backend.routes['GET /verifactu/status'] = () => IDLE_STATUS;
+
+  await renderApp(device);
+
+  expect(await screen.findByText(/The certificate expires within 30 days/)).toBeOnTheScreen();
+});
+
 test('says why records wait when there is no certificate', async () => {
   await renderSettings({
     certificate: null,

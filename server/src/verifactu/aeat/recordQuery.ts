@@ -21,7 +21,7 @@ const responseSchema = v.object({
   }),
 });
 
-export interface RecordQuery {
+interface RecordQuery {
   issuer: {name: string; taxId: string};
   issueDate: string;
   /** `YYYY-MM` of the operation date, or of the issue date if there is none. AEAT files an invoice under it. */

@@ -8,15 +8,22 @@ import type {Pkcs12Result} from './clientCertificate.ts';
 
 const {asn1, pki, util} = forge;
 
+function isPasswordError(error: unknown): boolean {
+  return String(error).includes('MAC could not be verified');
+}
+
 function decryptArchive({pkcs12, password}: CertificateUpload): forge.pkcs12.Pkcs12Pfx {
   const archive = asn1.fromDer(util.decode64(pkcs12));
   try {
-    // AES takes the password as UTF-8 and the MAC takes it as UTF-16, but node-forge passes one string to both.
-    // So the MAC, which is the third element, is left out. The key is checked against its certificate instead.
-    return forge.pkcs12.pkcs12FromAsn1({...archive, value: archive.value.slice(0, 2)}, util.encodeUtf8(password));
-  } catch {
-    // RC2 and 3DES take UTF-16. The MAC also tells a wrong password from a damaged file.
     return forge.pkcs12.pkcs12FromAsn1(archive, password);
+  } catch (error) {
+    if (isPasswordError(error)) {
+      throw error;
+    }
+    // The MAC takes the password as UTF-16 and AES takes it as UTF-8, but node-forge passes one string to both.
+    // The first call has verified the MAC, which is the archive's third element.
+    const archiveWithoutMac = {...archive, value: archive.value.slice(0, 2)};
+    return forge.pkcs12.pkcs12FromAsn1(archiveWithoutMac, util.encodeUtf8(password));
   }
 }
 
@@ -52,7 +59,6 @@ function extractClientCertificate(upload: CertificateUpload): Pkcs12Result {
 try {
   parentPort!.postMessage(extractClientCertificate(workerData));
 } catch (error) {
-  const isWrongPassword = String(error).includes('MAC could not be verified');
-  const errorCode = isWrongPassword ? 'certificatePassword' : 'certificateUnreadable';
+  const errorCode = isPasswordError(error) ? 'certificatePassword' : 'certificateUnreadable';
   parentPort!.postMessage({errorCode, message: String(error)} satisfies Pkcs12Result);
 }

@@ -1,6 +1,7 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {startQuietServer} from '../../../../dev/aeat/submissionSetup.ts';
 import {createTestIssuer} from '../../../../dev/aeat/testIssuer.ts';
+import {startSubmissionWorkers} from './jobs.ts';
 
 let server;
 let issuer;
@@ -53,6 +54,18 @@ test("a slow response for one company does not hold back another company's recor
 
   expect(await issuer.listStatuses()).toEqual(['pending']);
   releaseResponse();
+});
+
+test('a process that starts sends the records whose job was lost', async () => {
+  const newServer = await startQuietServer();
+  const waitingIssuer = await createTestIssuer(newServer);
+  await waitingIssuer.pushInvoices(1);
+  await newServer.context.jobs.deleteAllJobs('aeat-submission');
+
+  await startSubmissionWorkers(newServer.context);
+  await waitUntilSubmitted(waitingIssuer);
+
+  expect(await waitingIssuer.listStatuses().finally(newServer.stop)).toEqual(['accepted']);
 });
 
 test('raises no alert for an intact chain that arrives in several pushes', async () => {

@@ -10,7 +10,7 @@ import type {Sender} from './sender.ts';
 
 const ACCEPTED: RecordOutcome = {submitStatus: 'accepted', responseCode: null, responseMessage: null};
 
-export interface AnsweredEntry extends PendingEntry {
+interface AnsweredEntry extends PendingEntry {
   line: ResponseLine;
 }
 
