@@ -16,7 +16,8 @@ export const LEDGER_STATEMENTS = [
      openTotal TEXT NOT NULL, allocatedTotal TEXT NOT NULL, paidTotal TEXT NOT NULL, salesTotal TEXT NOT NULL,
      consumedQuantities TEXT NOT NULL, serverState TEXT
    )`,
-  'CREATE INDEX documentStatesByDate ON documentStates (date, confirmedAt)',
+  // The last three columns let sales reports read the index alone.
+  'CREATE INDEX documentStatesByDate ON documentStates (date, confirmedAt, userId, customerId, salesTotal)',
   'CREATE INDEX documentStatesByCustomer ON documentStates (customerId, date, confirmedAt)',
   'CREATE INDEX openDocumentStates ON documentStates (type, date, confirmedAt) WHERE isOpen = 1',
   'CREATE INDEX openDocumentStatesByCustomer ON documentStates (customerId) WHERE isOpen = 1',
