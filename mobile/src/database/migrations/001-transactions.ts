@@ -48,7 +48,7 @@ export const TRANSACTION_STATEMENTS = [
      ${EVENT_COLUMNS}, kind TEXT NOT NULL, customerId TEXT, amount TEXT NOT NULL, changeAmount TEXT NOT NULL,
      method TEXT, reversedPaymentId TEXT, externalId TEXT, allocations TEXT NOT NULL
    )`,
-  'CREATE INDEX paymentsByDate ON payments (date, at)',
+  'CREATE INDEX paymentsByDate ON payments (date, at, userId, amount)',
   'CREATE INDEX paymentsByCustomer ON payments (customerId, date, at)',
   'CREATE INDEX paymentsByUser ON payments (userId, id)',
   'CREATE INDEX reversalsByPayment ON payments (reversedPaymentId) WHERE reversedPaymentId IS NOT NULL',
