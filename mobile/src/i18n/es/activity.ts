@@ -1,1 +1,46 @@
-export const activity = {};
+export const activity = {
+  seller: 'Vendedor',
+  allSellers: 'Todos los vendedores',
+  panes: {label: 'Vista', sales: 'Ventas', visits: 'Visitas'},
+  figures: {
+    sales: 'Ventas',
+    taxIncluded: 'Impuestos incluidos',
+    collected: 'Cobrado',
+    averageSale: 'Venta media',
+    saleCount_one: '{{count}} venta',
+    saleCount_other: '{{count}} ventas',
+    visits: 'Visitas registradas',
+  },
+  charts: {
+    days: 'Ventas por día',
+    weeks: 'Ventas por semana',
+    customers: 'Mejores clientes',
+    highest: 'Máximo: {{amount, amount}} · {{name}}',
+    selected: '{{amount, amount}} · {{name}}',
+    image: 'Gráfico de barras: {{title}}',
+    showList: 'Ver los importes: {{title}}',
+    hideList: 'Ocultar los importes: {{title}}',
+  },
+  history: {
+    downloading: 'El historial aún se está descargando, así que estas cifras están incompletas.',
+    limited:
+      'Este dispositivo guarda el historial desde el {{historyStartDate, date}}. Los días anteriores no se cuentan.',
+  },
+  noSales: 'No hay ventas en este periodo',
+  noSalesHint: 'Los pedidos, albaranes y facturas cuentan aquí en cuanto se confirman.',
+  noVisits: 'No hay visitas en este periodo',
+  noVisitsHint: 'Registra una visita desde el cliente o desde la siguiente parada de Hoy.',
+  export: {
+    baseName: 'Ventas {{startDate}} a {{endDate}}',
+    documents: 'Documentos',
+    customers: 'Ventas por cliente',
+    date: 'Fecha',
+    type: 'Tipo',
+    number: 'Número',
+    status: 'Estado',
+    customer: 'Cliente',
+    taxId: 'NIF',
+    tax: 'Impuesto',
+    saleCount: 'Número de ventas',
+  },
+};
