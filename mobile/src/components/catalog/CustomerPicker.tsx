@@ -33,6 +33,7 @@ export function CustomerPicker({firstRow, selectedIds, ...dialogProps}: Customer
         isSelected: selectedIds?.includes(customer.id),
         details: [customer.code, customer.tradeName && customer.name, customer.taxId],
       })}
+      hasDoneButton={selectedIds !== undefined}
       header={firstRow && <ListRow {...firstRow} />}
       empty={{icon: 'account-outline', title: t('pickers.noCustomers'), message: t('pickers.noCustomersHint')}}
     />

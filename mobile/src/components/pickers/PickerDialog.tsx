@@ -1,8 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../basics/Button.tsx';
 import {DialogFrame} from '../dialogs/DialogFrame.tsx';
 import type {EmptyStateProps} from '../feedback/EmptyState.tsx';
 import {SearchField} from '../fields/SearchField.tsx';
+import {Footer} from '../layout/Footer.tsx';
 import {ListRow, type ListRowProps} from '../rows/ListRow.tsx';
 import {PagedList, type ListQuery} from '../rows/PagedList.tsx';
 
@@ -18,6 +20,8 @@ export interface PickerDialogProps<Row> {
   /** Rows above the results, such as "All customers". */
   header?: ReactElement;
   empty?: EmptyStateProps;
+  /** Pins a Done button under the list, for a picker that stays open while several rows are chosen. */
+  hasDoneButton?: boolean;
 }
 
 /** A searchable, paged list to choose one row from. */
@@ -29,6 +33,7 @@ export function PickerDialog<Row>({
   onSelect,
   onDismiss,
   empty,
+  hasDoneButton,
   ...listProps
 }: PickerDialogProps<Row>): ReactNode {
   const {t} = useTranslation();
@@ -41,6 +46,11 @@ export function PickerDialog<Row>({
         empty={empty ?? {icon: 'tray', title: t('picker.empty')}}
         renderRow={row => <ListRow {...getRowProps(row)} onPress={() => onSelect(row)} />}
       />
+      {hasDoneButton && (
+        <Footer>
+          <Button label={t('actions.done')} onPress={onDismiss} />
+        </Footer>
+      )}
     </DialogFrame>
   );
 }

@@ -11,7 +11,7 @@ export const STOP_COLORS = {
   pending: {background: 'primary', foreground: 'onPrimary'},
   next: {background: 'accent', foreground: 'onAccent'},
   productive: {background: 'success', foreground: 'onPrimary'},
-  unproductive: {background: 'secondaryText', foreground: 'onPrimary'},
+  unproductive: {background: 'tableHeader', foreground: 'text'},
 } satisfies Record<string, Record<string, ColorName>>;
 
 export type StopVariant = keyof typeof STOP_COLORS;

@@ -3,7 +3,6 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Text, Touchable, useColors, type IconButtonProps} from '../../components/index.ts';
-import {MAX_TEXT_SCALE} from '../../constants/fonts.ts';
 import {RADIUS, SPACING, TOUCH_TARGET} from '../../constants/spacing.ts';
 import {useSession, useWorkspace} from '../../hooks/core/index.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
@@ -20,7 +19,12 @@ export function DayActions({overview}: {overview: TodayOverview}): ReactNode {
   const canLoadVan = listOperableWarehouses(workspace, 'load').some(van => van.id === workspace.user.vanWarehouseId);
   return (
     <View style={styles.actions}>
-      <DayAction icon="plus" label={t('actions.newSale')} onPress={() => setIsChoosingType(true)} />
+      <DayAction
+        isMain={overview.stops.length === 0}
+        icon="plus"
+        label={t('actions.newSale')}
+        onPress={() => setIsChoosingType(true)}
+      />
       {canLoadVan && (isFieldUser || overview.dueDeliveryCount > 0) && (
         <DayAction
           icon="truck-outline"
@@ -40,17 +44,19 @@ export function DayActions({overview}: {overview: TodayOverview}): ReactNode {
   );
 }
 
-function DayAction({icon, label, onPress}: IconButtonProps): ReactNode {
+function DayAction({icon, label, onPress, isMain}: IconButtonProps & {isMain?: boolean}): ReactNode {
   const colors = useColors();
   const {isReadOnly} = useSession();
+  const foreground = isMain ? 'onAccent' : 'onTopBar';
+  const backgroundColor = isMain ? colors.accent : colors.topBarHighlight;
   return (
     <Touchable
       aria-label={label}
       disabled={isReadOnly}
       onPress={onPress}
-      style={[styles.action, isReadOnly && styles.disabled, {backgroundColor: colors.topBarHighlight}]}>
-      <Icon name={icon} color="onTopBar" />
-      <Text variant="label" color="onTopBar" align="center" maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}>
+      style={[styles.action, isReadOnly && styles.disabled, {backgroundColor}]}>
+      <Icon name={icon} color={foreground} />
+      <Text variant="label" color={foreground} align="center">
         {label}
       </Text>
     </Touchable>

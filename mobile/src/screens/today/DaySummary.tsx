@@ -2,8 +2,9 @@ import {getWeekday} from '@trajin/domain';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text, useColors, ValueText} from '../../components/index.ts';
+import {MaxTextScaleContext, Text, useColors, ValueText} from '../../components/index.ts';
 import type {ColorName} from '../../constants/colors.ts';
+import {MAX_TEXT_SCALE} from '../../constants/fonts.ts';
 import {SPACING} from '../../constants/spacing.ts';
 import {useSyncStatus, useWorkspace} from '../../hooks/core/index.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
@@ -18,17 +19,19 @@ export function DaySummary({overview, children}: PropsWithChildren<{overview: To
   const {pendingCount} = useSyncStatus();
   return (
     <View style={[styles.band, {backgroundColor: colors.topBar}]}>
-      <View style={styles.summary}>
-        <Text variant="medium" color="onTopBar">
-          {`${t('common:weekdays', {returnObjects: true})[getWeekday(today)]}, ${formatDate(today)}`}
-        </Text>
-        <View style={styles.figures}>
-          <Figure label={t('figures.sales')} value={formatAmount(overview.salesTotal)} color="accent" />
-          <Figure label={t('figures.collected')} value={formatAmount(overview.collectedTotal)} />
-          <Figure label={t('figures.pending')} value={String(pendingCount)} />
+      <MaxTextScaleContext value={MAX_TEXT_SCALE.pinned}>
+        <View style={styles.summary}>
+          <Text variant="medium" color="onTopBar">
+            {`${t('common:weekdays', {returnObjects: true})[getWeekday(today)]}, ${formatDate(today)}`}
+          </Text>
+          <View style={styles.figures}>
+            <Figure label={t('figures.sales')} value={formatAmount(overview.salesTotal)} color="accent" />
+            <Figure label={t('figures.collected')} value={formatAmount(overview.collectedTotal)} />
+            <Figure label={t('figures.pending')} value={String(pendingCount)} />
+          </View>
         </View>
-      </View>
-      <View style={styles.actions}>{children}</View>
+        <View style={styles.actions}>{children}</View>
+      </MaxTextScaleContext>
     </View>
   );
 }
@@ -55,8 +58,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.md,
   },
-  summary: {flexGrow: 1, flexShrink: 1, flexBasis: 360, maxWidth: '100%', gap: SPACING.xs},
-  figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs},
+  summary: {flexGrow: 8, flexShrink: 1, flexBasis: 360, maxWidth: '100%', gap: SPACING.xs},
+  figures: {maxWidth: 560, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs},
   figure: {flexGrow: 1, maxWidth: '100%'},
   actions: {flexGrow: 1, flexShrink: 1, flexBasis: 360, maxWidth: '100%'},
 });
