@@ -5,8 +5,9 @@ import path from 'node:path';
 import {ERP_LOGIN, startErpDemo} from './erp/erpDemo.ts';
 import {PREVIEW_PATHS} from './preview/paths.ts';
 import {startLivePreview} from './preview/previewServer.ts';
+import {seedDemoCompany} from './seed/seedDemoCompany.ts';
 import {startDevServer} from './server/startDevServer.ts';
-import {createTestLogins, TEST_LOGINS} from './server/testLogins.ts';
+import {TEST_LOGINS} from './server/testLogins.ts';
 import {DEV_DATABASE_URL, ensureDevDatabase} from './testing/testDatabase.ts';
 
 const SERVER_PORT = Number(process.env.PORT ?? 3000);
@@ -53,7 +54,7 @@ async function startServices(): Promise<void> {
     printsMail: true,
     extraRedirectUris: [PREVIEW_URL + PREVIEW_PATHS.callback],
   });
-  await createTestLogins(server.context);
+  await seedDemoCompany(server);
   const {erp} = await startErpDemo(server.context);
   const preview = await startLivePreview({port: PREVIEW_PORT, serverUrl: server.url});
   const metro = startMetro(server.url);

@@ -3,8 +3,8 @@ import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {chromium, type Browser} from '@playwright/test';
 import {buildPreview} from '../../dev/preview/previewServer.ts';
+import {seedDemoCompany} from '../../dev/seed/seedDemoCompany.ts';
 import type {TestAccount} from '../../dev/server/testAccounts.ts';
-import {createTestLogins} from '../../dev/server/testLogins.ts';
 import {VIEWPORTS} from '../../dev/testing/viewports.ts';
 import {BrowserApp} from '../support/browserApp.ts';
 import {getLaunchOptions} from '../support/chromium.ts';
@@ -41,7 +41,7 @@ async function createSceneContext(browser: Browser, {server, previewUrl}: TestEn
     return app;
   }
 
-  const {admin, seller} = await createTestLogins(server.context);
+  const {admin, seller} = await seedDemoCompany(server);
   return {server, admin, seller, openApp, app: await openApp(admin), device: await openNodeDevice(server, admin)};
 }
 
@@ -52,6 +52,7 @@ async function captureScene(
   outputDirectory: string,
 ): Promise<void> {
   await context.app.page.setViewportSize(VIEWPORTS.tablet);
+  await context.app.page.emulateMedia({colorScheme: 'light'});
   await context.app.launch();
   await context.app.goOnline();
 
