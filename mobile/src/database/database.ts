@@ -5,6 +5,12 @@ import {migrateDatabase} from './migrate.ts';
 import {createRepositories, type Repositories} from './repositories/index.ts';
 import type {Tables} from './tables.ts';
 
+export const CONNECTION_PRAGMAS = [
+  'PRAGMA journal_mode = WAL',
+  // A printed invoice must survive a power loss.
+  'PRAGMA synchronous = FULL',
+];
+
 export interface AppDatabase {
   /** For reads outside a transaction. Using them inside runTransaction waits for that transaction forever. */
   repositories: Repositories;
@@ -13,9 +19,9 @@ export interface AppDatabase {
 }
 
 export async function openDatabase(connection: SqliteConnection): Promise<AppDatabase> {
-  await connection.execute('PRAGMA journal_mode = WAL');
-  // FULL: a printed invoice must survive a power loss.
-  await connection.execute('PRAGMA synchronous = FULL');
+  for (const pragma of CONNECTION_PRAGMAS) {
+    await connection.execute(pragma);
+  }
   const executor = new Kysely<Tables>({dialect: createDialect(connection)});
   await migrateDatabase(executor);
   return {

@@ -19,15 +19,13 @@ function listCodeTerms(column: string): string {
   return `${column}, ltrim(${column}, '${letters}'), ltrim(${column}, '${letters}-0')`;
 }
 
-export const SEARCH_STATEMENTS = [
-  ...createSearchIndex(
-    'customers',
-    `new.name, new.tradeName, ${listCodeTerms('new.code')}, ${listCodeTerms('new.taxId')}`,
-  ),
-  ...createSearchIndex('products', `new.name, new.barcode, ${listCodeTerms('new.sku')}`),
-  ...createSearchIndex(
-    'documents',
-    `new.number, new.sequence, new.recipient ->> 'name', new.recipient ->> 'tradeName',
+export const SEARCH_TERMS = {
+  customers: `new.name, new.tradeName, ${listCodeTerms('new.code')}, ${listCodeTerms('new.taxId')}`,
+  products: `new.name, new.barcode, ${listCodeTerms('new.sku')}`,
+  documents: `new.number, new.sequence, new.recipient ->> 'name', new.recipient ->> 'tradeName',
      (SELECT group_concat(value ->> 'lotNumber', ' ') FROM json_each(new.lines))`,
-  ),
-];
+};
+
+export const SEARCH_STATEMENTS = Object.entries(SEARCH_TERMS).flatMap(([table, terms]) =>
+  createSearchIndex(table, terms),
+);

@@ -8,7 +8,7 @@ import {submitPendingRecords} from './submitRecords.ts';
 import type {SyncContext} from './syncContext.ts';
 
 // About 4 s of upload at 1 Mbit/s. After a failed sync the batches shrink, so that a slower link also makes progress.
-const BATCH_PAYLOAD_LENGTH = 500_000;
+export const BATCH_PAYLOAD_LENGTH = 500_000;
 const REDUCED_BATCH_PAYLOAD_LENGTH = 50_000;
 
 /** Runs one sync at a time and publishes its status. SyncScheduler decides when. */
