@@ -9,7 +9,7 @@ export function useExportAction(loadSpreadsheet: SpreadsheetLoader): IconButtonP
   const {showMessage, showError} = useSnackbar();
   const {mutate, isPending} = useSpreadsheetExport(loadSpreadsheet);
   return {
-    icon: isPending ? 'timer-sand' : 'file-export-outline',
+    icon: isPending ? 'timer-sand' : 'file-excel-outline',
     label: t('export.action'),
     disabled: isPending,
     onPress: () =>

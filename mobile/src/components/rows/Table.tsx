@@ -20,6 +20,8 @@ export interface TableColumn<Row> {
 export interface TableRowProps<Row> {
   columns: readonly TableColumn<Row>[];
   row: Row;
+  /** Names the row on a line of its own, for text that is too long for the first column. */
+  title?: string;
   background?: ColorName;
   onPress?(): void;
 }
@@ -46,21 +48,19 @@ export function TableHeader<Row>({columns}: Pick<TableRowProps<Row>, 'columns'>)
   );
 }
 
-export function TableRow<Row>({columns, row, background = 'surface', onPress}: TableRowProps<Row>): ReactNode {
+export function TableRow<Row>({columns, row, title, background = 'surface', onPress}: TableRowProps<Row>): ReactNode {
   const colors = useColors();
   const {isLargeText} = useLayout();
   const rowProps = {
     accessible: true,
     'aria-label': columns
-      .map((column, index) => (index === 0 ? column.getText(row) : `${column.title}: ${column.getText(row)}`))
+      .map((column, index) =>
+        index === 0 ? (title ?? column.getText(row)) : `${column.title}: ${column.getText(row)}`,
+      )
       .join(', '),
-    style: [
-      styles.padded,
-      styles.row,
-      !isLargeText && styles.cells,
-      {backgroundColor: colors[background], borderColor: colors.divider},
-    ],
+    style: [styles.padded, styles.row, {backgroundColor: colors[background], borderColor: colors.divider}],
   };
+  const firstCellVariant = title === undefined ? 'medium' : 'caption';
   const cells = columns.map((column, index) =>
     isLargeText && index > 0 ? (
       <DetailRow
@@ -72,24 +72,30 @@ export function TableRow<Row>({columns, row, background = 'surface', onPress}: T
     ) : (
       <Text
         key={column.title}
-        variant={index === 0 ? 'medium' : 'body'}
+        variant={index === 0 ? firstCellVariant : 'body'}
         color={column.getColor?.(row)}
         style={!isLargeText && getCellStyle(column, index)}>
         {column.getText(row)}
       </Text>
     ),
   );
+  const content = (
+    <>
+      {title !== undefined && <Text variant="medium">{title}</Text>}
+      <View style={!isLargeText && styles.cells}>{cells}</View>
+    </>
+  );
   return onPress ? (
     <Touchable {...rowProps} onPress={onPress}>
-      {cells}
+      {content}
     </Touchable>
   ) : (
-    <View {...rowProps}>{cells}</View>
+    <View {...rowProps}>{content}</View>
   );
 }
 
 const styles = StyleSheet.create({
   padded: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
-  row: {minHeight: TOUCH_TARGET, borderBottomWidth: StyleSheet.hairlineWidth},
+  row: {minHeight: TOUCH_TARGET, justifyContent: 'center', borderBottomWidth: StyleSheet.hairlineWidth},
   cells: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
 });

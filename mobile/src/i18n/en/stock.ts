@@ -11,6 +11,7 @@ export const stock = {
   managedInErp: 'Stock is managed in the ERP.',
   moreActions: 'More actions',
   adjust: 'Adjust',
+  viewDocument: 'View {{number}}',
   export: {vanColumn: 'Van ({{name}})', action: 'Export to Excel', saved: 'Spreadsheet saved to your files.'},
   reasons: {
     load: 'Van load',

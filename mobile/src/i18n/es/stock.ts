@@ -11,6 +11,7 @@ export const stock = {
   managedInErp: 'El stock se gestiona en el ERP.',
   moreActions: 'Más acciones',
   adjust: 'Ajustar',
+  viewDocument: 'Ver {{number}}',
   export: {
     vanColumn: 'Furgoneta ({{name}})',
     action: 'Exportar a Excel',

@@ -1,4 +1,4 @@
-import {applyPriceChange, PRICE_DIRECTIONS, priceChangeSchema, type PriceChange} from '@trajin/domain';
+import {applyPriceChange, isPositive, PRICE_DIRECTIONS, priceChangeSchema, type PriceChange} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as v from 'valibot';
@@ -52,6 +52,10 @@ export function PriceChangeDialog({filter, firstPrices, onDismiss}: PriceChangeD
   const typedChange = v.safeParse(priceChangeSchema, buildInput(form.values));
   const isFiltered = filter.searchText.trim() !== '' || filter.family !== null;
 
+  function formatLabel({product: {name, unit}, item: {minQty}}: ProductPrice): string {
+    return isPositive(minQty) ? `${name} · ${t('item.tier', {minQty, unit})}` : name;
+  }
+
   function formatPreview(price: string): string {
     const newPrice = typedChange.success ? formatUnitPrice(applyPriceChange(price, typedChange.output)) : '…';
     return `${formatUnitPrice(price)} → ${newPrice}`;
@@ -74,8 +78,8 @@ export function PriceChangeDialog({filter, firstPrices, onDismiss}: PriceChangeD
         <NumberField {...form.bindField('percentage')} label={t('change.percentage')} suffix="%" autoFocus />
       </Columns>
       <Card>
-        {firstPrices.slice(0, PREVIEW_ROW_COUNT).map(({item, product}) => (
-          <DetailRow key={item.id} label={product.name} value={formatPreview(item.price)} />
+        {firstPrices.slice(0, PREVIEW_ROW_COUNT).map(price => (
+          <DetailRow key={price.item.id} label={formatLabel(price)} value={formatPreview(price.item.price)} />
         ))}
         {priceCount > PREVIEW_ROW_COUNT && (
           <Text color="secondaryText">{t('change.more', {count: priceCount - PREVIEW_ROW_COUNT})}</Text>

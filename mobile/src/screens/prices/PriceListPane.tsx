@@ -9,6 +9,7 @@ import {
   Notice,
   PagedList,
   SearchField,
+  useLayout,
   useSnackbar,
   type ButtonProps,
 } from '../../components/index.ts';
@@ -34,6 +35,7 @@ interface PriceListPaneProps {
 export function PriceListPane({priceList, initialSearchText = '', onDeleted}: PriceListPaneProps): ReactNode {
   const {t} = useTranslation(['prices', 'products']);
   const {showError} = useSnackbar();
+  const {isLargeText} = useLayout();
   const {isReadOnly} = useSession();
   const workspace = useWorkspace();
   const copyMutation = useCopyBasePrices();
@@ -53,14 +55,17 @@ export function PriceListPane({priceList, initialSearchText = '', onDeleted}: Pr
     onPress: () => copyMutation.mutate(priceList.id, {onError: showError}),
   };
   const readOnlyText = workspace.company.mode === 'erp' ? t('detail.readOnlyErp') : t('detail.readOnlySeller');
+  const titleRow = (
+    <PaneHeader
+      title={priceList.name}
+      actions={[
+        canEdit && {icon: 'pencil-outline', label: t('lists.edit'), onPress: () => setDialog({name: 'priceList'})},
+      ]}
+    />
+  );
   return (
     <>
-      <PaneHeader
-        title={priceList.name}
-        actions={[
-          canEdit && {icon: 'pencil-outline', label: t('lists.edit'), onPress: () => setDialog({name: 'priceList'})},
-        ]}
-      />
+      {!isLargeText && titleRow}
       <SearchField label={t('products:list.search')} value={searchText} onChange={setSearchText} />
       <PagedList
         query={query}
@@ -77,6 +82,7 @@ export function PriceListPane({priceList, initialSearchText = '', onDeleted}: Pr
         )}
         header={
           <>
+            {isLargeText && titleRow}
             {!hasPermission && <Notice isBanner tone="neutral" icon="lock-outline" message={readOnlyText} />}
             <FamilyRow value={family} onChange={setFamily} />
           </>

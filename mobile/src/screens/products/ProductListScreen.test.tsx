@@ -91,7 +91,7 @@ describe('a catalogue', () => {
     await confirmSale(device, {customer: catalog.customer, product: catalog.beer, qty: '10'});
     await renderBeerDetail();
 
-    await pressButton(/Sale A1-/);
+    await pressButton(/View A1-/);
 
     expect(await screen.findByLabelText('Total: €12.10')).toBeVisible();
   });

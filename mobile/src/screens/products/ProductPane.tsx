@@ -9,6 +9,7 @@ import {
   PagedList,
   QueryState,
   SectionHeading,
+  Text,
 } from '../../components/index.ts';
 import {PaneHeader} from '../../components/layout/PaneHeader.tsx';
 import type {MoveSummary} from '../../database/repositories/inventory.ts';
@@ -95,15 +96,18 @@ function MoveRow({move, product}: {move: MoveSummary; product: Product}): ReactN
   const {formatUnits} = useStockTexts();
   const navigation = useAppNavigation();
   const {docId, qty} = move;
-  const reason = t(`reasons.${move.reason}`);
   return (
     <ListRow
-      title={move.documentNumber === null ? reason : `${reason} ${move.documentNumber}`}
+      title={t(`reasons.${move.reason}`)}
       amount={(isPositive(qty) ? '+' : '') + formatUnits(product, qty)}
       amountColor={isPositive(qty) ? 'success' : undefined}
       details={[formatDateTime(move.at), move.warehouseName, move.partyName, move.note]}
-      hasChevron={docId !== null}
-      onPress={docId === null ? undefined : () => navigation.push('DocumentDetail', {documentId: docId})}
-    />
+      onPress={docId === null ? undefined : () => navigation.push('DocumentDetail', {documentId: docId})}>
+      {move.documentNumber !== null && (
+        <Text variant="label" color="primary">
+          {t('viewDocument', {number: move.documentNumber})}
+        </Text>
+      )}
+    </ListRow>
   );
 }

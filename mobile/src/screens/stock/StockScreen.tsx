@@ -27,7 +27,7 @@ import {WarehouseRow} from './WarehouseRow.tsx';
 
 export function StockScreen({navigation}: ScreenProps<'Stock'>): ReactNode {
   const {t} = useTranslation('stock');
-  const {isTwoPane} = useLayout();
+  const {isTwoPane, isLargeText} = useLayout();
   const {isReadOnly} = useSession();
   const workspace = useWorkspace();
   const [chosenVanId, setChosenVanId] = useState<string>();
@@ -65,35 +65,40 @@ export function StockScreen({navigation}: ScreenProps<'Stock'>): ReactNode {
     disabled: isReadOnly,
     onPress: () => setIsMenuOpen(true),
   } as const;
+  const filterRows = van && (
+    <>
+      <WarehouseRow warehouse={van} choices={vans} onChange={setChosenVanId} />
+      <SelectRow<boolean>
+        icon="filter-variant"
+        label={t('filter.label')}
+        options={[
+          {value: true, label: t('filter.inVan')},
+          {value: false, label: t('filter.all')},
+        ]}
+        value={isVanOnly}
+        onChange={setIsVanOnly}
+      />
+    </>
+  );
   return (
     <Screen title={t('title')} actions={[exportAction, listOtherEntryKinds(workspace).length > 0 && menuAction]}>
       <TwoPane
         leftRatio={0.56}
         left={
           <>
-            {van && <WarehouseRow warehouse={van} choices={vans} onChange={setChosenVanId} />}
-            {van && (
-              <SelectRow<boolean>
-                icon="filter-variant"
-                label={t('filter.label')}
-                options={[
-                  {value: true, label: t('filter.inVan')},
-                  {value: false, label: t('filter.all')},
-                ]}
-                value={isVanOnly}
-                onChange={setIsVanOnly}
-              />
-            )}
+            {!isLargeText && filterRows}
             <ProductSearchField value={searchText} onChange={setSearchText} onScan={({id}) => openProduct(id)} />
             <TableHeader columns={columns} />
             <PagedList
               query={query}
+              header={isLargeText ? filterRows : undefined}
               searchText={heldInWarehouseId === null ? searchText : undefined}
               getKey={({product}) => product.id}
               renderRow={row => (
                 <TableRow
                   columns={columns}
                   row={row}
+                  title={row.product.name}
                   background={isTwoPane && row.product.id === selectedId ? 'contextRow' : 'stockRow'}
                   onPress={() => openProduct(row.product.id)}
                 />
@@ -121,7 +126,12 @@ function useStockColumns(scope: StockScope): TableColumn<ProductStock>[] {
   const {t} = useTranslation('stock');
   const {formatQuantity} = useFormat();
   return [
-    {title: t('product'), getText: row => row.product.name},
+    {
+      title: t('product'),
+      getText: ({product}) => `${product.sku} · ${product.unit}`,
+      getColor: () => 'secondaryText',
+      flex: 1,
+    },
     ...listStockFigures(scope).map((figure): TableColumn<ProductStock> => ({
       title: t(`figures.${figure}`),
       getText: row => formatQuantity(row[figure]),
