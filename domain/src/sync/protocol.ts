@@ -38,8 +38,11 @@ export type PushResponse = v.InferOutput<typeof pushResponseSchema>;
 
 export const pullQuerySchema = v.object({since: v.optional(v.pipe(v.string(), v.maxLength(1000, 'tooLong')))});
 
+// `v.array(v.unknown())` would visit and copy each of a first pull's million values.
+const rowValuesSchema = v.custom<unknown[]>(Array.isArray);
+
 /** Rows as arrays in the order of `columns`, which halves the JSON to parse. */
-const rowSetSchema = v.object({table: v.string(), columns: v.array(v.string()), rows: v.array(v.array(v.unknown()))});
+const rowSetSchema = v.object({table: v.string(), columns: v.array(v.string()), rows: v.array(rowValuesSchema)});
 export type RowSet = v.InferOutput<typeof rowSetSchema>;
 
 export const pullResponseSchema = v.object({

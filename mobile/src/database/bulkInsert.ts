@@ -1,10 +1,7 @@
-import {encodeRowSet, splitIntoChunks, type RowSet} from '@trajin/domain';
+import {encodeRowSet, type RowSet} from '@trajin/domain';
 import {CompiledQuery} from 'kysely';
-import {getColumnEncoder} from './columnCodec.ts';
+import {JSON_COLUMNS} from './columnCodec.ts';
 import type {Executor, Tables} from './tables.ts';
-
-// SQLITE_MAX_VARIABLE_NUMBER.
-const MAX_PARAMETER_COUNT = 32_766;
 
 /** The columns to update when a row's ID exists. With none, the stored row is kept. */
 export type UpdatedColumns = readonly string[] | 'all';
@@ -19,26 +16,27 @@ export function insertRows(
   return insertRowSet(executor, encodeRowSet(table, rows), updatedColumns);
 }
 
-/** Writes the SQL itself, because Kysely would build a syntax node for each of a pull's thousands of values. */
+/** `->` keeps a value as JSON text. `->>` makes it an SQL value, with booleans as 0 and 1. */
+function selectRowValue(column: string, index: number): string {
+  return JSON_COLUMNS.has(column) ? `nullif(value -> '$[${index}]', 'null')` : `value ->> '$[${index}]'`;
+}
+
+/** The rows travel as one JSON parameter, because on the phone each parameter is a call into native code. */
 export async function insertRowSet(
   executor: Executor,
   {table, columns, rows}: RowSet,
   updatedColumns: UpdatedColumns,
 ): Promise<void> {
-  const encoders = columns.map(getColumnEncoder);
-  const placeholders = `(${columns.map(() => '?').join()})`;
+  if (rows.length === 0) {
+    return;
+  }
   const assignments = (updatedColumns === 'all' ? columns : updatedColumns)
     .filter(column => column !== 'id')
     .map(column => `${column} = excluded.${column}`);
   const conflictClause =
     assignments.length > 0 ? `ON CONFLICT (id) DO UPDATE SET ${assignments.join()}` : 'ON CONFLICT DO NOTHING';
-
-  for (const chunk of splitIntoChunks(rows, Math.floor(MAX_PARAMETER_COUNT / columns.length))) {
-    const parameters: unknown[] = [];
-    for (const row of chunk) {
-      encoders.forEach((encode, index) => parameters.push(encode(row[index])));
-    }
-    const statement = `INSERT INTO ${table} (${columns.join()}) VALUES ${chunk.map(() => placeholders).join()} ${conflictClause}`;
-    await executor.executeQuery(CompiledQuery.raw(statement, parameters));
-  }
+  // Without a WHERE clause, SQLite would read ON as the start of a join condition.
+  const statement = `INSERT INTO ${table} (${columns.join()})
+    SELECT ${columns.map(selectRowValue).join()} FROM jsonb_each(?) WHERE true ${conflictClause}`;
+  await executor.executeQuery(CompiledQuery.raw(statement, [JSON.stringify(rows)]));
 }

@@ -1,7 +1,7 @@
 // SQLite has no boolean or JSON type. A column with one of these names is converted in every table and query.
 import type {SqlValue} from '../platform/types.ts';
 
-const JSON_COLUMNS = new Set([
+export const JSON_COLUMNS = new Set([
   'allocations',
   'consumedQuantities',
   'content',
@@ -38,14 +38,6 @@ const BOOLEAN_COLUMNS = new Set([
 
 export function encodeScalar(value: unknown): SqlValue {
   return typeof value === 'boolean' ? Number(value) : (value as SqlValue);
-}
-
-function encodeJson(value: unknown): SqlValue {
-  return value === null ? null : JSON.stringify(value);
-}
-
-export function getColumnEncoder(column: string): (value: unknown) => SqlValue {
-  return JSON_COLUMNS.has(column) ? encodeJson : encodeScalar;
 }
 
 /** Decodes `rows` in place. */

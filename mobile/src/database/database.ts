@@ -9,6 +9,8 @@ export const CONNECTION_PRAGMAS = [
   'PRAGMA journal_mode = WAL',
   // A printed invoice must survive a power loss.
   'PRAGMA synchronous = FULL',
+  // 16 MB. With the default of 2 MB, a large company's indexes are read again for every screen.
+  'PRAGMA cache_size = -16000',
 ];
 
 export interface AppDatabase {
