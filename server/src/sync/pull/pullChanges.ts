@@ -4,7 +4,7 @@ import type {ServerContext} from '../../dependencies.ts';
 import type {Actor} from '../../http/actor.ts';
 import {assertSameEpoch} from '../epoch.ts';
 import {decodeCursor, encodeCursor, type Cursor, type Pass} from './cursor.ts';
-import {countFirstPullRows, readChunk, type PassContext} from './readChunk.ts';
+import {countFirstPullRows, listChangedSteps, readChunk, type PassContext} from './readChunk.ts';
 import {CHANGE_STEPS, FIRST_PULL_STEPS, type PullStep} from './steps.ts';
 import {serializeRowSets, type WireRow} from './wireRows.ts';
 
@@ -79,12 +79,13 @@ function resolveCursor(since: string | undefined, actor: Actor, epoch: string): 
 }
 
 async function readPage(context: PassContext, startPass: Pass, steps: PullStep[]): Promise<Page> {
+  const changedSteps = context.cursor.version === 0 ? steps : await listChangedSteps(context, steps);
   const rows: WireRow[] = [];
   const pass = {...startPass};
   let characterCount = 0;
   while (pass.stepIndex < steps.length) {
     const step = steps[pass.stepIndex];
-    const groups = await readChunk(context, pass, step);
+    const groups = changedSteps.includes(step) ? await readChunk(context, pass, step) : [];
     for (const group of groups) {
       if (characterCount >= PAGE_CHARACTER_BUDGET) {
         return {rows, nextPass: pass};

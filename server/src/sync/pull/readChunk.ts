@@ -14,11 +14,15 @@ export interface PassContext {
 /** A row of the step's table, followed by the rows that must arrive in the same page. */
 export type RowGroup = [WireRow, ...WireRow[]];
 
+function getSinceVersion(cursor: Cursor, step: PullStep): number {
+  return step.audienceCondition ? cursor.restrictedVersion : cursor.version;
+}
+
 function getParameters({actor, cursor}: PassContext, pass: Pass, step: PullStep): Record<string, unknown> {
   return {
     userId: actor.userId,
     isAdmin: actor.role === 'admin',
-    sinceVersion: step.audienceCondition ? cursor.restrictedVersion : cursor.version,
+    sinceVersion: getSinceVersion(cursor, step),
     targetVersion: pass.targetVersion,
     historyStartDate: pass.historyStartDate,
     lastVersion: pass.lastRow?.version,
@@ -65,6 +69,19 @@ async function attachDocuments(
   });
   const attachments = groupByKey([...documents, ...records], row => row.groupId);
   return states.map(state => [state, ...(attachments.get(state.id) ?? [])]);
+}
+
+/** Returns the steps whose table has changed since the cursor, with one query instead of one for each table. */
+export async function listChangedSteps({scope, cursor}: PassContext, steps: PullStep[]): Promise<PullStep[]> {
+  const selections = steps.map(
+    ({table}) =>
+      `(SELECT max(version) FROM ${scope.database.syncedModels[table].tableName} WHERE company_id = $companyId)`,
+  );
+  const [{versions}] = await selectRows<{versions: (number | null)[]}>(
+    scope,
+    `SELECT ARRAY[${selections.join()}] AS versions`,
+  );
+  return steps.filter((step, index) => (versions[index] ?? 0) > getSinceVersion(cursor, step));
 }
 
 export async function countFirstPullRows(context: PassContext, pass: Pass): Promise<number> {
