@@ -8,6 +8,8 @@ import type {SyncContext} from './syncContext.ts';
 
 export interface PullObserver {
   onDataChanged(): Promise<void>;
+  /** Replaces onDataChanged within the history, whose hundreds of pages would each reload every open screen. */
+  onHistoryProgress(): Promise<void>;
   /** Asked after each page, so that a sale does not wait behind a long download. */
   shouldPause(): boolean;
 }
@@ -22,6 +24,7 @@ export interface PullOutcome {
 export async function pullChanges(context: SyncContext, observer: PullObserver): Promise<PullOutcome> {
   const {api, database} = context;
   let hasChanges = false;
+  let startsInHistory = false;
   let page = await fetchChanges(api, await database.repositories.localState.getValue('pullCursor'));
   if (await isClone(context, page)) {
     await registerNewInstallation(context);
@@ -35,11 +38,12 @@ export async function pullChanges(context: SyncContext, observer: PullObserver):
 
     if (await storePage(context, page)) {
       hasChanges = true;
-      await observer.onDataChanged();
+      await (startsInHistory && !isComplete ? observer.onHistoryProgress() : observer.onDataChanged());
     }
     if (!nextPage) {
       return {isComplete, hasChanges, historyStartDate: getHistoryStartDate(page)};
     }
+    startsInHistory = page.phase === 'history';
     page = await nextPage;
   }
 }

@@ -92,6 +92,7 @@ export class SyncEngine {
     }
     const {isComplete, hasChanges, historyStartDate} = await pullChanges(this.context, {
       onDataChanged: () => this.publishChange(),
+      onHistoryProgress: () => this.publishStatus(),
       shouldPause: () => this.isRoundRequested,
     });
     // The row that a failed item was missing may be among the changes.
