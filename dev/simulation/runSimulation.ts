@@ -1,4 +1,3 @@
-import {requestRun} from '../../server/src/erp/runRequests.ts';
 import {runErpSync} from '../../server/src/erp/runErpSync.ts';
 import {submitCompanyRecords} from '../../server/src/verifactu/submission/submitCompanyRecords.ts';
 import type {TestServer} from '../testing/testServer.ts';
@@ -56,23 +55,30 @@ async function runSteps(world: World): Promise<void> {
 
 /** The faults end. Users sign in where they must, and nobody presses Retry. */
 async function drainQueues(world: World): Promise<void> {
-  const {server, companyId} = world;
   await syncDevices(world);
   // After a restore, an item can depend on a row that a later device resends.
   for (let roundIndex = 0; world.backup && roundIndex < RESEND_ROUND_COUNT; roundIndex++) {
     await syncDevices(world);
   }
+  await drainAeatQueue(world);
+  await drainErpQueue(world);
+  await syncDevices(world);
+}
 
+async function drainAeatQueue({server, companyId}: World): Promise<void> {
   let dueAt = await submitCompanyRecords(server.context, companyId);
   for (let submissionCount = 1; dueAt && submissionCount < MAX_SUBMISSION_COUNT; submissionCount++) {
     server.clock.setTime(dueAt);
     dueAt = await submitCompanyRecords(server.context, companyId);
   }
-  if (world.erp) {
-    await requestRun(server.context, companyId);
-    await runErpSync(server.context, companyId);
+}
+
+/** A clock that was set back can queue a payment before its invoice. The payment then goes out in the next run. */
+async function drainErpQueue({server, companyId, erp}: World): Promise<void> {
+  let hasExported = erp !== null;
+  while (hasExported) {
+    hasExported = (await runErpSync(server.context, companyId))!.exportedCount > 0;
   }
-  await syncDevices(world);
 }
 
 async function syncDevices({devices}: World): Promise<void> {

@@ -19,10 +19,12 @@ export class SignInBrowser {
   status = 0;
   html = '';
   private readonly serverUrl: string;
+  private readonly proxyHeaders: Fields;
   private readonly cookies = new Map<string, string>();
   private readonly codeVerifier = randomBytes(32).toString('base64url');
 
-  constructor(serverUrl: string) {
+  constructor(serverUrl: string, proxyHeaders: Fields = {}) {
+    this.proxyHeaders = proxyHeaders;
     this.serverUrl = serverUrl;
     this.url = new URL(serverUrl);
   }
@@ -63,7 +65,7 @@ export class SignInBrowser {
     if (url.origin !== this.serverUrl) {
       return;
     }
-    const headers = {Cookie: [...this.cookies.values()].join('; ')};
+    const headers = {...this.proxyHeaders, Cookie: [...this.cookies.values()].join('; ')};
     const response = await fetch(url, {method: form ? 'POST' : 'GET', body: form, headers, redirect: 'manual'});
     for (const header of response.headers.getSetCookie()) {
       this.cookies.set(header.split('=')[0], header.split(';')[0]);

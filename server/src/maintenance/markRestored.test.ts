@@ -11,16 +11,17 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 beforeEach(async () => {
+  server.clock.setTime('2027-01-02T00:00:00Z');
   admin = await server.createCompany();
 });
 
 /** Returns the company's installations to the state in which only A1 existed, then marks the restore. */
-async function restoreBackup(instant = '2027-01-02T00:00:00Z') {
+async function restoreBackup() {
   const {database} = server.context;
   const {companyId, epoch} = admin;
   await database.sequelize.query('DELETE FROM installations WHERE number > 1');
   await database.companyVersions.update({epoch, lastInstallationNumber: 1}, {where: {companyId}});
-  await markRestored(database, new Date(instant));
+  await markRestored(database, server.clock.getCurrentTime());
 }
 
 async function registerAfterSignIn(id = createId(), assigned = null) {
@@ -37,18 +38,27 @@ test('changes the epoch', async () => {
 
 test('skips the installation numbers that the lost data may have held', async () => {
   await restoreBackup();
+  server.clock.advanceTime(60_000);
 
   expect((await registerAfterSignIn()).installation.subSeries).toBe('A2441');
 });
 
-test('issues no sub-series again when the same backup is restored twice', async () => {
-  await restoreBackup('2027-01-02T00:00:00Z');
+test('postpones a registration whose number a second restore would not skip', async () => {
+  await restoreBackup();
+
+  expect((await registerAfterSignIn()).code).toBe('rateLimited');
+});
+
+test('issues no sub-series again when the same backup is restored right after a registration', async () => {
+  await restoreBackup();
+  server.clock.advanceTime(60_000);
   const first = await registerAfterSignIn();
 
-  await restoreBackup('2027-01-02T00:10:00Z');
+  await restoreBackup();
+  server.clock.advanceTime(60_000);
   const second = await registerAfterSignIn();
 
-  expect([first.installation.subSeries, second.installation.subSeries]).toEqual(['A2441', 'A2451']);
+  expect([first.installation.subSeries, second.installation.subSeries]).toEqual(['A2441', 'A2442']);
 });
 
 test('lets a tablet that registered after the backup keep its sub-series', async () => {
@@ -68,5 +78,7 @@ test('ends every sign-in that the backup holds', async () => {
 });
 
 test('refuses to run with a system time that cannot be right', async () => {
-  await expect(restoreBackup('1970-01-01T00:00:00Z')).rejects.toThrow('The system time must be after');
+  server.clock.setTime('1970-01-01T00:00:00Z');
+
+  await expect(restoreBackup()).rejects.toThrow('The system time must be after');
 });

@@ -7,8 +7,10 @@ import {
   isMasterChange,
   isMasterTable,
   type Change,
+  type Draft,
   type Installation,
   type ItemResult,
+  type MasterTable,
 } from '@trajin/domain';
 import type {ItemReceipt} from '../../database/models/syncStateModels.ts';
 import type {Actor} from '../../http/actor.ts';
@@ -53,12 +55,12 @@ export async function evaluateBatch(context: BatchContext, items: readonly Parse
       };
     }
     if (storedReceipt && storedReceipt.status !== 'failed') {
-      return buildResult(context.workingSet, item, storedReceipt);
+      return buildResult(context, item, storedReceipt);
     }
     const receipt = evaluateItem(context, item);
     updateQuarantineAlert(context.workingSet, item, receipt, storedReceipt !== undefined);
     newReceipts.set(item.id, receipt);
-    return buildResult(context.workingSet, item, receipt);
+    return buildResult(context, item, receipt);
   });
   return {results, newReceipts: [...newReceipts.values()]};
 }
@@ -162,7 +164,11 @@ function tryApplyChange(context: BatchContext, item: ParsedItem, change: Change)
   }
 }
 
-function buildResult(workingSet: WorkingSet, {id, change}: ParsedItem, receipt: ItemReceipt): ItemResult {
+function buildResult(
+  {workingSet, actor}: UploadContext,
+  {id, userId, change}: ParsedItem,
+  receipt: ItemReceipt,
+): ItemResult {
   if (receipt.status === 'sent') {
     return {id, status: 'sent', commitVersion: receipt.commitVersion};
   }
@@ -170,14 +176,20 @@ function buildResult(workingSet: WorkingSet, {id, change}: ParsedItem, receipt: 
   if (receipt.status === 'failed' || change instanceof DomainError || !isMasterChange(change)) {
     return {...refusal, status: 'failed'};
   }
-  // A refused user may not read these rows: drafts belong to their author and alerts to admins.
-  const isPrivate = receipt.errorCode === 'forbidden' && (change.entity === 'drafts' || change.entity === 'alerts');
-  const storedRows = isPrivate
-    ? []
-    : change.payload.edits.flatMap(({row}) => workingSet.findRow(change.entity, row.id) ?? []);
+  const storedRows = change.payload.edits
+    .flatMap(({row}) => workingSet.findRow(change.entity, row.id) ?? [])
+    .filter(row => canReadRow(actor, userId, change.entity, row));
   return {
     ...refusal,
     status: 'conflict',
     serverRows: storedRows.map(({writerInstallationId: _writerId, ...row}) => row),
   };
+}
+
+/** Alerts belong to admins. A draft belongs to its author, for whom an admin can upload. */
+function canReadRow(actor: Actor, authorId: string, table: MasterTable, row: object): boolean {
+  if (table === 'drafts') {
+    return (row as Draft).userId === (actor.role === 'admin' ? authorId : actor.userId);
+  }
+  return table !== 'alerts' || actor.role === 'admin';
 }

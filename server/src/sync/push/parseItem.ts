@@ -1,5 +1,5 @@
 import {hash} from 'node:crypto';
-import {DomainError, parseChange, type Change, type SyncItem} from '@trajin/domain';
+import {DomainError, InvalidInputError, parseChange, type Change, type SyncItem} from '@trajin/domain';
 
 export interface ParsedItem extends SyncItem {
   payloadJson: string;
@@ -14,10 +14,10 @@ export function parseItem(item: SyncItem): ParsedItem {
   try {
     return {...item, payloadJson, payloadHash, change: parseChange(item)};
   } catch (error) {
-    if (error instanceof DomainError) {
-      return {...item, payloadJson, payloadHash, change: error};
-    }
-    throw error;
+    // A library that a schema calls can throw on an unusual value, and would do so on every retry.
+    const change =
+      error instanceof DomainError ? error : new InvalidInputError('payload', 'invalidValue', item.payload);
+    return {...item, payloadJson, payloadHash, change};
   }
 }
 
