@@ -86,7 +86,7 @@ test('previews a percentage change', async () => {
   await pressButton('Change prices');
   await fireEvent.changeText(await screen.findByLabelText('Percentage'), '2,5');
 
-  expect(await screen.findByLabelText('Cerveza rubia: €0.80 → €0.82')).toBeVisible();
+  expect(await screen.findByLabelText('Cerveza rubia · From 48 ud: €0.80 → €0.82')).toBeVisible();
 });
 
 test('is read-only for a seller', async () => {
