@@ -15,11 +15,9 @@ import {
   TwoPane,
   useLayout,
 } from '../../components/index.ts';
-import {useActivityReport} from '../../hooks/activity/useActivity.ts';
+import {useActivityReport, useSalesSpreadsheetLoader} from '../../hooks/activity/useActivity.ts';
 import {useWorkspace} from '../../hooks/core/index.ts';
 import {useNameOptions} from '../../hooks/useNameOptions.ts';
-import {useFormat} from '../../i18n/useFormat.ts';
-import {loadSalesSpreadsheet} from '../../services/activity/salesSpreadsheet.ts';
 import {SalesDashboard} from './SalesDashboard.tsx';
 import {VisitLog} from './VisitLog.tsx';
 
@@ -33,7 +31,6 @@ function getDefaultPeriod(today: string): DateRange {
 export function ActivityScreen(): ReactNode {
   const {t} = useTranslation(['activity', 'common']);
   const {isTwoPane} = useLayout();
-  const {language} = useFormat();
   const {user, today} = useWorkspace();
   const userOptions = useNameOptions('users');
   const [period, setPeriod] = useState<DateRange | null>(null);
@@ -42,7 +39,7 @@ export function ActivityScreen(): ReactNode {
   const isAdmin = user.role === 'admin';
   const filter = {period: period ?? getDefaultPeriod(today), userId: isAdmin ? sellerId : user.id};
   const reportQuery = useActivityReport(filter);
-  const exportAction = useExportAction(repositories => loadSalesSpreadsheet(repositories, filter, language));
+  const exportAction = useExportAction(useSalesSpreadsheetLoader(filter));
 
   const filterRows = (
     <View style={isTwoPane && styles.row}>
