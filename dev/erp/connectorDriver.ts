@@ -114,6 +114,13 @@ export class ConnectorDriver {
   }
 
   exportCancellation(document: SalesDocument): Promise<void> {
+    const {id, confirmedAt: at, date} = document;
+    const referencedDocuments = [document, ...document.sources].map(source => this.getSource(source));
+    const {updatedDocuments} = postTransaction(
+      {cancellation: {id: getCancellationId(id), documentId: id, userId: null, at, date, note: null}},
+      referencedDocuments,
+    );
+    updatedDocuments.forEach(entry => this.documents.set(entry.document.id, entry));
     const cancellation = {
       reference: getReference(getCancellationId(document.id)),
       date: document.date,

@@ -31,7 +31,6 @@ export interface FakeErp {
   apiKey: string;
   /** Returns the number of each order, note and invoice in the ERP, once per record. */
   listDocumentNumbers(): string[];
-  isOrderCancelled(externalId: string): boolean;
   /** Returns the money received from a customer, less what was paid back. */
   sumPayments(customerExternalId: string): number;
 }

@@ -27,7 +27,6 @@ export async function startFakeRestErp(seed: ErpSeed = TEST_SEED): Promise<FakeR
       url: server.url,
       mapping: {...DEFAULT_REST_MAPPING, changedSinceParameter: 'updatedSince'},
     },
-    isOrderCancelled: id => findRow(tables.orders, id)!.cancelled === true,
     sumPayments: id => sumCents(tables.payments.filter(row => row.customerId === id).map(row => Number(row.amount))),
     listDocumentNumbers: () => DOCUMENT_TABLES.flatMap(name => tables[name].map(row => row.number)),
   };
@@ -127,10 +126,22 @@ function calculateLineGross(line: DocumentLine): number {
 function applyDocument(tables: Tables, document: Json, sign: number): void {
   for (const line of document.lines.filter(({movesStock}: Json) => movesStock)) {
     tables.stock.find(level => String(level.productId) === line.productId)!.qty -= sign * Number(line.qty);
+    if (line.orderId) {
+      deliverOrder(findRow(tables.orders, line.orderId)!, line.productId, sign * Number(line.qty));
+    }
   }
   if (document.invoiceType?.startsWith('R')) {
     reduceOpenTotal(tables, document.sourceIds[0], -sign * document.grossTotal);
   }
+}
+
+function deliverOrder(order: Json, productId: string, qty: number): void {
+  const sumQuantities = (lines: Json[], id: string): number =>
+    sumCents(lines.filter(line => line.productId === id).map(line => Number(line.qty)));
+  order.deliveries = [...(order.deliveries ?? []), {productId, qty}];
+  order.delivered = order.lines.every(
+    (line: Json) => sumQuantities(order.deliveries, line.productId) >= sumQuantities(order.lines, line.productId),
+  );
 }
 
 function reduceOpenTotal(tables: Tables, invoiceId: string, amount: number): void {

@@ -55,7 +55,7 @@ const ROUTES: Routes = {
   ...SALES_ROUTES,
   'GET /status': () => ({success: {code: 200, dolibarr_version: '20.0.1'}}),
   'GET /setup/dictionary/payment_terms': () => PAYMENT_TERMS,
-  'GET /(thirdparties|products|invoices|stockmovements)': listRows,
+  'GET /(thirdparties|products|orders|invoices|stockmovements)': listRows,
   'GET /(orders|invoices|warehouses)/(\\d+)': (database, _request, table, id) =>
     formatRow(database, table, database.getRow(table, id)),
   'GET /(orders|invoices)/ref_ext/(.+)': (database, _request, table, reference) =>
@@ -145,7 +145,6 @@ export async function startFakeDolibarr(seed: ErpSeed = TEST_SEED): Promise<Fake
     database,
     apiKey: FAKE_API_KEY,
     settings: {type: 'dolibarr', url: server.url, warehouseId: 1, cashAccountId: 1, bankAccountId: 2},
-    isOrderCancelled: id => database.getRow('orders', id).statut === -1,
     sumPayments: id =>
       sumCents(
         database.tables.payments

@@ -100,6 +100,8 @@ export const SALES_ROUTES: Routes = {
     changeStatus(database, database.getRow(table, id), 0, {statut: 1, ref: body.force_number ?? `CO-${id}`}),
   'POST /orders/(\\d+)/close': (database, _request, id) =>
     changeStatus(database, database.getRow('orders', id), 1, {statut: 3}),
+  'POST /orders/(\\d+)/reopen': (database, _request, id) =>
+    changeStatus(database, database.getRow('orders', id), 3, {statut: 1, billed: 0}),
   'POST /orders/(\\d+)/setinvoiced': (database, _request, id) =>
     database.updateRow(database.getRow('orders', id), {billed: 1}),
   'POST /invoices/(\\d+)/settopaid': (database, _request, id) =>

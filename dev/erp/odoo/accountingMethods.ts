@@ -18,8 +18,12 @@ export function calculateTotals(database: OdooDatabase, lines: Json[]): {netTota
 
 /** Only the receivable lines of a journal entry are kept. */
 export function createMove(database: OdooDatabase, values: Json): Json {
+  const invoiceLines = listCreatedValues(values.invoice_line_ids);
+  if (invoiceLines.some(line => !line.product_id)) {
+    throw new UserError('Missing required account on accountable line.');
+  }
   const sign = values.move_type === 'out_refund' ? -1 : 1;
-  const {netTotal, grossTotal} = calculateTotals(database, listCreatedValues(values.invoice_line_ids));
+  const {netTotal, grossTotal} = calculateTotals(database, invoiceLines);
   const lines =
     values.move_type === 'entry'
       ? listCreatedValues(values.line_ids)
@@ -74,7 +78,10 @@ export function postMove(database: OdooDatabase, move: Json): void {
     throw new UserError('Another entry with the same name already exists.');
   }
   move.state = 'posted';
-  reconcileMoves(database, move.id, move.reversed_entry_id);
+  updateResiduals(database);
+  if (move.reversed_entry_id) {
+    reconcileMoves(database, move.id, move.reversed_entry_id);
+  }
 }
 
 export function cancelMove(database: OdooDatabase, move: Json): void {

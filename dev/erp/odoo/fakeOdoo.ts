@@ -138,7 +138,6 @@ export async function startFakeOdoo(
       login: LOGIN,
       ...codes,
     },
-    isOrderCancelled: id => database.getRecord('sale.order', Number(id)).state === 'cancel',
     sumPayments: id => sumPayments(database, Number(id)),
     listDocumentNumbers: () => listDocumentNumbers(database),
   };

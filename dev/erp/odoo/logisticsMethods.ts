@@ -38,7 +38,14 @@ export function createOrder(database: OdooDatabase, values: Json): Json {
     state: 'draft',
     amount_total: calculateTotals(database, lines).grossTotal,
   });
-  lines.forEach(line => database.insertRecord('sale.order.line', {...line, order_id: order.id, qty_delivered: 0}));
+  lines.forEach(line =>
+    database.insertRecord('sale.order.line', {
+      ...line,
+      order_id: order.id,
+      qty_delivered: 0,
+      qty_delivered_method: 'stock_move',
+    }),
+  );
   return order;
 }
 

@@ -92,7 +92,7 @@ function seedInvoice(
   database: OdooDatabase,
   {number, customerId, date, netTotal, paidTotal}: ErpSeed['invoices'][number],
 ): void {
-  const line = {quantity: 1, price_unit: netTotal, tax_ids: [[6, 0, [getTaxId(21)]]]};
+  const line = {product_id: 1, quantity: 1, price_unit: netTotal, tax_ids: [[6, 0, [getTaxId(21)]]]};
   const invoice = createMove(database, {
     move_type: 'out_invoice',
     name: number,

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import {counterSchema, idSchema, instantSchema} from '../schemas/fields.ts';
 import {erpSettingsSchema} from './settings.ts';
 
-const IMPORTED_ENTITIES = ['priceLists', 'customers', 'products', 'prices', 'stock', 'openInvoices'] as const;
+const IMPORTED_ENTITIES = ['priceLists', 'customers', 'products', 'prices', 'stock', 'orders', 'openInvoices'] as const;
 export type ErpImportedEntity = (typeof IMPORTED_ENTITIES)[number];
 
 const EXPORTED_ENTITIES = ['customers', 'documents', 'payments', 'cancellations'] as const;

@@ -4,6 +4,7 @@ import type {RunScope} from './context.ts';
 import {exportRecords} from './export/exportRecords.ts';
 import {importInvoices} from './import/importInvoices.ts';
 import {importCustomers, importPriceLists, importProducts} from './import/importMasterData.ts';
+import {importOrders} from './import/importOrders.ts';
 import {importPrices} from './import/importPrices.ts';
 import {runImportStep, type ImportResult} from './import/importStep.ts';
 import {importStock} from './import/importStock.ts';
@@ -18,6 +19,7 @@ const LINKING_STEPS: ImportStep[] = [
 const DEPENDENT_STEPS: ImportStep[] = [
   ['prices', importPrices],
   ['stock', importStock],
+  ['orders', importOrders],
   ['openInvoices', importInvoices],
 ];
 

@@ -15,6 +15,8 @@ export interface ErpConnector {
   readOpenInvoices(query: ReadQuery): Promise<ErpRead<ErpInvoice>>;
   /** Omits the invoices that no longer exist. */
   findInvoices(externalIds: string[]): Promise<ErpInvoice[]>;
+  /** Returns those of the orders that have nothing left to deliver. */
+  findClosedOrders(externalIds: string[]): Promise<ClosedOrder[]>;
   /** Returns the customer's external ID. */
   exportCustomer(customer: ExportedCustomer): Promise<string>;
   exportDocument(document: ExportedDocument): Promise<DocumentReceipt>;
@@ -83,6 +85,11 @@ export interface ErpInvoice extends Pick<SalesDocument, 'number' | 'date' | 'due
   status: 'draft' | 'confirmed' | 'cancelled';
   /** What the customer still owes. Negative if the ERP keeps an overpayment on the invoice. */
   openTotal: string;
+}
+
+export interface ClosedOrder {
+  externalId: string;
+  outcome: 'delivered' | 'cancelled';
 }
 
 export interface ExportedCustomer extends Omit<Customer, 'id' | 'updatedAt'> {

@@ -44,6 +44,11 @@ describe.each(CASES)('$name, losesResponses: $losesResponses', ({startErp, loses
     );
   }
 
+  function exportDelivery(order, qty) {
+    const content = convertDocuments([driver.getSource(order)], 'deliveryNote');
+    return driver.exportDocument({...content, lines: [{...content.lines[0], qty}]});
+  }
+
   function exportRectification(invoice, returnCondition, qty = '1', reason = 'returnedGoods') {
     return driver.exportDocument(
       createRectification(driver.getSource(invoice), {
@@ -75,6 +80,11 @@ describe.each(CASES)('$name, losesResponses: $losesResponses', ({startErp, loses
 
   async function getStockChange() {
     return subtractQuantities(await driver.readStock(), initialStock);
+  }
+
+  async function getOrderOutcome({receipt}) {
+    const [closedOrder] = await driver.connector.findClosedOrders([receipt.externalId]);
+    return closedOrder?.outcome ?? 'open';
   }
 
   async function countRecords({number}) {
@@ -119,11 +129,28 @@ describe.each(CASES)('$name, losesResponses: $losesResponses', ({startErp, loses
   });
 
   test('a partial delivery moves only the delivered quantity', async () => {
-    const content = convertDocuments([driver.getSource(await exportSale('order'))], 'deliveryNote');
-
-    await driver.exportDocument({...content, lines: [{...content.lines[0], qty: '2'}]});
+    await exportDelivery(await exportSale('order'), '2');
 
     expect(await getStockChange()).toBe('-2');
+  });
+
+  test.each([
+    ['2', 'open'],
+    ['3', 'delivered'],
+  ])('delivering %s of 3 ordered units leaves the order %s', async (qty, expectedOutcome) => {
+    const order = await exportSale('order');
+
+    await exportDelivery(order, qty);
+
+    expect(await getOrderOutcome(order)).toBe(expectedOutcome);
+  });
+
+  test('cancelling the invoice of an order opens the order again', async () => {
+    const order = await exportSale('order');
+
+    await driver.exportCancellation(await exportConversion([order], 'invoice'));
+
+    expect(await getOrderOutcome(order)).toBe('open');
   });
 
   test('an order, its delivery note and their invoice move stock once', async () => {
@@ -192,6 +219,14 @@ describe.each(CASES)('$name, losesResponses: $losesResponses', ({startErp, loses
     },
   );
 
+  test('a rectifying invoice gives the surcharge back', async () => {
+    const invoice = await exportSale('invoice', [{qty: '2', surchargeRate: '5.2'}]);
+
+    const {receipt} = await exportRectification(invoice, null);
+
+    expect([receipt.grossTotal, await driver.readDebt(invoice)]).toEqual(['-12.62', '12.62']);
+  });
+
   test('a rectifying invoice returns saleable goods to stock', async () => {
     await exportRectification(await exportSale('invoice'), 'saleable');
 
@@ -208,12 +243,11 @@ describe.each(CASES)('$name, losesResponses: $losesResponses', ({startErp, loses
 
   test('cancels the rest of a partly delivered order', async () => {
     const order = await exportSale('order');
-    const content = convertDocuments([driver.getSource(order)], 'deliveryNote');
-    await driver.exportDocument({...content, lines: [{...content.lines[0], qty: '2'}]});
+    await exportDelivery(order, '2');
 
     await driver.exportCancellation(order);
 
-    expect([await erp.isOrderCancelled(order.receipt.externalId), await getStockChange()]).toEqual([true, '-2']);
+    expect([await getOrderOutcome(order), await getStockChange()]).toEqual(['cancelled', '-2']);
   });
 
   test.each(['cash', 'card', 'transfer', 'cheque'])('a %s payment reduces the debt', async method => {

@@ -100,9 +100,16 @@ function assertSuccess(request: HttpRequest, {status, data}: AxiosResponse, apiK
   if (erpMessage === undefined && TRANSIENT_STATUSES.includes(status)) {
     throw createUnreachableError(`HTTP ${status}`);
   }
-  const message =
-    erpMessage ?? `HTTP ${status} ${request.path} ${typeof data === 'object' ? JSON.stringify(data) : ''}`;
+  const message = erpMessage ?? `${describeBody(data)} (HTTP ${status}, ${request.path})`;
   throw createRefusalError(redactApiKey(message, apiKey), status);
+}
+
+/** An HTML error page explains nothing to an admin, so only JSON is quoted. */
+function describeBody(body: {message?: unknown} | string | null): string {
+  if (body === null || typeof body !== 'object') {
+    return '';
+  }
+  return typeof body.message === 'string' ? body.message : JSON.stringify(body);
 }
 
 export function redactApiKey(message: string, apiKey: string): string {

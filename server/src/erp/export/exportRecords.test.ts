@@ -137,7 +137,7 @@ describe('when the ERP refuses a paid invoice', () => {
     expect(invoiceError).toMatchObject({
       direction: 'export',
       code: 'erpRefused',
-      details: {reason: 'HTTP 422 /invoices {"message":"Periodo cerrado"}'},
+      details: {reason: 'Periodo cerrado (HTTP 422, /invoices)'},
     });
   });
 

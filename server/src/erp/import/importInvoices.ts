@@ -1,21 +1,15 @@
 import {amountSchema, codeSchema, dateSchema, deriveId, descriptionSchema, indexById, isPositive} from '@trajin/domain';
 import * as v from 'valibot';
-import {selectRows} from '../../database/companyScope.ts';
 import type {ErpLink} from '../../database/models/erpModels.ts';
 import {findRows} from '../../database/syncedRows.ts';
 import {storeServerTransactions} from '../../sync/workingSetStorage.ts';
 import {FULL_READ, type ErpInvoice, type RecordProblem} from '../connectors/connector.ts';
 import type {RunScope} from '../context.ts';
-import {findExternalIds, findRecordIds, saveLinks} from '../links.ts';
+import {findExternalIds, findOpenDocumentIds, findRecordIds, saveLinks} from '../links.ts';
 import {writeInChunks, type ImportResult} from './importStep.ts';
 import {createImportedInvoice} from './invoiceTransactions.ts';
 import {applyInvoiceChanges, reconcileInvoices} from './reconcileInvoices.ts';
 import {describeIssue} from './validateValues.ts';
-
-const OPEN_INVOICES_SQL = `
-  SELECT link.external_id AS "externalId"
-  FROM erp_links link JOIN document_states state ON (state.company_id, state.id) = (link.company_id, link.record_id)
-  WHERE link.company_id = $companyId AND link.erp_id = $erpId AND link.entity = 'invoices' AND state.is_open`;
 
 const erpInvoiceSchema = v.object({
   externalId: descriptionSchema,
@@ -35,8 +29,8 @@ export async function importInvoices(run: RunScope): Promise<ImportResult> {
   }
   // Null stands for an invoice that the ERP no longer has.
   const invoices = new Map<string, ErpInvoice | null>(read.rows.map(invoice => [invoice.externalId, invoice]));
-  const openInTrajin = await selectRows<{externalId: string}>(run, OPEN_INVOICES_SQL, {erpId: run.erpId});
-  const closedExternalIds = openInTrajin.map(row => row.externalId).filter(externalId => !invoices.has(externalId));
+  const openInTrajin = await findOpenDocumentIds(run, 'invoice');
+  const closedExternalIds = [...openInTrajin.keys()].filter(externalId => !invoices.has(externalId));
   closedExternalIds.forEach(externalId => invoices.set(externalId, null));
   (await run.connector.findInvoices(closedExternalIds)).forEach(invoice => invoices.set(invoice.externalId, invoice));
 

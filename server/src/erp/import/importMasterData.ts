@@ -55,14 +55,12 @@ export async function importProducts(run: RunScope, query: ReadQuery): Promise<I
   const hasUnknownRate = ({vatRate}: ErpProduct): boolean =>
     v.is(percentageSchema, vatRate) && !isAllowedTaxRate(vatRate, run.company.territory);
   const rows = read.rows.filter(product => !hasUnknownRate(product)).map(product => ({...product}));
-  const rateProblems = read.rows
-    .filter(hasUnknownRate)
-    .map(({externalId, name, vatRate}) => ({
-      externalId,
-      label: name,
-      code: 'erpTaxRateUnknown',
-      details: {rate: vatRate},
-    }));
+  const rateProblems = read.rows.filter(hasUnknownRate).map(({externalId, name, vatRate}) => ({
+    externalId,
+    label: name,
+    code: 'erpTaxRateUnknown',
+    details: {rate: vatRate},
+  }));
 
   return importMasterRows(run, {
     table: 'products',

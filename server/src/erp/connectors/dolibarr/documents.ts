@@ -2,13 +2,13 @@ import {DomainError, isRectifyingInvoice, isZero, negateQuantity} from '@trajin/
 import {describeLine, listBookedLines, WALK_IN_CUSTOMER} from '../accounting.ts';
 import type {DocumentReceipt, ExportedCancellation, ExportedDocument, ExportedLine} from '../connector.ts';
 import {allowNotFound} from '../errors.ts';
-import {readAmount, readBoolean} from '../values.ts';
+import {readAmount} from '../values.ts';
 import {exportCustomer} from './customers.ts';
 import {convertToTimestamp, type DolibarrClient, type DolibarrRow} from './dolibarrClient.ts';
 import {applyCreditNote, INVOICE_STATUS, INVOICE_TYPE, updatePaidStatus} from './invoices.ts';
+import {closeOrder, ORDER_STATUS, reopenOrder} from './orders.ts';
 import {moveStock} from './stockMovements.ts';
 
-const ORDER_STATUS = {cancelled: -1, draft: 0, validated: 1};
 const LINE_TYPE = {goods: 0, service: 1};
 const SURCHARGE_DESCRIPTION = 'Recargo de equivalencia';
 
@@ -32,16 +32,6 @@ async function exportOrder(client: DolibarrClient, document: ExportedDocument): 
     await closeOrder(client, order);
   }
   return order;
-}
-
-/** Marks the order as delivered and billed, so that the office does not invoice what Trajín invoices. */
-async function closeOrder(client: DolibarrClient, order: DolibarrRow): Promise<void> {
-  if (Number(order.statut) === ORDER_STATUS.validated) {
-    await client.sendPost(`/orders/${order.id}/close`, {notrigger: 0});
-  }
-  if (!readBoolean(order.billed)) {
-    await client.sendPost(`/orders/${order.id}/setinvoiced`);
-  }
 }
 
 async function exportInvoice(client: DolibarrClient, document: ExportedDocument): Promise<DolibarrRow> {
@@ -157,5 +147,8 @@ export async function exportCancellation(
     close_code: 'abandon',
     close_note: reference,
   });
+  for (const source of document.sources.filter(({type, isConverted}) => type === 'order' && !isConverted)) {
+    await reopenOrder(client, await client.sendGet(`/orders/${source.externalId}`));
+  }
   await moveStock(client, reference, document, line => line.qty);
 }

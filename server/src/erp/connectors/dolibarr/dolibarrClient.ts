@@ -1,10 +1,11 @@
-import type {ErpSettings} from '@trajin/domain';
+import {splitIntoChunks, type ErpSettings} from '@trajin/domain';
 import {FULL_READ, PREVIEW_PAGE_SIZE, type ReadQuery} from '../connector.ts';
 import {allowNotFound, createInvalidResponseError} from '../errors.ts';
 import type {HttpClient} from '../httpClient.ts';
 import {assertWithinReadLimits} from '../readLimits.ts';
 
 const PAGE_SIZE = 500;
+const IDS_PER_REQUEST = 200;
 const HALF_DAY_MS = 12 * 60 * 60 * 1000;
 
 type Parameters = Record<string, string | number>;
@@ -63,6 +64,14 @@ export class DolibarrClient {
       rows.push(...page);
       assertWithinReadLimits(path, rows.length);
     } while (page.length === PAGE_SIZE && !isPreview);
+    return rows;
+  }
+
+  async findRows(path: string, ids: string[], properties: string[]): Promise<DolibarrRow[]> {
+    const rows: DolibarrRow[] = [];
+    for (const chunk of splitIntoChunks(ids, IDS_PER_REQUEST)) {
+      rows.push(...(await this.listRows(path, {properties, filters: [`(t.rowid:in:${chunk.join()})`]})));
+    }
     return rows;
   }
 

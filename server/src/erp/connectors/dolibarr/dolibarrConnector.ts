@@ -6,6 +6,7 @@ import {exportCustomer, readCustomers} from './customers.ts';
 import {exportCancellation, exportDocument} from './documents.ts';
 import {DolibarrClient} from './dolibarrClient.ts';
 import {findInvoices, readOpenInvoices} from './invoices.ts';
+import {findClosedOrders} from './orders.ts';
 import {exportPayment} from './payments.ts';
 
 export function createDolibarrConnector(
@@ -22,6 +23,7 @@ export function createDolibarrConnector(
     readStock: query => readStock(client, query),
     readOpenInvoices: query => readOpenInvoices(client, query),
     findInvoices: externalIds => findInvoices(client, externalIds),
+    findClosedOrders: externalIds => findClosedOrders(client, externalIds),
     exportCustomer: customer => exportCustomer(client, customer),
     exportDocument: document => exportDocument(client, document),
     exportPayment: payment => exportPayment(client, payment),

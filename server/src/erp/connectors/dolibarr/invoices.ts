@@ -1,4 +1,4 @@
-import {isPositive, isZero, splitIntoChunks} from '@trajin/domain';
+import {isPositive, isZero} from '@trajin/domain';
 import type {ErpInvoice, ErpRead, ReadQuery} from '../connector.ts';
 import {isReference} from '../reference.ts';
 import {readAmount, readText} from '../values.ts';
@@ -7,7 +7,6 @@ import {convertToDate, type DolibarrClient, type DolibarrRow} from './dolibarrCl
 export const INVOICE_STATUS = {draft: 0, unpaid: 1, paid: 2, abandoned: 3};
 export const INVOICE_TYPE = {standard: 0, creditNote: 2};
 
-const IDS_PER_REQUEST = 200;
 const PROPERTIES = [
   'ref',
   'socid',
@@ -30,13 +29,7 @@ export async function readOpenInvoices(client: DolibarrClient, {isPreview}: Read
 }
 
 export async function findInvoices(client: DolibarrClient, externalIds: string[]): Promise<ErpInvoice[]> {
-  const rows: DolibarrRow[] = [];
-  for (const ids of splitIntoChunks(externalIds, IDS_PER_REQUEST)) {
-    rows.push(
-      ...(await client.listRows('/invoices', {properties: PROPERTIES, filters: [`(t.rowid:in:${ids.join()})`]})),
-    );
-  }
-  return rows.map(convertInvoice);
+  return (await client.findRows('/invoices', externalIds, PROPERTIES)).map(convertInvoice);
 }
 
 function convertInvoice(row: DolibarrRow): ErpInvoice {

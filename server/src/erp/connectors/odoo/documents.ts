@@ -3,19 +3,10 @@ import {listBookedLines} from '../accounting.ts';
 import type {DocumentReceipt, ExportedCancellation, ExportedDocument} from '../connector.ts';
 import {readAmount} from '../values.ts';
 import {getPartnerId} from './customers.ts';
-import {convertLine, convertToDatetime, convertToHtml, listOrderLines, listTaxIds} from './lines.ts';
-import {createLineCommand, createSetCommands, INCLUDE_ARCHIVED, type OdooClient} from './odooClient.ts';
+import {convertLines, convertToDatetime, convertToHtml, listOrderLines} from './lines.ts';
+import {createLineCommand, createSetCommands} from './odooClient.ts';
 import {exportPicking} from './pickings.ts';
 import type {OdooSession} from './session.ts';
-
-/** An order line must have a product, so free-text lines use this service. */
-const FREE_TEXT_PRODUCT = {
-  default_code: 'TRAJIN-TEXTO',
-  name: 'Concepto libre (Trajín)',
-  type: 'service',
-  sale_ok: false,
-  purchase_ok: false,
-};
 
 export function exportDocument(session: OdooSession, document: ExportedDocument): Promise<DocumentReceipt> {
   if (document.type === 'order') {
@@ -42,8 +33,7 @@ async function buildOrderValues(session: OdooSession, document: ExportedDocument
   const {client, warehouse} = session;
   const {lines} = document;
   const taxField = (await client.getFields('sale.order.line')).tax_ids ? 'tax_ids' : 'tax_id';
-  const taxIds = await listTaxIds(session, lines);
-  const freeTextProductId = lines.some(line => line.productExternalId === null) && (await getFreeTextProductId(client));
+  const lineValues = await convertLines(session, lines, taxField);
   return {
     origin: document.reference,
     client_order_ref: document.number,
@@ -54,24 +44,12 @@ async function buildOrderValues(session: OdooSession, document: ExportedDocument
     note: convertToHtml(document.notes),
     order_line: lines.map((line, index) =>
       createLineCommand({
-        ...convertLine(line),
-        product_id: Number(line.productExternalId ?? freeTextProductId),
+        ...lineValues[index],
         sequence: index,
         product_uom_qty: Number(line.qty),
-        [taxField]: createSetCommands(taxIds[index]),
       }),
     ),
   };
-}
-
-async function getFreeTextProductId(client: OdooClient): Promise<number> {
-  const product = await client.ensureRecord(
-    'product.product',
-    [['default_code', '=', FREE_TEXT_PRODUCT.default_code], INCLUDE_ARCHIVED],
-    [],
-    () => FREE_TEXT_PRODUCT,
-  );
-  return product.id;
 }
 
 /** Posting a credit note reconciles it with its `reversed_entry_id`. An invoice moves no stock, so a picking follows. */
@@ -96,7 +74,7 @@ async function exportInvoice(session: OdooSession, document: ExportedDocument): 
 async function buildInvoiceValues(session: OdooSession, document: ExportedDocument): Promise<object> {
   const isCreditNote = isRectifyingInvoice(document);
   const lines = listBookedLines(document);
-  const taxIds = await listTaxIds(session, lines);
+  const lineValues = await convertLines(session, lines, 'tax_ids');
   const orderLines = await listOrderLines(session.client, lines);
   return {
     ref: document.reference,
@@ -113,9 +91,8 @@ async function buildInvoiceValues(session: OdooSession, document: ExportedDocume
     narration: convertToHtml(document.notes),
     invoice_line_ids: lines.map((line, index) =>
       createLineCommand({
-        ...convertLine(line),
+        ...lineValues[index],
         quantity: isCreditNote ? -Number(line.qty) : Number(line.qty),
-        tax_ids: createSetCommands(taxIds[index]),
         sale_line_ids: createSetCommands(orderLines[index] ? [orderLines[index].id] : []),
       }),
     ),

@@ -1,40 +1,57 @@
 import {listDistinct} from '@trajin/domain';
 import {describeLine} from '../accounting.ts';
 import type {ExportedLine} from '../connector.ts';
-import {getRelatedId, INCLUDE_ARCHIVED, type OdooClient, type OdooRecord} from './odooClient.ts';
+import {
+  createSetCommands,
+  getRelatedId,
+  INCLUDE_ARCHIVED,
+  type OdooClient,
+  type OdooDomain,
+  type OdooRecord,
+} from './odooClient.ts';
 import type {OdooSession} from './session.ts';
 import {selectLineTaxIds} from './taxes.ts';
 
-/** The values that order lines and invoice lines have in common. */
-export function convertLine(line: ExportedLine): {
-  name: string;
-  product_id: number | false;
-  price_unit: number;
-  discount: number;
-} {
-  return {
-    name: describeLine(line),
-    product_id: Number(line.productExternalId) || false,
-    price_unit: Number(line.unitPrice),
-    discount: Number(line.discountPct),
-  };
-}
+/** Odoo takes a line's unit and income account from its product, so free-text lines use this service. */
+const FREE_TEXT_PRODUCT = {
+  default_code: 'TRAJIN-TEXTO',
+  name: 'Concepto libre (Trajín)',
+  type: 'service',
+  sale_ok: false,
+  purchase_ok: false,
+};
 
-/** Returns the tax IDs of each of `lines`. */
-export async function listTaxIds({client, taxes}: OdooSession, lines: ExportedLine[]): Promise<number[][]> {
+/** Returns, for each of `lines`, the values that order lines and invoice lines have in common. */
+export async function convertLines(
+  {client, taxes}: OdooSession,
+  lines: ExportedLine[],
+  taxField: string,
+): Promise<object[]> {
   const productIds = listDistinct(lines.map(line => line.productExternalId)).map(Number);
   const products = await client.searchRecords(
     'product.product',
     [['id', 'in', productIds], INCLUDE_ARCHIVED],
     ['taxes_id'],
   );
-  return lines.map(line =>
-    selectLineTaxIds(
-      taxes,
-      line,
-      products.find(product => String(product.id) === line.productExternalId),
-    ),
-  );
+  const freeTextProductId = lines.some(line => line.productExternalId === null)
+    ? await getFreeTextProductId(client)
+    : null;
+  return lines.map(line => {
+    const productId = Number(line.productExternalId ?? freeTextProductId);
+    const product = products.find(({id}) => id === productId);
+    return {
+      name: describeLine(line),
+      product_id: productId,
+      price_unit: Number(line.unitPrice),
+      discount: Number(line.discountPct),
+      [taxField]: createSetCommands(selectLineTaxIds(taxes, line, product)),
+    };
+  });
+}
+
+async function getFreeTextProductId(client: OdooClient): Promise<number> {
+  const domain: OdooDomain = [['default_code', '=', FREE_TEXT_PRODUCT.default_code], INCLUDE_ARCHIVED];
+  return (await client.ensureRecord('product.product', domain, [], () => FREE_TEXT_PRODUCT)).id;
 }
 
 /** Returns the Odoo order line of each of `lines`. An exported order line has its index as `sequence`. */

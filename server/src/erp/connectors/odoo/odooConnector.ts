@@ -6,6 +6,7 @@ import {readPriceLists, readPrices, readProducts, readStock} from './catalog.ts'
 import {exportCustomer, readCustomers} from './customers.ts';
 import {exportCancellation, exportDocument} from './documents.ts';
 import {findInvoices, readOpenInvoices} from './invoices.ts';
+import {findClosedOrders} from './orders.ts';
 import {exportPayment} from './payments.ts';
 import type {CompanyCalendar} from './priceRules.ts';
 import {openSession} from './session.ts';
@@ -27,6 +28,7 @@ export function createOdooConnector(
     readStock: async query => readStock(await getSession(), query),
     readOpenInvoices: async query => readOpenInvoices(await getSession(), query),
     findInvoices: async externalIds => findInvoices(await getSession(), externalIds),
+    findClosedOrders: async externalIds => findClosedOrders(await getSession(), externalIds),
     exportCustomer: async customer => exportCustomer(await getSession(), customer),
     exportDocument: async document => exportDocument(await getSession(), document),
     exportPayment: async payment => exportPayment(await getSession(), payment),

@@ -1,8 +1,15 @@
 import type {DocumentType, RestMapping, RestRecordType, RestResource} from '@trajin/domain';
-import {FULL_READ, type ErpConnector, type ErpInvoice, type ErpRead, type ReadQuery} from '../connector.ts';
+import {
+  FULL_READ,
+  type ClosedOrder,
+  type ErpConnector,
+  type ErpInvoice,
+  type ErpRead,
+  type ReadQuery,
+} from '../connector.ts';
 import {createInvalidResponseError} from '../errors.ts';
 import type {HttpClient} from '../httpClient.ts';
-import {readAmount, readText} from '../values.ts';
+import {readAmount, readBoolean, readText} from '../values.ts';
 import {
   convertCustomer,
   convertInvoice,
@@ -72,6 +79,25 @@ export function createRestConnector(httpClient: HttpClient, mapping: RestMapping
       return invoices;
     },
 
+    async findClosedOrders(externalIds) {
+      const {paths, fields} = mapping;
+      if (paths.orders === null || (fields.document.delivered === null && fields.document.cancelled === null)) {
+        return [];
+      }
+      const orders: ClosedOrder[] = [];
+      for (const externalId of externalIds) {
+        const {delivered, cancelled} = mapFromErp(
+          mapping,
+          'document',
+          await client.findRecord(paths.orders, externalId),
+        );
+        if (readBoolean(cancelled) || readBoolean(delivered)) {
+          orders.push({externalId, outcome: readBoolean(cancelled) ? 'cancelled' : 'delivered'});
+        }
+      }
+      return orders;
+    },
+
     async exportCustomer(customer) {
       const {id} = await client.ensureRecord('customers', 'customer', {
         ...customer,
@@ -89,7 +115,14 @@ export function createRestConnector(httpClient: HttpClient, mapping: RestMapping
         id: undefined,
         customerId: document.customerExternalId,
         sourceIds: document.sources.map(source => source.externalId),
-        lines: document.lines.map(line => mapToErp(mapping, 'line', {...line, productId: line.productExternalId})),
+        sourceType: document.sources[0]?.type ?? null,
+        lines: document.lines.map(line =>
+          mapToErp(mapping, 'line', {
+            ...line,
+            productId: line.productExternalId,
+            orderId: line.orderLine?.orderExternalId ?? null,
+          }),
+        ),
       });
       return {externalId: readExternalId(resource, id), grossTotal: readAmount(grossTotal) || null};
     },
