@@ -1,7 +1,9 @@
 import type {ErpRecordError, RestField} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ButtonRow, ListRow, Text, useConfirm, useSnackbar} from '../../components/index.ts';
+import {StyleSheet, View} from 'react-native';
+import {Button, ListRow, Text, useConfirm, useSnackbar} from '../../components/index.ts';
+import {SPACING} from '../../constants/spacing.ts';
 import {useDismissErpRecord, useRetryErpRecord} from '../../hooks/erp/useErp.ts';
 import {translateErrorCode, translateFieldError} from '../../i18n/translateError.ts';
 
@@ -36,7 +38,7 @@ export function RecordErrorRow({error}: {error: ErpRecordError}): ReactNode {
       details={[error.label !== '' && t(`entities.${entity}`)]}
       badge={{label: t(`directions.${direction}`), tone: direction === 'export' ? 'error' : 'warning'}}>
       <Text>{translateErrorCode(code, {...details, ...fieldTexts})}</Text>
-      <ButtonRow>
+      <View style={styles.actions}>
         {direction === 'export' && (
           <Button
             variant="text"
@@ -53,7 +55,11 @@ export function RecordErrorRow({error}: {error: ErpRecordError}): ReactNode {
           isLoading={retryRecord.isPending}
           onPress={() => retryRecord.mutate(id, {onError: showError})}
         />
-      </ButtonRow>
+      </View>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm, marginTop: SPACING.xs},
+});

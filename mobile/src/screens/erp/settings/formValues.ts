@@ -37,7 +37,7 @@ const DEFAULT_SETTINGS = {
   database: null,
   login: null,
   warehouseCode: 'WH',
-  // No default: the usual sales journal may be one that Odoo itself submits to AEAT.
+  // No default: in the usual sales journal, Odoo would continue Trajín's numbering.
   invoiceJournalCode: null,
   cashJournalCode: 'CSH1',
   bankJournalCode: 'BNK1',
