@@ -1,5 +1,6 @@
 import {convertDocuments} from '@trajin/domain';
 import {confirmDocument} from '../../mobile/src/services/documents/confirmDocument.ts';
+import {saveDraft} from '../../mobile/src/services/editor/drafts.ts';
 import {runCompanyTransaction} from '../../server/src/database/companyScope.ts';
 import {saveRows} from '../../server/src/database/syncedRows.ts';
 import {revokeInstallation} from '../../server/src/team/installations.ts';
@@ -7,7 +8,14 @@ import {submitCompanyRecords} from '../../server/src/verifactu/submission/submit
 import {addTestMember} from '../server/testAccounts.ts';
 import {backUpCompany, restoreCompany} from '../simulation/companyBackup.ts';
 import {attachInitialState, buildCustomer, buildProduct, TEST_TIME} from '../testing/builders.ts';
-import {addProduct, addVanStock, confirmSale, getVanStock, payInvoice} from '../testing/deviceActions.ts';
+import {
+  addProduct,
+  addVanStock,
+  buildSaleContent,
+  confirmSale,
+  getVanStock,
+  payInvoice,
+} from '../testing/deviceActions.ts';
 import {TestDevice} from '../testing/testDevice.ts';
 import {startTestServer} from '../testing/testServer.ts';
 import {createSalesSetup} from './salesSetup.ts';
@@ -87,14 +95,16 @@ describe('an invoice reaches AEAT although the backup lacks', () => {
   });
 
   test("the device's earlier installation, which issued it", async () => {
-    const secondDevice = await addDevice();
-    const {installationId} = await confirmSale(secondDevice, sale);
+    const sellerId = (await addSellerDevice()).context.userId;
+    backup = await backUpCompany(server, companyId);
+    const sellerDevice = await addDevice(sellerId);
+    const {installationId} = await confirmSale(sellerDevice, sale);
     await revokeInstallation(server.context, companyId, installationId);
-    await setup.signIn(secondDevice);
+    await setup.signIn(sellerDevice, sellerId);
 
-    await restoreAndSignIn(secondDevice);
+    await restoreAndSignIn(sellerDevice);
 
-    expect(await listNumbersAtAeat()).toEqual(['A2-2027-000001']);
+    expect(await listNumbersAtAeat()).toEqual(['A3-2027-000001']);
   });
 
   test('its order, which a lost device created', async () => {
@@ -151,6 +161,19 @@ test("the admin's resent product replaces the hidden copy that a seller supplied
   await restoreAndSignIn(sellerDevice, device);
 
   expect(await setup.listServerRows('products')).toMatchObject([{deleted: false}, {deleted: false}]);
+});
+
+test('a resent draft stays deleted if another device has supplied its invoice', async () => {
+  const otherDevice = await addDevice();
+  const content = await buildSaleContent(device, sale);
+  await saveDraft(device.context, content);
+  await confirmDocument(device.context, content);
+  await device.syncNow();
+  await otherDevice.syncNow();
+
+  await restoreAndSignIn(otherDevice, device);
+
+  expect(await setup.listServerRows('drafts')).toMatchObject([{deleted: true}]);
 });
 
 test('a device drops a stock level that the restored server does not hold', async () => {

@@ -7,7 +7,7 @@ import type {World} from './world.ts';
 
 export type Step = (world: World, device: SimulatedDevice) => Promise<void>;
 
-const NETWORK_FAULT_PROBABILITY = 0.2;
+const NETWORK_FAULT_PROBABILITY = 0.15;
 const HOUR_MS = 3_600_000;
 
 const sync: Action = device => device.syncNow();

@@ -1,4 +1,5 @@
-import {AxiosError, getAdapter, type AxiosAdapter, type InternalAxiosRequestConfig} from 'axios';
+import type {PushResponse} from '@trajin/domain';
+import {AxiosError, getAdapter, type AxiosAdapter, type AxiosResponse, type InternalAxiosRequestConfig} from 'axios';
 import type {Random} from './random.ts';
 
 const NETWORK_FAULTS = [
@@ -10,7 +11,7 @@ const NETWORK_FAULTS = [
   'errorAfterCommit',
 ] as const;
 
-const sendRequest = getAdapter('http');
+const sendHttpRequest = getAdapter('http');
 
 function createNetworkError(config: InternalAxiosRequestConfig): AxiosError {
   return new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
@@ -24,6 +25,8 @@ function createGatewayError(config: InternalAxiosRequestConfig, status: number):
 /** One device's link to the real server. */
 export class FaultyNetwork {
   faultProbability = 0;
+  /** Every `sent` result that the server gave, also in the responses that were lost. */
+  readonly sentResults: {epoch: string; id: string; commitVersion: number}[] = [];
   private readonly delayedRequests: InternalAxiosRequestConfig[] = [];
   private readonly random: Random;
   private readonly logEvent: (name: string) => void;
@@ -35,7 +38,7 @@ export class FaultyNetwork {
 
   readonly httpAdapter: AxiosAdapter = async config => {
     if (this.faultProbability === 0 || !this.random.pickBoolean(this.faultProbability)) {
-      return sendRequest(config);
+      return this.sendRequest(config);
     }
     const fault = this.random.pickItem(NETWORK_FAULTS);
     this.logEvent(fault);
@@ -43,10 +46,10 @@ export class FaultyNetwork {
       case 'lostRequest':
         throw createNetworkError(config);
       case 'lostResponse':
-        await Promise.allSettled([sendRequest(config)]);
+        await Promise.allSettled([this.sendRequest(config)]);
         throw createNetworkError(config);
       case 'duplicateRequest': {
-        const responses = [sendRequest(config), sendRequest(config)];
+        const responses = [this.sendRequest(config), this.sendRequest(config)];
         await Promise.allSettled(responses);
         return responses[0];
       }
@@ -56,7 +59,7 @@ export class FaultyNetwork {
       case 'errorBeforeCommit':
         throw createGatewayError(config, 503);
       case 'errorAfterCommit':
-        await Promise.allSettled([sendRequest(config)]);
+        await Promise.allSettled([this.sendRequest(config)]);
         throw createGatewayError(config, 504);
     }
   };
@@ -64,7 +67,17 @@ export class FaultyNetwork {
   /** The server receives the requests that the device gave up on, after their retries. */
   async deliverDelayedRequests(): Promise<void> {
     for (const config of this.delayedRequests.splice(0)) {
-      await Promise.allSettled([sendRequest(config)]);
+      await Promise.allSettled([this.sendRequest(config)]);
     }
+  }
+
+  private async sendRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+    const response = await sendHttpRequest(config);
+    if (config.url === '/sync/push') {
+      const {epoch} = JSON.parse(config.data);
+      const {results}: PushResponse = JSON.parse(response.data);
+      this.sentResults.push(...results.filter(result => result.status === 'sent').map(result => ({...result, epoch})));
+    }
+    return response;
   }
 }

@@ -11,6 +11,9 @@ import {FaultyNetwork} from './faultyNetwork.ts';
 import {Random} from './random.ts';
 import {SimulatedDevice} from './simulatedDevice.ts';
 
+/** AEAT's error for a recipient that is not in its census. */
+export const UNKNOWN_RECIPIENT_CODE = 1239;
+
 export interface SimulationEvent {
   /** The device, or `server`. */
   source: string;
@@ -66,6 +69,11 @@ export async function createWorld(server: TestServer, seed: number): Promise<Wor
 
 /** Gives the company a catalog and signs every device in. */
 export async function setUpCompany({server, companyId, erp, devices}: World): Promise<void> {
+  // These rejections give the users records to amend.
+  server.aeat.behavior.errorCodes = {
+    'A1-2027-000001': UNKNOWN_RECIPIENT_CODE,
+    'A3-2027-000001': UNKNOWN_RECIPIENT_CODE,
+  };
   const [adminDevice, ...otherDevices] = devices;
   if (erp) {
     await saveConnection(server.context, companyId, {settings: erp.settings, apiKey: erp.apiKey, isSameErp: false});

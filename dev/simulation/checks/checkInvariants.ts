@@ -1,13 +1,13 @@
 import type {SyncedRows, SyncedTable} from '@trajin/domain';
 import type {World} from '../world.ts';
 import {assertEqual} from './assertEqual.ts';
-import {checkConvergence, checkQueueIsDrained} from './deviceChecks.ts';
+import {checkConvergence, checkQueueIsDrained, checkRepeatedResults} from './deviceChecks.ts';
 import {
   calculateBalances,
-  calculateGrossCents,
   calculateOpenAmounts,
   calculateStock,
   createTally,
+  hasExpectedTotal,
   listJournalRows,
   parseCents,
   parseThousandths,
@@ -33,6 +33,7 @@ export async function checkInvariants(world: World): Promise<void> {
   checkErp(world, stored);
   for (const device of world.devices) {
     await checkConvergence(device, stored);
+    checkRepeatedResults(device);
   }
   const falseAlerts = stored.alerts.filter(({kind}) => kind === 'clonedInstallation' || kind === 'duplicateNumber');
   assertEqual('No false alert of a clone', falseAlerts, []);
@@ -62,8 +63,8 @@ function checkNumbers({documents}: ServerRows): void {
 function checkMoney(stored: ServerRows, expected: JournalRows): void {
   assertEqual(
     'Document totals',
-    stored.documents.map(({grossTotal}) => parseCents(grossTotal)),
-    stored.documents.map(calculateGrossCents),
+    stored.documents.filter(document => !hasExpectedTotal(document, stored.documents)),
+    [],
   );
 
   const invoices = stored.documentStates.filter(({type}) => type === 'invoice');

@@ -18,6 +18,12 @@ export async function checkQueueIsDrained({storage, settings}: SimulatedDevice):
   assertEqual(`No pending effect (${settings.name})`, await storage.selectRows('SELECT * FROM pendingEffects'), []);
 }
 
+export function checkRepeatedResults({settings}: SimulatedDevice): void {
+  for (const results of Map.groupBy(settings.network.sentResults, ({epoch, id}) => `${epoch}/${id}`).values()) {
+    assertEqual(`A repeated item gets its first result (${settings.name})`, results.at(-1), results[0]);
+  }
+}
+
 /** The device holds exactly the server's rows that its user may see. */
 export async function checkConvergence(device: SimulatedDevice, stored: ServerRows): Promise<void> {
   for (const table of Object.keys(stored) as SyncedTable[]) {

@@ -49,7 +49,7 @@ export function listJournalRows(transactions: BusinessTransaction[]): JournalRow
   };
 }
 
-export function calculateGrossCents({lines}: SalesDocument): bigint {
+function calculateGrossCents({lines}: SalesDocument): bigint {
   const calculateNet = ({qty, unitPrice, discountPct}: DocumentLine): bigint =>
     divideRounded(
       parseThousandths(qty) * parseScaled(unitPrice, 4) * (10_000n - parseScaled(discountPct, 2)),
@@ -65,6 +65,15 @@ export function calculateGrossCents({lines}: SalesDocument): bigint {
     grossCents += netCents + vatCents + surchargeCents;
   }
   return grossCents;
+}
+
+/** A rectification can absorb a cent of net amount, VAT and surcharge from each other rectification of its invoice. */
+export function hasExpectedTotal(document: SalesDocument, documents: SalesDocument[]): boolean {
+  const rectifications = documents.filter(
+    ({invoiceType, sourceDocId}) => invoiceType?.startsWith('R') && sourceDocId === document.sourceDocId,
+  );
+  const toleranceCents = rectifications.includes(document) ? 3 * (rectifications.length - 1) : 0;
+  return Math.abs(Number(parseCents(document.grossTotal) - calculateGrossCents(document))) <= toleranceCents;
 }
 
 function listUncancelledDocuments({documents, cancellations}: JournalRows): SalesDocument[] {

@@ -1,12 +1,12 @@
 import {hash} from 'node:crypto';
 import type {InvoiceRecord} from '@trajin/domain';
-import type {World} from '../world.ts';
+import {UNKNOWN_RECIPIENT_CODE, type World} from '../world.ts';
 import {assertEqual} from './assertEqual.ts';
 import {createTally, parseCents, parseThousandths} from './oracle.ts';
 import type {ServerRows} from './serverRows.ts';
 
 /** AEAT rejects an invoice that a device with a fast clock has dated in the future. */
-const FUTURE_DATE_CODE = '1112';
+const FUTURE_DATE_CODE = 1112;
 
 function calculateHash(record: InvoiceRecord, previousHash: string): string {
   const {issuerTaxId, invoiceNumber, invoiceType, taxTotal, grossTotal, generatedAt} = record;
@@ -62,9 +62,11 @@ export function checkAeat({server, companyId}: World, {invoiceRecords}: ServerRo
 
   const missingRegistrations = invoiceRecords.filter(
     ({kind, invoiceNumber, responseCode}) =>
-      kind === 'registration' && !heldNumbers.includes(invoiceNumber) && responseCode !== FUTURE_DATE_CODE,
+      kind === 'registration' &&
+      !heldNumbers.includes(invoiceNumber) &&
+      ![FUTURE_DATE_CODE, UNKNOWN_RECIPIENT_CODE].includes(Number(responseCode)),
   );
-  assertEqual('Every invoice with a valid date reaches AEAT', missingRegistrations, []);
+  assertEqual('Every valid invoice reaches AEAT', missingRegistrations, []);
 }
 
 export function checkErp({erp}: World, stored: ServerRows): void {

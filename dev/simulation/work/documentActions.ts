@@ -91,7 +91,7 @@ export const DOCUMENT_ACTIONS: [Action, number][] = [
   [returnGoods, 4],
   [replaceInvoice, 1],
   [cancelOpenOrder, 1],
-  [amendRecord, 1],
+  [amendRecord, 3],
 ];
 
 export const ADMIN_DOCUMENT_ACTIONS: [Action, number][] = [[cancelIssuedInvoice, 3]];

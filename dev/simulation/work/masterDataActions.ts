@@ -61,7 +61,7 @@ const raisePrices: Action = async (device, random) => {
 
 export const CUSTOMER_ACTIONS: [Action, number][] = [
   [createCustomer, 2],
-  [editCustomer, 3],
+  [editCustomer, 5],
   [visitCustomer, 1],
   [resolveConflict, 2],
 ];

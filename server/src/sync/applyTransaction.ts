@@ -130,7 +130,7 @@ function restoreDeletedCustomer(workingSet: WorkingSet, customerId: string | nul
   }
 }
 
-function deleteConfirmedDraft(workingSet: WorkingSet, documentId: string): void {
+export function deleteConfirmedDraft(workingSet: WorkingSet, documentId: string): void {
   const draft = workingSet.findRow('drafts', documentId);
   if (draft) {
     workingSet.putRow('drafts', {...draft, deleted: true});

@@ -37,8 +37,12 @@ export async function recoverLostRows(context: SyncContext, historyStartDate: st
     storedCount += await uploadCopies(context, batch);
   }
   // A copy that arrived before the document that it depends on is stored in the next round.
-  if (storedCount > 0 || restoreStatus === 'recovered') {
-    return storedCount > 0;
+  if (storedCount > 0) {
+    await repositories.syncItems.requeueDependentItems();
+    return true;
+  }
+  if (restoreStatus === 'recovered') {
+    return false;
   }
   await context.database.runTransaction(async ({recovery, localState}) => {
     await recovery.hideLostRows(historyStartDate);

@@ -51,10 +51,11 @@ const buildVisitItem = () => createSyncItem(admin, 'visits', buildPayload('visit
 
 /** Returns one item for each field of the entity's payload and each edge value. New rows get new IDs. */
 function buildEdgeItems(entity) {
-  return listPayloadFields(buildPayload(entity)).flatMap((_field, index) => {
-    const {replaceValue} = listPayloadFields(buildPayload(entity))[index];
-    return EDGE_VALUES.map(value => createSyncItem(admin, entity, replaceValue(value)));
-  });
+  return listPayloadFields(buildPayload(entity)).flatMap((_field, index) =>
+    EDGE_VALUES.map(value =>
+      createSyncItem(admin, entity, listPayloadFields(buildPayload(entity))[index].replaceValue(value)),
+    ),
+  );
 }
 
 test('answers an edge value in any field of any entity by a rule, and stores nothing that a device cannot pull', async () => {

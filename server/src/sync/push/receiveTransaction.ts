@@ -1,5 +1,5 @@
 import {assertFieldsMatch, listTransactionRows, type BusinessTransaction, type TableRow} from '@trajin/domain';
-import {applyTransaction} from '../applyTransaction.ts';
+import {applyTransaction, deleteConfirmedDraft} from '../applyTransaction.ts';
 import type {WorkingSet} from '../workingSet.ts';
 import {checkTransaction, type ItemContext} from './checkTransaction.ts';
 
@@ -16,6 +16,10 @@ export function receiveTransaction(context: ItemContext, transaction: BusinessTr
     return;
   }
   assertFieldsMatch('duplicateId', {isMainRowStored: storedRows[0] === rows[0]}, {isMainRowStored: true});
+  // After a restore, another device's copy of a document can arrive before the resent draft.
+  if (transaction.document) {
+    deleteConfirmedDraft(workingSet, transaction.document.id);
+  }
   // The record of a repeated cancellation is a link of its installation's chain, so it is kept.
   const newRecord = rows.find(tableRow => tableRow.table === 'invoiceRecords' && !storedRows.includes(tableRow));
   if (newRecord) {
