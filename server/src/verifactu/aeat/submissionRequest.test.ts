@@ -66,6 +66,14 @@ test.each([
   expect(buildElement(invoices[name]).Desglose.DetalleDesglose[0].Impuesto).toBe(taxCode);
 });
 
+test.each([
+  ['exempt', 'E6'],
+  ['ipsi', 'E6'],
+  ['igic', 'E8'],
+])('declares "other exemption" on the %s invoice as %s', (name, expectedCode) => {
+  expect(buildElement(invoices[name]).Desglose.DetalleDesglose.at(-1).OperacionExenta).toBe(expectedCode);
+});
+
 test('declares an export under regime 02, with no rate', () => {
   expect(buildElement(invoices.exempt).Desglose.DetalleDesglose[1]).toEqual({
     Impuesto: '01',

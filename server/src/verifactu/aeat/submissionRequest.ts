@@ -1,5 +1,6 @@
 import {
   formatAeatDate,
+  getDeclaredExemptionCode,
   INVOICING_SYSTEM,
   isRectifyingInvoice,
   isZero,
@@ -144,7 +145,7 @@ function buildTaxGroup(group: TaxGroup, territory: Territory): XmlContent {
     return {
       Impuesto: TAX_CODES[territory],
       ClaveRegimen: isExport ? EXPORT_REGIME : GENERAL_REGIME,
-      OperacionExenta: group.exemptionCode,
+      OperacionExenta: getDeclaredExemptionCode(group.exemptionCode, territory),
       BaseImponibleOimporteNoSujeto: group.netAmount,
     };
   }
