@@ -6,6 +6,7 @@ export * from './errors.ts';
 export * from './iban.ts';
 export * from './ids.ts';
 export * from './limits.ts';
+export * from './mimeTypes.ts';
 export * from './oauthClient.ts';
 export * from './taxId.ts';
 export * from './catalog/index.ts';

@@ -1,8 +1,13 @@
-import type {ImportKind, ImportTemplate, ImportTemplateQuery, Language} from '@trajin/domain';
+import {
+  XLSX_MIME_TYPE,
+  type ImportKind,
+  type ImportTemplate,
+  type ImportTemplateQuery,
+  type Language,
+} from '@trajin/domain';
 import xlsx, {type CellObject} from 'xlsx';
 import {getColumnDefinitions} from './parsing/columnDefinitions.ts';
 
-const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const FORMATTED_ROW_COUNT = 1000;
 const COLUMN_WIDTH = 24;
 

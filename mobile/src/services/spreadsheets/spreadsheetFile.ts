@@ -1,7 +1,7 @@
+import {XLSX_MIME_TYPE} from '@trajin/domain';
 import type {CellObject} from 'xlsx';
 import type {FileContent} from '../../platform/types.ts';
 
-const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const DEFAULT_COLUMN_WIDTH = 16;
 const MS_PER_DAY = 86_400_000;
 /** Excel's serial number of 1970-01-01. */
