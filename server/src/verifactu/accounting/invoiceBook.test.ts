@@ -48,8 +48,8 @@ test('writes one row for each tax rate of an invoice', () => {
   const invoiceCells = [new Date('2027-01-08'), null, 'A1-2027-000001', 'F1', '12345678Z', 'Bar Ejemplo', 'IVA', null];
 
   expect(sheets['Facturas expedidas'].slice(1, 3)).toEqual([
-    [...invoiceCells, 21, 5.2, 100, 21, 5.2, 126.2, null, 'Aceptada'],
-    [...invoiceCells, 10, 0, 50, 5, 0, 55, null, 'Aceptada'],
+    [...invoiceCells, 21, 5.2, 100, 21, 5.2, 126.2, null, 'Aceptada', issuer.member.company.taxId],
+    [...invoiceCells, 10, 0, 50, 5, 0, 55, null, 'Aceptada', issuer.member.company.taxId],
   ]);
 });
 
@@ -78,6 +78,16 @@ test('lists cancelled invoices and replacements on a sheet of their own', () => 
     ['A1-2027-000004', 'Anulada'],
     ['A1-2027-000005', 'Ya suma su factura simplificada'],
   ]);
+});
+
+test('totals each tax ID of the company by itself', async () => {
+  const otherIssuer = await createTestIssuer(server);
+  const issueUnder = taxId => otherIssuer.issueInvoice({}, {company: {...otherIssuer.member.company, taxId}});
+  await otherIssuer.pushTransactions([issueUnder('X1234567L'), issueUnder('L1111111G')]);
+
+  const {Resumen} = await fetchSheets('startDate=2027-01-01&endDate=2027-03-31', otherIssuer.member);
+
+  expect(Resumen.filter(row => row[0] === 'Total').map(row => row.at(-1))).toEqual([12.1, 12.1]);
 });
 
 test('keeps a name that looks like a formula as text', async () => {

@@ -6,13 +6,17 @@ import {
   type SubmitStatus,
   type Territory,
 } from '@trajin/domain';
+import pLimit from 'p-limit';
 import {selectRows} from '../../database/companyScope.ts';
 import {findRows} from '../../database/syncedRows.ts';
 import type {ServerContext} from '../../dependencies.ts';
 import {runWorker} from '../runWorker.ts';
 
-/** The xlsx library builds a workbook in memory. */
+// The xlsx library builds a workbook in memory, about 8 kB for each invoice.
 const MAX_INVOICES_PER_BOOK = 60_000;
+const MAX_CONCURRENT_BOOKS = 1;
+
+const limitConcurrency = pLimit(MAX_CONCURRENT_BOOKS);
 
 // An invoice imported from the ERP has no installation, and is in the ERP's book.
 const INVOICE_FILTER_SQL = `
@@ -26,6 +30,7 @@ const COUNT_SQL = `
 const INVOICES_SQL = `
   SELECT invoice.number, invoice.date, invoice.operation_date AS "operationDate", invoice.invoice_type AS "invoiceType",
     invoice.recipient ->> 'name' AS "recipientName", invoice.recipient ->> 'taxId' AS "recipientTaxId",
+    invoice.issuer ->> 'name' AS "issuerName", invoice.issuer ->> 'taxId' AS "issuerTaxId",
     invoice.issuer ->> 'territory' AS territory, invoice.tax_groups AS "taxGroups",
     CASE WHEN invoice.sources -> 0 ->> 'type' = 'invoice' THEN invoice.sources -> 0 ->> 'number' END AS "originalNumber",
     state.status = 'cancelled' AS "isCancelled",
@@ -36,10 +41,15 @@ const INVOICES_SQL = `
   WHERE ${INVOICE_FILTER_SQL}
   ORDER BY invoice.date, invoice.series, invoice.sequence`;
 
+// One text, which the worker parses: parsing and cloning every row here would block the event loop.
+const INVOICES_JSON_SQL = `SELECT coalesce(json_agg(invoices), '[]')::text AS "invoicesJson" FROM (${INVOICES_SQL}) invoices`;
+
 export interface BookInvoice extends Pick<
   SalesDocument,
   'number' | 'date' | 'operationDate' | 'invoiceType' | 'taxGroups'
 > {
+  issuerName: string;
+  issuerTaxId: string;
   recipientName: string | null;
   recipientTaxId: string | null;
   territory: Territory;
@@ -52,7 +62,8 @@ export interface BookInvoice extends Pick<
 
 export interface InvoiceBook extends InvoiceBookQuery {
   company: {name: string; taxId: string};
-  invoices: BookInvoice[];
+  /** An array of BookInvoice. */
+  invoicesJson: string;
 }
 
 /** Returns the issued-invoice book as an xlsx file. Throws DomainError `periodTooLarge`. */
@@ -72,10 +83,9 @@ export async function exportInvoiceBook(
     );
   }
   const [company] = await findRows(scope, 'companies');
-  const book: InvoiceBook = {
-    ...query,
-    company,
-    invoices: await selectRows<BookInvoice>(scope, INVOICES_SQL, parameters),
-  };
-  return runWorker(new URL('./invoiceBookWorker.ts', import.meta.url), book);
+  return limitConcurrency(async () => {
+    const [{invoicesJson}] = await selectRows<{invoicesJson: string}>(scope, INVOICES_JSON_SQL, parameters);
+    const book: InvoiceBook = {...query, company, invoicesJson};
+    return runWorker<InvoiceBookFile>(new URL('./invoiceBookWorker.ts', import.meta.url), book);
+  });
 }

@@ -1,10 +1,17 @@
 import {parentPort, workerData} from 'node:worker_threads';
-import {compareDecimals, sumAmounts, TERRITORY_TAXES, type InvoiceBookFile, type TaxGroup} from '@trajin/domain';
+import {
+  compareDecimals,
+  getDeclaredExemptionCode,
+  sumAmounts,
+  TERRITORY_TAXES,
+  XLSX_MIME_TYPE,
+  type InvoiceBookFile,
+  type TaxGroup,
+} from '@trajin/domain';
 import * as XLSX from 'xlsx';
 import type {BookInvoice, InvoiceBook} from './invoiceBook.ts';
 import {INVOICE_BOOK_TEXTS} from './invoiceBookTexts.ts';
 
-const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const COLUMN_WIDTH = 20;
 const NAME_COLUMN_WIDTH = 40;
 /** Excel's built-in format 14, which follows the reader's regional settings. */
@@ -30,8 +37,10 @@ function createDateCell(date: string | null): Cell {
 }
 
 function createTaxCells({invoice, group}: BookEntry): Cell[] {
-  const rates = group.exemptionCode === null ? [Number(group.vatRate), Number(group.surchargeRate)] : [null, null];
-  return [TERRITORY_TAXES[invoice.territory].taxName, group.exemptionCode, ...rates];
+  const {taxName} = TERRITORY_TAXES[invoice.territory];
+  return group.exemptionCode === null
+    ? [taxName, null, Number(group.vatRate), Number(group.surchargeRate)]
+    : [taxName, getDeclaredExemptionCode(group.exemptionCode, invoice.territory), null, null];
 }
 
 function createAmountCells(entries: BookEntry[]): Cell[] {
@@ -54,17 +63,27 @@ function createInvoiceRow(entry: BookEntry): Cell[] {
     ...createAmountCells([entry]),
     invoice.originalNumber,
     invoice.submitStatus && texts.statuses[invoice.submitStatus],
+    invoice.issuerTaxId,
   ];
 }
 
+/** A company that has changed its tax ID is two taxpayers, whose totals stay apart. */
 function createSummaryRows(entries: BookEntry[]): Cell[][] {
+  const entriesByIssuer = [...Map.groupBy(entries, ({invoice}) => invoice.issuerTaxId).values()];
+  return [
+    [texts.title],
+    [texts.period, createDateCell(book.startDate), createDateCell(book.endDate)],
+    ...(entries.length === 0 ? createIssuerRows([]) : entriesByIssuer.flatMap(createIssuerRows)),
+  ];
+}
+
+function createIssuerRows(entries: BookEntry[]): Cell[][] {
+  const latestInvoice = entries.at(-1)?.invoice;
   const entriesByRate = [...Map.groupBy(entries, entry => createTaxCells(entry).join()).values()];
   entriesByRate.sort(([left], [right]) => compareDecimals(right.group.vatRate, left.group.vatRate));
   return [
-    [texts.title],
-    [book.company.taxId, book.company.name],
-    [texts.period, createDateCell(book.startDate), createDateCell(book.endDate)],
     [],
+    latestInvoice ? [latestInvoice.issuerTaxId, latestInvoice.issuerName] : [book.company.taxId, book.company.name],
     [...texts.taxColumns, ...texts.amountColumns],
     ...entriesByRate.map(rateEntries => [...createTaxCells(rateEntries[0]), ...createAmountCells(rateEntries)]),
     [texts.total, null, null, null, ...createAmountCells(entries)],
@@ -80,12 +99,19 @@ function createTableSheet(columns: string[], rows: Cell[][]): XLSX.WorkSheet {
 }
 
 function createWorkbook(): XLSX.WorkBook {
-  const entries = book.invoices.flatMap(invoice => invoice.taxGroups.map(group => ({invoice, group})));
+  const invoices: BookInvoice[] = JSON.parse(book.invoicesJson);
+  const entries = invoices.flatMap(invoice => invoice.taxGroups.map(group => ({invoice, group})));
   // A replacement (F3) repeats the amounts of a simplified invoice that is already in a book.
   const {counted = [], excluded = []} = Object.groupBy(entries, ({invoice}) =>
     invoice.isCancelled || invoice.invoiceType === 'F3' ? 'excluded' : 'counted',
   );
-  const columns = [...texts.invoiceColumns, ...texts.taxColumns, ...texts.amountColumns, ...texts.statusColumns];
+  const columns = [
+    ...texts.invoiceColumns,
+    ...texts.taxColumns,
+    ...texts.amountColumns,
+    ...texts.statusColumns,
+    texts.issuerColumn,
+  ];
   const excludedRows = excluded.map(entry => [
     ...createInvoiceRow(entry),
     entry.invoice.isCancelled ? texts.cancelled : texts.replacement,
