@@ -1,8 +1,7 @@
-import {isZero} from '../decimal.ts';
 import {DomainError} from '../errors.ts';
 import type {DocumentContent, DocumentType, DocumentWithState} from '../schemas/document.ts';
 import {createEmptyContent} from './content.ts';
-import {deriveRemainingLines} from './remainingLines.ts';
+import {deriveRemainingLines, hasConsumedLines} from './remainingLines.ts';
 
 const CONVERSION_TARGETS: Record<DocumentType, DocumentType[]> = {
   order: ['deliveryNote', 'invoice'],
@@ -31,11 +30,7 @@ export function convertDocuments(sources: readonly DocumentWithState[], targetTy
 }
 
 export function canReplaceInvoice({document, state}: DocumentWithState): boolean {
-  return (
-    document.invoiceType === 'F2' &&
-    state.status === 'confirmed' &&
-    Object.values(state.consumedQuantities).every(isZero)
-  );
+  return document.invoiceType === 'F2' && state.status === 'confirmed' && !hasConsumedLines(state);
 }
 
 /** Returns the full invoice (F3) for `customerId` that replaces a simplified invoice. */

@@ -56,3 +56,9 @@ test('a rejected record needs no correction once its whole invoice is rectified'
 test('a partly rectified invoice cannot be cancelled as a remedy', () => {
   expect(findRecordProblem(rectifyQuantity('0.5'), [buildRecord('rejected', '1124')]).remedies).toEqual(['rectify']);
 });
+
+test('a rejected simplified invoice still needs an amendment after its replacement', () => {
+  const replacedInvoice = {...invoice, state: {...rectifyQuantity('1').state, status: 'converted'}};
+
+  expect(findRecordProblem(replacedInvoice, [buildRecord('rejected', '1999')]).remedies).toEqual(['amend']);
+});

@@ -1,6 +1,6 @@
 import {canRectifyInvoice} from '../documents/rectification.ts';
+import {hasConsumedLines} from '../documents/remainingLines.ts';
 import {canCancelDocument, isAuthorOrAdmin} from '../permissions/transactions.ts';
-import {isZero} from '../decimal.ts';
 import type {User} from '../schemas/company.ts';
 import type {DocumentWithState, SalesDocument} from '../schemas/document.ts';
 import type {StoredInvoiceRecord} from '../schemas/invoiceRecord.ts';
@@ -85,10 +85,14 @@ export function findRecordProblem(
   const cause = CAUSES_BY_CODE.get(record.responseCode) ?? 'other';
   const remedies: Remedy[] = CAUSES[cause].remedies;
   // After a rectifying invoice has undone the whole invoice, its record needs no further action.
-  if (remedies.includes('rectify') && hasDependentInvoices(invoice) && !canRectifyInvoice(invoice)) {
+  if (remedies.includes('rectify') && isFullyRectified(invoice)) {
     return null;
   }
   return {cause, record, remedies: remedies.filter(remedy => isRemedyPossible(remedy, invoice))};
+}
+
+function isFullyRectified(invoice: DocumentWithState): boolean {
+  return invoice.state.status === 'confirmed' && hasConsumedLines(invoice.state) && !canRectifyInvoice(invoice);
 }
 
 function isRemedyPossible(remedy: Remedy, invoice: DocumentWithState): boolean {
@@ -99,13 +103,11 @@ function isRemedyPossible(remedy: Remedy, invoice: DocumentWithState): boolean {
   return remedy === 'cancel' ? isInvoiceCancellable(invoice) : invoice.state.status !== 'cancelled';
 }
 
-function hasDependentInvoices({state}: DocumentWithState): boolean {
-  return !Object.values(state.consumedQuantities).every(isZero);
-}
-
 /** The invoices that rectify or replace `invoice` are cancelled first, or its goods and amounts would be undone twice. */
 export function isInvoiceCancellable(invoice: DocumentWithState): boolean {
-  return invoice.document.type === 'invoice' && invoice.state.status === 'confirmed' && !hasDependentInvoices(invoice);
+  return (
+    invoice.document.type === 'invoice' && invoice.state.status === 'confirmed' && !hasConsumedLines(invoice.state)
+  );
 }
 
 export function canApplyRemedy(user: User, remedy: Remedy, invoice: SalesDocument): boolean {
