@@ -1,4 +1,5 @@
 import {
+  isRectifyingInvoice,
   listAffectedDocumentIds,
   listSourceIds,
   postTransaction,
@@ -34,7 +35,16 @@ export class TestLedger {
   /** Issues `content` against the current state of its sources, and posts it. */
   confirmDocument(content: DocumentContent, context: Partial<IssueContext> = {}): SalesDocument {
     const sources = listSourceIds(content).map(id => this.getEntry({id}));
-    const document = buildDocument(content, {sources, sequence: this.entries.size + 1, ...context});
+    const earlierRectifications = [...this.entries.values()]
+      .filter(({document, state}) => isRectifyingInvoice(document) && state.status !== 'cancelled')
+      .map(entry => entry.document)
+      .filter(({sourceDocId}) => sourceDocId === content.sourceDocId);
+    const document = buildDocument(content, {
+      sources,
+      earlierRectifications,
+      sequence: this.entries.size + 1,
+      ...context,
+    });
     this.postTransaction({document});
     return document;
   }

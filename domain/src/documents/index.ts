@@ -7,6 +7,7 @@ export * from './kinds.ts';
 export * from './numbering.ts';
 export * from './recipientRules.ts';
 export * from './rectification.ts';
+export * from './rectificationAmounts.ts';
 export * from './remainingLines.ts';
 export * from './search.ts';
 export * from './taxes.ts';

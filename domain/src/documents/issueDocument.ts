@@ -19,17 +19,20 @@ import {
   assertValidContent,
   getConsumedQuantities,
 } from './contentRules.ts';
-import {hasNegativeLines} from './kinds.ts';
+import {hasNegativeLines, isRectifyingInvoice} from './kinds.ts';
 import {formatDocumentNumber, getSeries, getSeriesYear} from './numbering.ts';
 import {listRecipientProblems} from './recipientRules.ts';
+import {calculateRectificationAmounts} from './rectificationAmounts.ts';
 import {listRemainingLines} from './remainingLines.ts';
-import {calculateDocumentTotals, calculateLineNet} from './totals.ts';
+import {calculateDocumentAmounts, calculateDocumentTotals} from './totals.ts';
 
 export interface IssueContext {
   company: Company;
   customer: Customer | null;
   /** The documents that listSourceIds names, in that order. */
   sources: readonly DocumentWithState[];
+  /** For a rectifying invoice, the uncancelled rectifications that its invoice already has. */
+  earlierRectifications?: readonly SalesDocument[];
   installation: Installation;
   userId: string;
   warehouseId: string | null;
@@ -44,12 +47,19 @@ export function listSourceIds(content: DocumentContent): string[] {
 
 /** Turns edited content into a numbered, immutable document. Throws DomainError if it cannot be issued. */
 export function issueDocument(content: DocumentContent, context: IssueContext): SalesDocument {
-  const {company, customer, sources, installation, sequence, now} = context;
-  const totals = calculateDocumentTotals(content.lines);
-  assertValidContent(content, totals);
+  const {company, customer, sources, earlierRectifications = [], installation, sequence, now} = context;
+  const originalInvoice = sources.find(({document}) => document.type === 'invoice')?.document;
+  const amounts =
+    originalInvoice && isRectifyingInvoice(content)
+      ? calculateRectificationAmounts(content.lines, originalInvoice, earlierRectifications)
+      : calculateDocumentAmounts(content.lines);
+  assertValidContent(content, amounts);
   assertAllowedTaxRates(content, company.territory);
   assertValidRecipient(content, context);
   sources.forEach(source => assertSourceAvailable(content, source));
+  if (originalInvoice) {
+    assertSameIssuer(originalInvoice, context);
+  }
 
   const date = getLocalDate(now, company.timeZone);
   const series = getSeries(installation.subSeries, content);
@@ -57,7 +67,7 @@ export function issueDocument(content: DocumentContent, context: IssueContext): 
   // Parsing reduces `issuer`, `recipient` and `sources` to their snapshot fields, and applies the server's limits.
   const salesDocument = parseInput(salesDocumentSchema, {
     ...content,
-    ...totals,
+    ...amounts,
     userId: context.userId,
     installationId: installation.id,
     externalId: null,
@@ -67,14 +77,15 @@ export function issueDocument(content: DocumentContent, context: IssueContext): 
     number: formatDocumentNumber(series, getSeriesYear(date), sequence),
     date,
     confirmedAt: now.toISOString(),
-    operationDate: getOperationDate(sources, date),
+    deliveryDate: content.type === 'invoice' ? null : content.deliveryDate,
+    operationDate: getOperationDate(content, sources, date),
     dueDate: isCollectable ? addDays(date, customer?.paymentDays ?? 0) : null,
     warehouseId: content.type === 'order' ? null : context.warehouseId,
     sources: sources.map(source => source.document),
-    issuer: company,
+    // A rectification or a replacement keeps the tax of its invoice: IVA, IGIC or IPSI.
+    issuer: {...company, territory: (originalInvoice?.issuer ?? company).territory},
     recipient: customer,
-    lines: content.lines.map(line => ({...line, lineNet: calculateLineNet(line)})),
-    addedSalesTotal: subtractAmounts(totals.grossTotal, calculateCountedTotal(content, sources)),
+    addedSalesTotal: subtractAmounts(amounts.grossTotal, calculateCountedTotal(content, sources)),
   } satisfies SalesDocument);
   if (salesDocument.type === 'invoice' && company.verifactu) {
     assertAcceptableToAeat(salesDocument);
@@ -92,11 +103,34 @@ function assertValidRecipient(content: DocumentContent, {customer, installation}
   }
 }
 
-/** Returns the latest supply date of `sources` if it precedes `issueDate`. An order is not a supply. */
-function getOperationDate(sources: readonly DocumentWithState[], issueDate: string): string | null {
-  const latestDate = sources
+/** Otherwise AEAT would get a correction of an invoice that it does not hold for this issuer. */
+function assertSameIssuer({number, issuer, environment}: SalesDocument, {company, installation}: IssueContext): void {
+  if (issuer.taxId !== company.taxId) {
+    throw new DomainError(
+      'differentIssuer',
+      `issuer.taxId of ${number} must be ${company.taxId}, got ${issuer.taxId}`,
+      {number, taxId: issuer.taxId},
+    );
+  }
+  if (environment !== installation.environment) {
+    throw new DomainError(
+      'differentEnvironment',
+      `environment of ${number} must be ${installation.environment}, got ${environment}`,
+      {number},
+    );
+  }
+}
+
+/** Returns the latest supply date if it precedes `issueDate`. An order is not a supply. */
+function getOperationDate(
+  content: DocumentContent,
+  sources: readonly DocumentWithState[],
+  issueDate: string,
+): string | null {
+  const sourceDates = sources
     .filter(({document}) => document.type !== 'order')
-    .map(({document}) => document.operationDate ?? document.date)
+    .map(({document}) => document.operationDate ?? document.date);
+  const latestDate = listDistinct([...sourceDates, content.type === 'invoice' ? content.deliveryDate : null])
     .sort()
     .at(-1);
   return latestDate !== undefined && latestDate < issueDate ? latestDate : null;

@@ -1,6 +1,8 @@
 import {
   attachInitialState,
+  buildCompany,
   buildContent,
+  buildInstallation,
   buildInvoice,
   buildInvoicePayment,
   buildLine,
@@ -8,7 +10,12 @@ import {
 } from '../../../dev/testing/builders.ts';
 import {getErrorCode} from '../../../dev/testing/errorCode.ts';
 import {TestLedger} from '../../../dev/testing/testLedger.ts';
-import {canRectifyInvoice, createRectification} from './rectification.ts';
+import {
+  canIssueCorrectedInvoice,
+  canRectifyInvoice,
+  createCorrectedInvoice,
+  createRectification,
+} from './rectification.ts';
 
 let ledger;
 beforeEach(() => {
@@ -19,7 +26,7 @@ function confirmInvoice(lineFields, customerId = TEST_IDS.customer) {
   return ledger.confirmDocument(buildContent('invoice', {customerId, lines: [buildLine(lineFields)]}));
 }
 
-function rectifyInvoice(invoice, {qty, ...input} = {}) {
+function rectifyInvoice(invoice, {qty, ...input} = {}, context = {}) {
   const quantities = qty && {[invoice.lines[0].id]: qty};
   return ledger.confirmDocument(
     createRectification(ledger.getEntry(invoice), {
@@ -28,6 +35,7 @@ function rectifyInvoice(invoice, {qty, ...input} = {}) {
       quantities,
       ...input,
     }),
+    context,
   );
 }
 
@@ -96,4 +104,45 @@ test.each([
   rectifyInvoice(confirmInvoice(), {returnCondition});
 
   expect(ledger.getStock()).toBe(expectedStock);
+});
+
+test('refuses an invoice issued under an earlier tax ID', () => {
+  const company = buildCompany({taxId: 'X1234567L'});
+
+  expect(getErrorCode(() => rectifyInvoice(confirmInvoice(), {}, {company}))).toBe('differentIssuer');
+});
+
+test('refuses a test invoice in production', () => {
+  const installation = buildInstallation({environment: 'production'});
+
+  expect(getErrorCode(() => rectifyInvoice(confirmInvoice(), {}, {installation}))).toBe('differentEnvironment');
+});
+
+test('keeps the tax of the invoice after the company changes its territory', () => {
+  const company = buildCompany({territory: 'canaryIslands'});
+
+  expect(rectifyInvoice(confirmInvoice(), {}, {company}).issuer.territory).toBe('mainland');
+});
+
+describe('a corrected invoice', () => {
+  function correctInvoice(invoice, context) {
+    const rectification = rectifyInvoice(invoice, {reason: 'wrongData', returnCondition: 'saleable'}, context);
+    return ledger.confirmDocument(createCorrectedInvoice(ledger.getEntry(rectification)), context);
+  }
+
+  test('leaves the goods out of stock once', () => {
+    correctInvoice(confirmInvoice({qty: '3'}));
+
+    expect(ledger.getStock()).toBe('-3');
+  });
+
+  test('has the date of the first invoice as its operation date', () => {
+    expect(correctInvoice(confirmInvoice(), {now: new Date('2027-01-20T09:00:00Z')}).operationDate).toBe('2027-01-08');
+  });
+
+  test('is not offered if the goods did not return to stock', () => {
+    const rectification = rectifyInvoice(confirmInvoice(), {reason: 'wrongData', returnCondition: null});
+
+    expect(canIssueCorrectedInvoice(ledger.getEntry(rectification))).toBe(false);
+  });
 });

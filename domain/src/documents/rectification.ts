@@ -1,4 +1,5 @@
 import {isZero, negateQuantity} from '../decimal.ts';
+import {createId} from '../ids.ts';
 import type {
   DocumentContent,
   DocumentWithState,
@@ -42,6 +43,40 @@ export function createRectification(original: DocumentWithState, input: Rectific
     rectificationReason: input.reason,
     returnCondition: input.returnCondition,
     lines: createNegativeLines(original, input),
+  };
+}
+
+/** The goods must be back in stock, or the corrected invoice would take them out a second time. */
+export function canIssueCorrectedInvoice({document, state}: DocumentWithState): boolean {
+  return (
+    isCorrectionReason(document.rectificationReason) &&
+    document.returnCondition === 'saleable' &&
+    state.status === 'confirmed'
+  );
+}
+
+/** True if the sale stands, so that a corrected invoice follows the rectification. */
+export function isCorrectionReason(reason: RectificationReason | null): boolean {
+  return reason === 'priceChange' || reason === 'wrongData';
+}
+
+/** Returns a new invoice with the lines, the prices and the supply date of `rectification`, for the user to correct. */
+export function createCorrectedInvoice(rectification: DocumentWithState): DocumentContent {
+  if (!canIssueCorrectedInvoice(rectification)) {
+    throw createUnavailableSourceError(rectification, 'a corrected invoice');
+  }
+  const {customerId, operationDate, date, lines} = rectification.document;
+  return {
+    ...createEmptyContent('invoice', customerId),
+    deliveryDate: operationDate ?? date,
+    lines: lines.map(({lineNet: _lineNet, ...line}) => ({
+      ...line,
+      id: createId(),
+      qty: negateQuantity(line.qty),
+      // repriceLines keeps a manual price, and calculates free goods again.
+      priceSource: line.priceSource === 'freeGoods' ? 'freeGoods' : 'manual',
+      source: null,
+    })),
   };
 }
 

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import {groupByKey} from '../collections.ts';
 import {compareDecimals, normalizeDecimal, roundAmount, sumAmounts} from '../decimal.ts';
 import {DomainError} from '../errors.ts';
-import type {TaxGroup} from '../schemas/document.ts';
+import type {DocumentLine, DraftLine, TaxGroup} from '../schemas/document.ts';
 import type {ExemptionCode} from '../schemas/product.ts';
 
 const ONE_PERCENT = new Big('0.01');
@@ -28,6 +28,10 @@ export interface DocumentTotals {
   taxGroups: TaxGroup[];
 }
 
+export interface DocumentAmounts extends DocumentTotals {
+  lines: DocumentLine[];
+}
+
 export function calculateLineNet({qty, unitPrice, discountPct}: LinePrice): string {
   const chargedPct = ONE_HUNDRED.minus(discountPct);
   if (chargedPct.lt(0) || chargedPct.gt(ONE_HUNDRED)) {
@@ -38,16 +42,30 @@ export function calculateLineNet({qty, unitPrice, discountPct}: LinePrice): stri
 
 /** Rounds each line, then the VAT and the surcharge of each rate group. */
 export function calculateDocumentTotals(lines: readonly (LinePrice & LineTaxes)[]): DocumentTotals {
-  const taxGroups = [...groupByKey(lines, getTaxGroupKey).values()]
-    .map(groupLines => createTaxGroup(groupLines[0], sumAmounts(groupLines.map(calculateLineNet))))
+  return sumTaxGroups(calculateTaxGroups(lines, calculateLineNet));
+}
+
+export function calculateDocumentAmounts(lines: readonly DraftLine[]): DocumentAmounts {
+  return {...calculateDocumentTotals(lines), lines: lines.map(line => ({...line, lineNet: calculateLineNet(line)}))};
+}
+
+export function calculateTaxGroups<Line extends LineTaxes>(
+  lines: readonly Line[],
+  getLineNet: (line: Line) => string,
+): TaxGroup[] {
+  return [...groupByKey(lines, getTaxGroupKey).values()]
+    .map(groupLines => createTaxGroup(groupLines[0], sumAmounts(groupLines.map(getLineNet))))
     .sort((left, right) => compareDecimals(right.vatRate, left.vatRate));
+}
+
+export function sumTaxGroups(taxGroups: TaxGroup[]): DocumentTotals {
   const netTotal = sumAmounts(taxGroups.map(group => group.netAmount));
   const vatTotal = sumAmounts(taxGroups.map(group => group.vatAmount));
   const surchargeTotal = sumAmounts(taxGroups.map(group => group.surchargeAmount));
   return {netTotal, vatTotal, surchargeTotal, grossTotal: sumAmounts([netTotal, vatTotal, surchargeTotal]), taxGroups};
 }
 
-function getTaxGroupKey(line: LineTaxes): string {
+export function getTaxGroupKey(line: LineTaxes): string {
   return [normalizeDecimal(line.vatRate), normalizeDecimal(line.surchargeRate ?? '0'), line.exemptionCode].join();
 }
 

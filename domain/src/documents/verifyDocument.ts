@@ -3,8 +3,10 @@ import type {Installation} from '../schemas/account.ts';
 import type {SalesDocument} from '../schemas/document.ts';
 import {assertValidContent} from './contentRules.ts';
 import {listSourceIds} from './issueDocument.ts';
+import {isRectifyingInvoice} from './kinds.ts';
 import {formatDocumentNumber, getSeries, getSeriesYear} from './numbering.ts';
-import {calculateDocumentTotals, calculateLineNet} from './totals.ts';
+import {recalculateRectificationAmounts} from './rectificationAmounts.ts';
+import {calculateDocumentAmounts} from './totals.ts';
 
 /** Throws a DomainError with `code` unless each property of `expected` has the same JSON text in `actual`. */
 export function assertFieldsMatch<Row extends object>(code: string, actual: Row, expected: Partial<Row>): void {
@@ -19,10 +21,12 @@ export function assertFieldsMatch<Row extends object>(code: string, actual: Row,
 
 /** Checks that a received document is consistent with itself and with the installation that issued it. */
 export function verifyDocument(document: SalesDocument, installation: Installation): void {
-  const totals = calculateDocumentTotals(document.lines);
+  const {lines, ...totals} = isRectifyingInvoice(document)
+    ? recalculateRectificationAmounts(document)
+    : calculateDocumentAmounts(document.lines);
   assertValidContent(document, totals);
   assertFieldsMatch('arithmeticMismatch', document, totals);
-  document.lines.forEach(line => assertFieldsMatch('arithmeticMismatch', line, {lineNet: calculateLineNet(line)}));
+  lines.forEach(({lineNet}, index) => assertFieldsMatch('arithmeticMismatch', document.lines[index], {lineNet}));
 
   const series = getSeries(installation.subSeries, document);
   assertFieldsMatch('ownershipMismatch', document, {

@@ -99,6 +99,7 @@ export const documents = {
     rectify: 'Rectify',
     returnGoods: 'Return goods',
     replace: 'Issue full invoice',
+    issueCorrection: 'Issue corrected invoice',
   },
   cancellation: {
     note: 'Reason (optional)',
@@ -126,10 +127,12 @@ export const documents = {
     whole: 'Everything',
     partial: 'Some of it',
     notReturned: 'Not returned',
+    correctionHint:
+      'The lines are credited in full. Leave the goods as saleable, and then issue the corrected invoice.',
     conditionHints: {
       saleable: 'They go back into stock. Also choose this if you will invoice them again.',
       damaged: 'They came back, and do not go back into stock.',
-      notReturned: 'The customer keeps them, and stock does not change.',
+      notReturned: 'The customer keeps them, and stock does not change. Not for goods that you will invoice again.',
     },
     available: 'Up to {{qty, quantity}} {{unit}}',
     refundMethod: 'Refund by',

@@ -81,7 +81,7 @@ export const verifactu = {
     rectify: {
       title: 'Issue a rectifying invoice',
       message:
-        'Choose this if the invoice shows a wrong customer, tax ID, tax or amount. Then issue the right invoice.',
+        'Choose this if the invoice shows a wrong customer, tax ID, tax or amount. Correct the customer’s details first, and issue the corrected invoice afterwards.',
       action: 'Rectify',
     },
     cancel: {
@@ -212,6 +212,9 @@ export const verifactu = {
     certificateWithoutKey: 'This file has no private key. Export the certificate again and include the key.',
     certificateExpired: 'This certificate has expired. Renew it and upload the new file.',
     periodTooLarge: 'The period has more than {{limit, quantity}} invoices. Export it in shorter periods.',
+    differentIssuer: '{{number}} was issued under tax ID {{taxId}}, and cannot be rectified or replaced under another.',
+    differentEnvironment:
+      '{{number}} cannot be rectified or replaced here: test invoices and real ones are kept apart.',
     invoiceNotCancellable: '{{number}} cannot be cancelled: it is already cancelled, rectified or replaced.',
     remedyUnavailable: 'This correction no longer applies to the invoice’s record.',
     inconsistentLineTaxes: 'The tax rate of {{description}} does not fit its surcharge or exemption.',

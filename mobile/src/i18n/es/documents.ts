@@ -99,6 +99,7 @@ export const documents = {
     rectify: 'Rectificar',
     returnGoods: 'Devolver género',
     replace: 'Emitir factura completa',
+    issueCorrection: 'Emitir factura corregida',
   },
   cancellation: {
     note: 'Motivo (opcional)',
@@ -126,10 +127,11 @@ export const documents = {
     whole: 'Todo',
     partial: 'Una parte',
     notReturned: 'No se devuelve',
+    correctionHint: 'Las líneas se abonan enteras. Deja el género como vendible y después emite la factura corregida.',
     conditionHints: {
       saleable: 'Vuelve al stock. Elígelo también si vas a facturarlo de nuevo.',
       damaged: 'Se recoge, pero no vuelve al stock.',
-      notReturned: 'Se lo queda el cliente y el stock no cambia.',
+      notReturned: 'Se lo queda el cliente y el stock no cambia. No lo elijas si vas a facturarlo de nuevo.',
     },
     available: 'Hasta {{qty, quantity}} {{unit}}',
     refundMethod: 'Forma de reembolso',

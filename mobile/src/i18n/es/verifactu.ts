@@ -81,7 +81,7 @@ export const verifactu = {
     rectify: {
       title: 'Emitir una factura rectificativa',
       message:
-        'Elige esta opción si la factura lleva mal el cliente, el NIF, un impuesto o un importe. Después emite la factura correcta.',
+        'Elige esta opción si la factura lleva mal el cliente, el NIF, un impuesto o un importe. Corrige antes los datos del cliente y emite después la factura corregida.',
       action: 'Rectificar',
     },
     cancel: {
@@ -216,6 +216,9 @@ export const verifactu = {
     certificateWithoutKey: 'Este archivo no tiene la clave privada. Exporta de nuevo el certificado e inclúyela.',
     certificateExpired: 'Este certificado ha caducado. Renuévalo y sube el archivo nuevo.',
     periodTooLarge: 'El periodo tiene más de {{limit, quantity}} facturas. Expórtalo en periodos más cortos.',
+    differentIssuer: '{{number}} se emitió con el NIF {{taxId}} y no se puede rectificar ni sustituir con otro.',
+    differentEnvironment:
+      '{{number}} no se puede rectificar ni sustituir aquí: las facturas de prueba y las reales no se mezclan.',
     invoiceNotCancellable: '{{number}} no se puede anular: ya está anulada, rectificada o sustituida.',
     remedyUnavailable: 'Esta corrección ya no corresponde al registro de la factura.',
     inconsistentLineTaxes: 'El tipo impositivo de {{description}} no encaja con su recargo o su exención.',

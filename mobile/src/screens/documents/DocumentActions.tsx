@@ -11,7 +11,7 @@ export interface DocumentActionsProps {
   detail: DocumentDetail;
 }
 
-/** Print, and the usual next step: deliver an order, invoice a delivery note or collect an invoice. */
+/** Print, and the usual next step: deliver an order, invoice a delivery note, collect an invoice or correct it. */
 export function MainActions({detail: {document, actions}}: DocumentActionsProps): ReactNode {
   const {t} = useTranslation(['documents', 'common']);
   const navigation = useAppNavigation();
@@ -28,6 +28,13 @@ export function MainActions({detail: {document, actions}}: DocumentActionsProps)
         onPress={() => print({kind: 'document', id})}
       />
       {nextType && <ConvertButton variant="confirm" type={nextType} sourceDocId={id} />}
+      {actions.canIssueCorrection && (
+        <Button
+          variant="confirm"
+          label={t('actions.issueCorrection')}
+          onPress={() => navigation.navigate('DocumentEditor', {sourceDocId: id})}
+        />
+      )}
       {actions.canCollect && (
         <Button
           variant="confirm"

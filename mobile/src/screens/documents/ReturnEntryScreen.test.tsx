@@ -1,6 +1,6 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {TEST_TIME} from '../../../../dev/testing/builders.ts';
-import {addCustomer, addProduct, confirmSale, payInvoice} from '../../../../dev/testing/deviceActions.ts';
+import {addCustomer, addProduct, confirmSale, payInvoice, saveRow} from '../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
 import {pressButton, renderApp} from '../../../../dev/testing/renderApp.tsx';
 
@@ -31,6 +31,17 @@ test('totals a partial rectification as it is entered', async () => {
   await pressButton('Increase Café molido');
 
   expect(screen.getByLabelText('Total: -€12.10')).toBeOnTheScreen();
+});
+
+test('opens the corrected invoice at the invoiced price after a wrong-data rectification', async () => {
+  const invoice = await confirmSale(device, {customer, product, qty: '3'});
+  await saveRow(device, 'products', {...product, basePrice: '20'});
+  await renderApp(device, {screen: 'ReturnEntry', params: {documentId: invoice.id, reason: 'wrongData'}});
+
+  await pressButton('Issue rectifying invoice');
+  await pressButton('Issue corrected invoice');
+
+  expect(await screen.findByLabelText('Total: €36.30')).toBeOnTheScreen();
 });
 
 test('limits a quantity to what was delivered', async () => {

@@ -1,4 +1,4 @@
-import {isPositive, RECTIFICATION_REASONS, type DocumentWithState} from '@trajin/domain';
+import {isCorrectionReason, isPositive, RECTIFICATION_REASONS, type DocumentWithState} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -35,6 +35,7 @@ export function ReturnOptions({form, source: {document, state}, excessAmount}: R
       {isInvoice && (
         <SelectField
           label={t('facts.reason')}
+          hint={isCorrectionReason(form.values.reason) ? t('returns.correctionHint') : undefined}
           options={RECTIFICATION_REASONS.map(reason => ({value: reason, label: t(`reasons.${reason}`)}))}
           {...form.bindField('reason')}
         />

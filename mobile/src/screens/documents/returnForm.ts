@@ -1,5 +1,6 @@
 import {
   calculateDocumentTotals,
+  calculateRectificationAmounts,
   documentContentSchema,
   isPositive,
   nonNegativeQuantitySchema,
@@ -14,6 +15,7 @@ import {
 } from '@trajin/domain';
 import * as v from 'valibot';
 import {parseText} from '../../components/index.ts';
+import type {DocumentDetail} from '../../services/documents/getDocumentDetail.ts';
 
 export interface ReturnValues extends Required<ReturnInput> {
   reason: RectificationReason;
@@ -55,6 +57,9 @@ export function buildReturnInput({
   return {...values, quantities: isPartial ? quantities : undefined, notes: parseText(notes)};
 }
 
-export function calculateReturnTotals(source: DocumentWithState, values: ReturnValues): DocumentTotals {
-  return calculateDocumentTotals(createNegativeLines(source, buildReturnInput(values)));
+export function calculateReturnTotals(source: DocumentDetail, values: ReturnValues): DocumentTotals {
+  const lines = createNegativeLines(source, buildReturnInput(values));
+  return source.document.type === 'invoice'
+    ? calculateRectificationAmounts(lines, source.document, source.rectifications)
+    : calculateDocumentTotals(lines);
 }

@@ -6,6 +6,7 @@ import {
   getSeries,
   getSeriesYear,
   invoicesMonthlyDeliveries,
+  isRectifyingInvoice,
   issueDocument,
   listSourceIds,
   requiresSyncBeforeUse,
@@ -24,6 +25,7 @@ import {runWrite, type WriteContext} from '../runWrite.ts';
 import {saveMasterRows} from '../saveMasterRows.ts';
 import type {ServiceContext} from '../serviceContext.ts';
 import {getChainContext} from '../verifactu/chainContext.ts';
+import {listRectifications} from './listRectifications.ts';
 import {runRequiredSync} from './syncBeforeUse.ts';
 
 /** Syncs first if another user could be using the same source. Offline, that throws DomainError `syncRequired`. */
@@ -77,12 +79,26 @@ export async function storeConfirmedDocument(write: WriteContext, content: Docum
   const id = isForeignDraft ? deriveId('draft', content.id, installation.id) : content.id;
   await assertNotConfirmed(write, [content.id, id]);
   const {customer, sources} = await loadReferences(repositories, user, content);
+  const earlierRectifications =
+    content.sourceDocId !== null && isRectifyingInvoice(content)
+      ? await listRectifications(repositories, content.sourceDocId)
+      : [];
 
   const counterId = `series:${getSeries(installation.subSeries, content)}:${getSeriesYear(write.today)}`;
   const sequence = await repositories.localState.incrementCounter(counterId);
   const document = issueDocument(
     {...content, id},
-    {company, customer, sources, installation, userId: user.id, warehouseId: write.salesWarehouseId, sequence, now},
+    {
+      company,
+      customer,
+      sources,
+      earlierRectifications,
+      installation,
+      userId: user.id,
+      warehouseId: write.salesWarehouseId,
+      sequence,
+      now,
+    },
   );
   await assertSaleAllowed(write, {document, customer, sources});
   const record = await createNextRecord(write, document);

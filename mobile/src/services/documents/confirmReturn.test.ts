@@ -60,6 +60,18 @@ test('refuses more than is left of the invoice', async () => {
   await expect(returnGoods(invoice, {qty: '2'})).rejects.toMatchObject({code: 'exceedsSource'});
 });
 
+test('two partial rectifications add up to the invoice', async () => {
+  const invoice = await confirmSale(device, {
+    customer,
+    product: await addProduct(device, {basePrice: '0.50'}),
+    qty: '2',
+  });
+
+  const rectifications = [await returnGoods(invoice, {qty: '1'}), await returnGoods(invoice)];
+
+  expect([invoice, ...rectifications].map(({grossTotal}) => grossTotal)).toEqual(['1.21', '-0.61', '-0.60']);
+});
+
 describe('money that was already paid', () => {
   const listPayments = () => device.repositories.payments.listUnsettled(device.context.userId);
 

@@ -1,5 +1,6 @@
 import {
   canCancelDocument,
+  canIssueCorrectedInvoice,
   canRectifyInvoice,
   canReplaceInvoice,
   canReturnGoods,
@@ -11,11 +12,13 @@ import {
   type DocumentSummary,
   type DocumentType,
   type DocumentWithState,
+  type SalesDocument,
   type StoredInvoiceRecord,
   type User,
 } from '@trajin/domain';
 import type {ServiceContext} from '../serviceContext.ts';
 import {downloadMissingDocument} from './downloadDocument.ts';
+import {listRectifications} from './listRectifications.ts';
 
 interface AllowedActions {
   conversionTargets: DocumentType[];
@@ -23,6 +26,7 @@ interface AllowedActions {
   canRectify: boolean;
   canReturn: boolean;
   canReplace: boolean;
+  canIssueCorrection: boolean;
   canCancel: boolean;
 }
 
@@ -30,6 +34,7 @@ export interface DocumentDetail extends DocumentWithState {
   records: StoredInvoiceRecord[];
   cancellation: Cancellation | null;
   derivedDocuments: DocumentSummary[];
+  rectifications: SalesDocument[];
   authorName: string | null;
   awaitsMonthlyInvoice: boolean;
   actions: AllowedActions;
@@ -49,6 +54,7 @@ export async function getDocumentDetail(context: ServiceContext, documentId: str
     records: await records.listByInvoice(documentId),
     cancellation: await rows.findById('cancellations', getCancellationId(documentId)),
     derivedDocuments: await documentLists.listDerivedDocuments(documentId),
+    rectifications: await listRectifications(context.database.repositories, documentId),
     authorName: author?.name ?? null,
     awaitsMonthlyInvoice,
     actions: getAllowedActions(await rows.getById('users', context.userId), {document, state}, awaitsMonthlyInvoice),
@@ -67,6 +73,8 @@ function getAllowedActions(user: User, source: DocumentWithState, awaitsMonthlyI
     canRectify: canUse && canRectifyInvoice(source),
     canReturn: canUse && canReturnGoods(source),
     canReplace: canUse && canReplaceInvoice(source),
+    // The goods returned to the warehouse of the rectification's author.
+    canIssueCorrection: document.userId === user.id && canIssueCorrectedInvoice(source),
     canCancel: isCancellable && canCancelDocument(user, document),
   };
 }

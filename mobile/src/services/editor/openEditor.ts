@@ -1,7 +1,9 @@
 import {
   convertDocuments,
+  createCorrectedInvoice,
   createEmptyContent,
   DomainError,
+  isRectifyingInvoice,
   replaceSimplifiedInvoice,
   type DocumentContent,
   type DocumentType,
@@ -16,7 +18,7 @@ export interface EditorTarget {
   customerId?: string;
   /** The ID of a saved draft or of autosaved work. */
   draftId?: string;
-  /** The document to convert to `type`, or the simplified invoice to replace with a full one. */
+  /** The document to convert to `type`, the simplified invoice to replace, or the rectification to invoice again. */
   sourceDocId?: string;
 }
 
@@ -58,6 +60,9 @@ async function createContent(
     return createEmptyContent(type, customerId ?? null);
   }
   const source = await context.database.repositories.documents.getById(sourceDocId);
+  if (isRectifyingInvoice(source.document)) {
+    return createCorrectedInvoice(source);
+  }
   return source.document.invoiceType === 'F2'
     ? replaceSimplifiedInvoice(source, customerId ?? source.document.customerId)
     : convertDocuments([source], type);
