@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {setConfig} from '../../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../../dev/testing/fakeCompany.ts';
 import {pressButton, renderApp, setViewport} from '../../../../../dev/testing/renderApp.tsx';
@@ -92,4 +92,19 @@ test('keeps typed values through a rotation', async () => {
   await setViewport('tablet');
 
   expect(screen.getByLabelText('Lot number')).toHaveDisplayValue('L2701');
+});
+
+test('adds an exempt free-text line', async () => {
+  const {device} = await createFakeCompany();
+  await renderApp(device, {screen: 'DocumentEditor', params: {isWalkIn: true}, viewport: 'tablet'});
+  await pressButton('Free-text line');
+  await fillField('Description', 'Curso');
+
+  await pressButton('VAT: 21%');
+  await userEvent.press(await screen.findByText('0%'));
+  await pressButton('Tax exemption: Not exempt');
+  await userEvent.press(await screen.findByText('Domestic supply (art. 20)'));
+  await pressButton('Add');
+
+  expect(await screen.findByText(/VAT exempt/)).toBeOnTheScreen();
 });

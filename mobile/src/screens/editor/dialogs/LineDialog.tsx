@@ -2,12 +2,14 @@ import {
   canChangePrices,
   compareDecimals,
   getMaximumDiscountPct,
+  isZero,
   listDistinct,
   TERRITORY_TAXES,
   type DraftLine,
 } from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ExemptionField} from '../../../components/catalog/index.ts';
 import {
   Button,
   ButtonRow,
@@ -82,6 +84,7 @@ export function LineDialog({line, item, onDismiss}: LineDialogProps): ReactNode 
           />
         )}
       </Columns>
+      {isFreeText && isZero(form.values.vatRate) && <ExemptionField {...form.bindField('exemptionCode')} />}
       {packSize !== null && (
         <DetailRow label={t('line.quantity')} value={preview ? `${formatQuantity(preview.qty)} ${unit}` : '–'} />
       )}

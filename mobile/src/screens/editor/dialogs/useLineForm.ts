@@ -5,12 +5,14 @@ import {
   draftLineSchema,
   getDefaultPricing,
   isPositive,
+  isZero,
   nonNegativeQuantitySchema,
   parseDecimalInput,
   positiveQuantitySchema,
   resolvePriceSource,
   upsertLine,
   type DraftLine,
+  type ExemptionCode,
   type LinePricing,
 } from '@trajin/domain';
 import * as v from 'valibot';
@@ -33,6 +35,7 @@ interface LineValues extends QuantityValues {
   unitPrice: string | null;
   discountPct: string | null;
   vatRate: string;
+  exemptionCode: ExemptionCode | null;
   lotNumber: string;
 }
 
@@ -66,6 +69,7 @@ export function useLineForm(line: DraftLine, item: CatalogItem | undefined, onSa
       unitPrice: parseDecimal(values.unitPrice ?? pricing.unitPrice),
       discountPct: parseDecimal(values.discountPct ?? pricing.discountPct) ?? '0',
       vatRate: values.vatRate,
+      exemptionCode: isZero(values.vatRate) ? values.exemptionCode : null,
       lotNumber: parseText(values.lotNumber),
     };
   }
@@ -78,6 +82,7 @@ export function useLineForm(line: DraftLine, item: CatalogItem | undefined, onSa
       unitPrice: isPriceTyped && canChangePrices(workspace) ? formatDecimalInput(parseAmount(line.unitPrice)) : null,
       discountPct: isPriceTyped ? formatDecimalInput(line.discountPct) : null,
       vatRate: line.vatRate,
+      exemptionCode: line.exemptionCode,
       lotNumber: line.lotNumber ?? '',
     },
     schema: lineInputSchema,

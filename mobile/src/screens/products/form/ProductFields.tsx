@@ -1,7 +1,7 @@
-import {listDistinct, listExemptionCodes, normalizeDecimal, TERRITORY_TAXES, type ExemptionCode} from '@trajin/domain';
+import {listDistinct, normalizeDecimal, TERRITORY_TAXES, type ExemptionCode} from '@trajin/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScannerDialog} from '../../../components/catalog/index.ts';
+import {ExemptionField, ScannerDialog} from '../../../components/catalog/index.ts';
 import {SuggestionField} from '../../../components/fields/SuggestionField.tsx';
 import {CollapsibleSection} from '../../../components/forms/CollapsibleSection.tsx';
 import {Columns, NumberField, Section, SelectField, SwitchRow, TextField} from '../../../components/index.ts';
@@ -76,7 +76,7 @@ export function OptionalFields({form}: {form: ProductFormState}): ReactNode {
           hint={t('form.packSizeHint')}
         />
       </Columns>
-      <ExemptionField form={form} />
+      <ProductExemptionField form={form} />
       <SwitchRow
         label={t('fields.isService')}
         value={!stockProps.value}
@@ -111,10 +111,8 @@ function BarcodeField({form}: {form: ProductFormState}): ReactNode {
   );
 }
 
-function ExemptionField({form}: {form: ProductFormState}): ReactNode {
-  const {t} = useTranslation('products');
-  const {territory, defaultVat} = useWorkspace().company;
-  const codes = listDistinct([...listExemptionCodes(territory), form.values.exemptionCode]);
+function ProductExemptionField({form}: {form: ProductFormState}): ReactNode {
+  const {defaultVat} = useWorkspace().company;
 
   function changeExemption(exemptionCode: ExemptionCode | null): void {
     if (exemptionCode !== form.values.exemptionCode) {
@@ -122,12 +120,5 @@ function ExemptionField({form}: {form: ProductFormState}): ReactNode {
     }
   }
 
-  return (
-    <SelectField<ExemptionCode | null>
-      {...form.getFieldProps('exemptionCode')}
-      label={t('fields.exemptionCode')}
-      options={[null, ...codes].map(code => ({value: code, label: t(`exemptions.${code ?? 'none'}`)}))}
-      onChange={changeExemption}
-    />
-  );
+  return <ExemptionField {...form.getFieldProps('exemptionCode')} onChange={changeExemption} />;
 }
