@@ -1,8 +1,9 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {DomainError} from '@trajin/domain';
-import {addCustomer} from '../../../../dev/testing/deviceActions.ts';
+import {addCustomer, addProduct, confirmSale, saveRow} from '../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
 import {renderApp} from '../../../../dev/testing/renderApp.tsx';
+import {getWorkspace} from '../../services/workspace.ts';
 
 const pressButton = async name => userEvent.press(await screen.findByRole('button', {name}));
 
@@ -28,6 +29,18 @@ test('links an ERP company to its connection instead of the import', async () =>
 
   expect(await screen.findByRole('button', {name: /ERP connection/})).toBeOnTheScreen();
   expect(screen.queryByText('Import')).toBeNull();
+});
+
+test('links to VERI*FACTU after it is turned off while a record is pending', async () => {
+  const {device} = await createFakeCompany();
+  device.setConnected(false);
+  await confirmSale(device, {customer: null, product: await addProduct(device)});
+  const {company} = await getWorkspace(device.repositories, device.context.userId);
+  await saveRow(device, 'companies', {...company, verifactu: false});
+
+  await renderApp(device, {screen: 'Settings'});
+
+  expect(await screen.findByText('VERI*FACTU')).toBeOnTheScreen();
 });
 
 test('changes the language at once', async () => {

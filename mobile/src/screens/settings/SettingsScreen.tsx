@@ -14,7 +14,7 @@ import {
   useSnackbar,
   type IconName,
 } from '../../components/index.ts';
-import {usePlatform, useWorkspace} from '../../hooks/core/index.ts';
+import {usePlatform, useSyncStatus, useWorkspace} from '../../hooks/core/index.ts';
 import type {settings} from '../../i18n/en/settings.ts';
 import {getLanguage, saveLanguage} from '../../i18n/language.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
@@ -29,6 +29,7 @@ export function SettingsScreen(): ReactNode {
   const {showError} = useSnackbar();
   const {keyValueStore, buildConfig} = usePlatform();
   const {user, company, installation} = useWorkspace();
+  const {pendingRecordCount} = useSyncStatus();
   const signOut = useSignOut();
   return (
     <Screen title={t('title')}>
@@ -38,7 +39,7 @@ export function SettingsScreen(): ReactNode {
             <SectionHeading title={company.name} />
             <SettingsLink screen="CompanySettings" icon="domain" />
             <SettingsLink screen="SalesSettings" icon="tune-variant" />
-            {company.verifactu && <SettingsLink screen="VerifactuSettings" icon="qrcode" />}
+            {(company.verifactu || pendingRecordCount > 0) && <SettingsLink screen="VerifactuSettings" icon="qrcode" />}
             <SettingsLink screen="Accounting" icon="book-open-outline" />
             {company.mode === 'erp' ? (
               <SettingsLink screen="ErpConnection" icon="connection" />
