@@ -99,7 +99,7 @@ test('a due order that is delivered in part offline stays due for the amount tha
 
   await app.getButton(/^Bar Ejemplo €12\.10/).click();
   await app.getButton('Convert to delivery note').click();
-  await app.getField('Quantity of Café molido').fill('0.6');
+  await app.getField('quantity of Café molido').fill('0.6');
   await confirmEditor(app);
   await openTab(app, 'Today');
   await expect(app.getButton(/^Bar Ejemplo €4\.84/)).toBeVisible();
