@@ -2,6 +2,7 @@ import type {DateRange, DocumentState, SalesDocument, Visit} from '@trajin/domai
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import {fromCents, selectCents, sumCents} from '../sqlFragments.ts';
 import type {PageRequest} from '../tables.ts';
+import {TAKINGS_USER_ID} from './payments.ts';
 import {Repository} from './repository.ts';
 
 export interface ActivityFilter {
@@ -45,8 +46,9 @@ function matchFilter(
   table: 'documentStates' | 'payments' | 'visits',
   {period, userId}: ActivityFilter,
 ): RawBuilder<SqlBool> {
+  const rowUserId = table === 'payments' ? TAKINGS_USER_ID : sql.ref(`${table}.userId`);
   return sql<SqlBool>`${sql.ref(`${table}.date`)} BETWEEN ${period.startDate} AND ${period.endDate}
-    AND (${userId} IS NULL OR ${sql.ref(`${table}.userId`)} = ${userId})`;
+    AND (${userId} IS NULL OR ${rowUserId} = ${userId})`;
 }
 
 /** Sales, collections and visits by period and user. */
@@ -95,6 +97,7 @@ export class ActivityRepository extends Repository {
       .where(matchFilter('documentStates', filter))
       .orderBy('documentStates.date')
       .orderBy('documentStates.confirmedAt')
+      .orderBy(sql`documents.rowid`)
       .execute();
   }
 
