@@ -30,6 +30,10 @@ async function runMaintenanceQuery(sql: string, values: string[] = []): Promise<
   }
 }
 
+export async function assertDatabaseReachable(): Promise<void> {
+  await runMaintenanceQuery('SELECT 1');
+}
+
 /** Creates the database that DEV_DATABASE_URL names, unless it exists. */
 export async function ensureDevDatabase(): Promise<void> {
   const databaseName = new URL(DEV_DATABASE_URL).pathname.slice(1);
