@@ -12,6 +12,8 @@ export interface AlertDetails {
   duplicateConversion: {number: string};
   /** The document. A cloned tablet repeated a number. */
   duplicateNumber: {number: string};
+  /** The settlement. Another settlement of the same user names one of its payments. */
+  duplicateSettlement: {userName: string; date: string};
   /** The customer. */
   duplicateCustomerCode: {code: string; customerName: string};
   /** The installation. */
@@ -34,6 +36,7 @@ const ALERT_KINDS: AlertKind[] = [
   'negativeCredit',
   'duplicateConversion',
   'duplicateNumber',
+  'duplicateSettlement',
   'duplicateCustomerCode',
   'clonedInstallation',
   'recoveredData',

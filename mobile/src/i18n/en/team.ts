@@ -68,6 +68,7 @@ export const team = {
       ProductDetail: 'Open product',
       CustomerDetail: 'Open customer',
       DocumentDetail: 'Open document',
+      SettlementDetail: 'Open settlement',
       Installations: 'Open devices',
       VerifactuSettings: 'Open VERI*FACTU',
     },
@@ -94,6 +95,12 @@ export const team = {
         summary: 'Two documents have the number {{number}}.',
         advice:
           'A copied device repeated a number, and both documents were kept. If they are invoices, ask your accountant which one to rectify.',
+      },
+      duplicateSettlement: {
+        title: 'Payments settled twice',
+        summary: 'The settlement of {{userName}} on {{date, date}} repeats payments of another one.',
+        advice:
+          'The day was closed on two devices before they synced, and both settlements were kept. Customer balances are right. Check the cash against Payments, and the van’s stock if it was counted or unloaded twice.',
       },
       duplicateCustomerCode: {
         title: 'Repeated customer code',

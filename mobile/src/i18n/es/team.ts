@@ -68,6 +68,7 @@ export const team = {
       ProductDetail: 'Abrir producto',
       CustomerDetail: 'Abrir cliente',
       DocumentDetail: 'Abrir documento',
+      SettlementDetail: 'Abrir liquidación',
       Installations: 'Abrir dispositivos',
       VerifactuSettings: 'Abrir VERI*FACTU',
     },
@@ -95,6 +96,12 @@ export const team = {
         summary: 'Hay dos documentos con el número {{number}}.',
         advice:
           'Un dispositivo copiado repitió un número y se han conservado los dos documentos. Si son facturas, consulta a tu gestoría cuál rectificar.',
+      },
+      duplicateSettlement: {
+        title: 'Cobros liquidados dos veces',
+        summary: 'La liquidación de {{userName}} del {{date, date}} repite cobros de otra.',
+        advice:
+          'El día se cerró en dos dispositivos antes de sincronizar y se han conservado las dos liquidaciones. Los saldos de los clientes son correctos. Comprueba el efectivo en Cobros, y el stock de la furgoneta si se contó o descargó dos veces.',
       },
       duplicateCustomerCode: {
         title: 'Código de cliente repetido',

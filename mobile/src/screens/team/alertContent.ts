@@ -3,7 +3,7 @@ import type {TFunction} from 'i18next';
 import type {ScreenName, StackParams} from '../../navigation/types.ts';
 
 type SubjectLink = {[Name in ScreenName]: [Name, StackParams[Name]]}[
-  'ProductDetail' | 'CustomerDetail' | 'DocumentDetail' | 'Installations' | 'VerifactuSettings'];
+  'ProductDetail' | 'CustomerDetail' | 'DocumentDetail' | 'SettlementDetail' | 'Installations' | 'VerifactuSettings'];
 
 export function getAlertSummary(t: TFunction<['team', 'sync']>, {kind, details}: Alert): string {
   const entityName = details.entity && t(`sync:entities.${details.entity as SyncEntity}`);
@@ -22,6 +22,8 @@ export function getSubjectLink({kind, subjectId, details}: Alert): SubjectLink |
     case 'duplicateNumber':
     case 'erpTotalMismatch':
       return ['DocumentDetail', {documentId: subjectId}];
+    case 'duplicateSettlement':
+      return ['SettlementDetail', {settlementId: subjectId}];
     case 'brokenChain':
       return ['DocumentDetail', {documentId: details.invoiceId}];
     case 'clonedInstallation':

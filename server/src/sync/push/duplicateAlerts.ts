@@ -1,12 +1,12 @@
-import {createAlert, getDisplayName, type Alert} from '@trajin/domain';
+import {createAlert, getDisplayName, type Alert, type Settlement} from '@trajin/domain';
 import {selectRows, type WriteScope} from '../../database/companyScope.ts';
 import {saveRows} from '../../database/syncedRows.ts';
 import type {ChangedRows} from '../workingSet.ts';
 
-/** Alerts on saved rows that repeat a customer code or a document number. Both rows are kept. */
+/** Alerts on saved rows that repeat a customer code, a document number or a settled payment. Both rows are kept. */
 export async function raiseDuplicateAlerts(
   scope: WriteScope,
-  {customers = [], documents = []}: ChangedRows,
+  {customers = [], documents = [], settlements = []}: ChangedRows,
 ): Promise<void> {
   const repeatedCodes = await findRepeatedValues(
     scope,
@@ -18,6 +18,7 @@ export async function raiseDuplicateAlerts(
     'SELECT number AS value FROM documents WHERE company_id = $companyId AND number = ANY($values)',
     documents.map(document => document.number),
   );
+  const overlappingSettlements = await findOverlappingSettlements(scope, settlements);
   const alerts: Alert[] = [
     ...customers
       .filter(customer => !customer.deleted && repeatedCodes.has(customer.code))
@@ -32,8 +33,31 @@ export async function raiseDuplicateAlerts(
     ...documents
       .filter(({number}) => repeatedNumbers.has(number))
       .map(({id, number}) => createAlert('duplicateNumber', id, {number}, scope.now)),
+    ...overlappingSettlements.map(({id, ...details}) => createAlert('duplicateSettlement', id, details, scope.now)),
   ];
   await saveRows(scope, 'alerts', alerts);
+}
+
+/** Returns those of `settlements` that share a payment with another settlement of their user. */
+async function findOverlappingSettlements(
+  scope: WriteScope,
+  settlements: readonly Settlement[],
+): Promise<{id: string; userName: string; date: string}[]> {
+  if (settlements.length === 0) {
+    return [];
+  }
+  return selectRows(
+    scope,
+    `SELECT saved.id, users.name AS "userName", saved.date
+     FROM settlements AS saved JOIN users ON users.id = saved.user_id
+     WHERE saved.company_id = $companyId AND saved.id = ANY($ids) AND EXISTS (
+       SELECT json_array_elements_text(saved.payment_ids)
+       INTERSECT
+       SELECT json_array_elements_text(other.payment_ids) FROM settlements AS other
+       WHERE other.company_id = $companyId AND other.user_id = saved.user_id AND other.id != saved.id
+     )`,
+    {ids: settlements.map(settlement => settlement.id)},
+  );
 }
 
 async function findRepeatedValues(scope: WriteScope, selectSql: string, values: string[]): Promise<Set<string>> {

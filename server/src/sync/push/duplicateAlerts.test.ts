@@ -1,0 +1,59 @@
+import {addCustomer} from '../../../../dev/testing/deviceActions.ts';
+import {addCashCredit} from '../../../../dev/testing/paymentActions.ts';
+import {buildDayClosingInput} from '../../../../dev/testing/paymentBuilders.ts';
+import {TestDevice} from '../../../../dev/testing/testDevice.ts';
+import {startTestServer} from '../../../../dev/testing/testServer.ts';
+import {closeDay} from '../../../../mobile/src/services/settlement/closeDay.ts';
+import {findRows} from '../../database/syncedRows.ts';
+
+let server, admin, customer, firstDevice, secondDevice;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+beforeEach(async () => {
+  admin = await server.createCompany();
+  firstDevice = await openDevice();
+  customer = await addCustomer(firstDevice);
+  await addCashCredit(firstDevice, customer, '10.00');
+  await firstDevice.syncNow();
+  secondDevice = await openDevice();
+});
+
+async function openDevice() {
+  return new TestDevice({serverUrl: server.url}).signIn(await server.issueTokens(admin.account.id));
+}
+
+async function closeDayAndSync(device) {
+  const settlement = await closeDay(device.context, buildDayClosingInput());
+  device.setConnected(true);
+  await device.syncNow();
+  return settlement;
+}
+
+function listAlerts() {
+  return findRows({database: server.context.database, companyId: admin.companyId}, 'alerts');
+}
+
+test('alerts on the second of two settlements that name one payment', async () => {
+  secondDevice.setConnected(false);
+  await closeDayAndSync(firstDevice);
+
+  const {id, date} = await closeDayAndSync(secondDevice);
+
+  expect(await listAlerts()).toMatchObject([
+    {kind: 'duplicateSettlement', subjectId: id, details: {userName: admin.user.name, date}},
+  ]);
+});
+
+test('does not alert on two settlements with different payments', async () => {
+  await closeDayAndSync(firstDevice);
+  await secondDevice.syncNow();
+  await addCashCredit(secondDevice, customer, '5.00');
+
+  await closeDayAndSync(secondDevice);
+
+  expect(await listAlerts()).toEqual([]);
+});
