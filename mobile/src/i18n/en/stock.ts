@@ -59,7 +59,7 @@ export const stock = {
   },
   suggestions: {deliveries: 'Today’s deliveries', lastLoad: 'Last load', vanStock: 'Everything in the van'},
   noSuggestions: {
-    deliveries: 'There is nothing to deliver today.',
+    deliveries: 'Nothing more needs loading for today’s deliveries.',
     lastLoad: 'This van has no earlier load to repeat.',
     vanStock: 'The van is empty.',
   },

@@ -63,7 +63,7 @@ export const stock = {
   },
   suggestions: {deliveries: 'Entregas de hoy', lastLoad: 'Última carga', vanStock: 'Todo lo que lleva'},
   noSuggestions: {
-    deliveries: 'Hoy no hay nada que entregar.',
+    deliveries: 'No hace falta cargar nada más para las entregas de hoy.',
     lastLoad: 'Esta furgoneta no tiene una carga anterior que repetir.',
     vanStock: 'La furgoneta está vacía.',
   },

@@ -43,6 +43,24 @@ test('sums the orders that are due by product', async () => {
   expect(await listSuggestions('deliveries')).toEqual(['10 Agua', '30 Cerveza']);
 });
 
+test('proposes only what the van lacks for the due orders', async () => {
+  await orderProduct(beer, '24', TODAY);
+  await orderProduct(water, '10', TODAY);
+  await enterStock(device, 'load', [
+    [beer, '20'],
+    [water, '15'],
+  ]);
+
+  expect(await listSuggestions('deliveries')).toEqual(['4 Cerveza']);
+});
+
+test('proposes no more than is due when the van’s stock is negative', async () => {
+  await confirmSale(device, {customer, product: beer, qty: '5'});
+  await orderProduct(beer, '24', TODAY);
+
+  expect(await listSuggestions('deliveries')).toEqual(['24 Cerveza']);
+});
+
 test('leaves out an order for a later day', async () => {
   await orderProduct(beer, '24', '2099-03-03');
 

@@ -1,4 +1,4 @@
-import {isPositive, type Product, type StockEntry} from '@trajin/domain';
+import {getMaximum, isPositive, subtractQuantities, type Product, type StockEntry} from '@trajin/domain';
 import type {Repositories} from '../../database/repositories/index.ts';
 import {ALL_ROWS} from '../../database/tables.ts';
 import {listDueDeliveries} from '../today/dueDeliveries.ts';
@@ -35,7 +35,7 @@ async function listSourceLines(
   const {inventory, settlements} = repositories;
   switch (suggestion) {
     case 'deliveries':
-      return inventory.listReservedLines(await listDueOrderIds(repositories, vanId, today));
+      return listMissingLines(repositories, vanId, today);
     case 'lastLoad':
       return inventory.listLastLoadLines(vanId);
     case 'vanStock':
@@ -44,6 +44,19 @@ async function listSourceLines(
         qty: expectedQty,
       }));
   }
+}
+
+/** What the due orders need beyond the van's stock. Negative stock counts as an empty van. */
+async function listMissingLines(repositories: Repositories, vanId: string, date: string): Promise<StockEntry['lines']> {
+  const dueLines = await repositories.inventory.listReservedLines(await listDueOrderIds(repositories, vanId, date));
+  const vanQuantities = await repositories.stock.getQuantities(
+    vanId,
+    dueLines.map(line => line.productId),
+  );
+  return dueLines.map(({productId, qty}) => ({
+    productId,
+    qty: subtractQuantities(qty, getMaximum(vanQuantities.get(productId) ?? '0', '0')),
+  }));
 }
 
 /** The orders that Today lists for the users of the van. */
