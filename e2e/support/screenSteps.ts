@@ -57,6 +57,14 @@ export async function disallowNegativeStock(app: BrowserApp): Promise<void> {
   await saveForm(app);
 }
 
+/** Stays on the printer's settings. */
+export async function pairPrinter(app: BrowserApp): Promise<void> {
+  await app.openScreen('PrinterSettings');
+  await app.getButton('Search for printers').click();
+  await app.getButton(/^MTP-II/).click();
+  await app.getText('Paired').waitFor();
+}
+
 /** Opens the editor from the customer's detail. */
 export async function startDocument(
   app: BrowserApp,
