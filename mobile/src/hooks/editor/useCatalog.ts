@@ -30,11 +30,14 @@ export function useUsualItems(): UseQueryResult<UsualItems> {
 export function useCatalog(filter: CatalogFilter): PagedQuery<CatalogEntry> {
   const scope = useSaleScope();
   const usualQuery = useUsualItems();
-  const query = usePagedQuery(['catalog', scope, filter], async ({products}, page, context) =>
-    loadCatalogItems(context, scope, await products.searchProducts(filter, page)),
-  );
+  const query = usePagedQuery(['catalog', scope, filter], async ({products}, page, context) => {
+    const items = await loadCatalogItems(context, scope, await products.searchProducts(filter, page));
+    return items.map(item => ({...item, customerId: scope.customerId}));
+  });
+  // The query keeps its previous rows while it loads, and a line added from one would take another customer's prices.
+  const hasStalePrices = query.rows.length > 0 && query.rows[0].customerId !== scope.customerId;
   const isFiltered = filter.searchText.trim() !== '' || filter.family !== null;
-  const isPending = query.isPending || usualQuery.isPending;
+  const isPending = query.isPending || usualQuery.isPending || hasStalePrices;
   const usualItems = usualQuery.data?.items;
   const rows = useMemo(() => {
     const listEntries = isFiltered ? attachLastPurchases : listSections;
