@@ -1,5 +1,6 @@
 export * from './editContent.ts';
 export * from './editLines.ts';
+export * from './freeGoods.ts';
 export * from './packs.ts';
 export * from './saleRules.ts';
 export * from './sellerPrices.ts';

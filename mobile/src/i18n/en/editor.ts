@@ -57,6 +57,7 @@ export const editor = {
     stock: 'Stock {{qty, quantity}}',
     available: 'Available {{qty, quantity}}',
     short: 'Not enough stock',
+    excessFreeGoods: 'These were free with a larger purchase. Check how many the customer keeps.',
     exempt: '{{taxName}} exempt',
     resetPrice: 'Reset price',
     remove: 'Remove line',

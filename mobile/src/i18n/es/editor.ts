@@ -57,6 +57,7 @@ export const editor = {
     stock: 'Stock {{qty, quantity}}',
     available: 'Disponible {{qty, quantity}}',
     short: 'Stock insuficiente',
+    excessFreeGoods: 'Iban sin cargo con una compra mayor. Revisa cuántas se queda el cliente.',
     exempt: 'Exento de {{taxName}}',
     resetPrice: 'Restablecer precio',
     remove: 'Quitar línea',

@@ -1,6 +1,7 @@
 import {
   calculateRectificationExcess,
   getDisplayName,
+  leavesExcessFreeGoods,
   listRemainingLines,
   type DraftLine,
   type RectificationReason,
@@ -31,6 +32,7 @@ import {useFormat} from '../../i18n/useFormat.ts';
 import type {ScreenProps} from '../../navigation/types.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
 import type {DocumentDetail} from '../../services/documents/getDocumentDetail.ts';
+import {FreeGoodsWarning} from '../editor/document/FreeGoodsWarning.tsx';
 import {ReturnNotes, ReturnOptions} from './ReturnFields.tsx';
 import {
   buildReturnInput,
@@ -88,7 +90,7 @@ function ReturnForm({source, initialReason}: {source: DocumentDetail; initialRea
       <PagedList
         query={{rows: lines}}
         getKey={line => line.id}
-        renderRow={line => <ReturnLineRow line={line} form={form} />}
+        renderRow={line => <ReturnLineRow line={line} lines={lines} form={form} />}
         empty={{icon: 'check', title: t('returns.nothingLeft')}}
         header={isTwoPane ? undefined : <ReturnOptions {...fieldProps} />}
         footer={isTwoPane ? undefined : <ReturnNotes {...fieldProps} />}
@@ -116,7 +118,13 @@ function ReturnForm({source, initialReason}: {source: DocumentDetail; initialRea
   );
 }
 
-function ReturnLineRow({line, form}: {line: DraftLine; form: Form<ReturnValues>}): ReactNode {
+interface ReturnLineRowProps {
+  line: DraftLine;
+  lines: DraftLine[];
+  form: Form<ReturnValues>;
+}
+
+function ReturnLineRow({line, lines, form}: ReturnLineRowProps): ReactNode {
   const {t} = useTranslation('documents');
   const {language, formatQuantity, formatUnitPrice} = useFormat();
   const {id, description, qty, unit, unitPrice} = line;
@@ -139,7 +147,8 @@ function ReturnLineRow({line, form}: {line: DraftLine; form: Form<ReturnValues>}
             onChange={returnedQty => form.setValues({quantities: {...quantities, [id]: returnedQty}})}
           />
         )
-      }
-    />
+      }>
+      {isPartial && leavesExcessFreeGoods(line, lines, quantities) && <FreeGoodsWarning />}
+    </ListRow>
   );
 }

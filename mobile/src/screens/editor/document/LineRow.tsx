@@ -1,6 +1,7 @@
 import {
   calculateLineNet,
   compareDecimals,
+  deliversExcessFreeGoods,
   getMaximumQty,
   isAlreadyDelivered,
   isEarnedLine,
@@ -16,6 +17,7 @@ import {useCanEditLines, useEditor, useEditorState} from '../../../hooks/editor/
 import {useFormat} from '../../../i18n/useFormat.ts';
 import {useOpenDialog} from '../dialogs/dialogRequest.ts';
 import {useLineTexts} from '../useLineTexts.ts';
+import {FreeGoodsWarning} from './FreeGoodsWarning.tsx';
 
 const OFFER_SOURCES: PriceSource[] = ['quantityTier', 'promotion', 'freeGoods'];
 
@@ -42,13 +44,14 @@ function LineRowContent({lineId}: {lineId: string}): ReactNode {
       stockQty: item?.stockQty ?? null,
       maximumQty: getMaximumQty(line, data.sources),
       isOrder: content.type === 'order',
+      hasExcessFreeGoods: deliversExcessFreeGoods(line, content.lines, data.sources),
     };
   });
   if (!row) {
     return null;
   }
 
-  const {line, stockQty, maximumQty, isOrder} = row;
+  const {line, stockQty, maximumQty, isOrder, hasExcessFreeGoods} = row;
   const isEditable = canEditLines && !isEarnedLine(line);
   const isOffer = OFFER_SOURCES.includes(line.priceSource);
   const isShort = !allowNegativeStock && !isOrder && stockQty !== null && compareDecimals(line.qty, stockQty) > 0;
@@ -89,6 +92,7 @@ function LineRowContent({lineId}: {lineId: string}): ReactNode {
         {isOffer && <StatusBadge tone="success" label={priceSource} />}
         {isShort && <StatusBadge tone="error" label={t('line.short')} />}
       </View>
+      {hasExcessFreeGoods && <FreeGoodsWarning />}
     </ListRow>
   );
 }
