@@ -62,7 +62,7 @@ const DEMO_SEED: ErpSeed = {
   ],
 };
 
-export interface ErpDemo {
+interface ErpDemo {
   companyId: string;
   admin: TestAccount;
   erp: FakeRestErp;

@@ -10,7 +10,7 @@ import {TestDevice} from '../testing/testDevice.ts';
 import type {TestMember, TestServer} from '../testing/testServer.ts';
 import type {FakeErp} from './fakeErp.ts';
 
-export interface LinkedCompany {
+interface LinkedCompany {
   admin: TestMember;
   /** Exports, and imports what changed. */
   runSync(): Promise<ErpRun | null>;

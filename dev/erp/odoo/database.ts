@@ -1,7 +1,7 @@
 import {formatSqlTime} from '../fakeErp.ts';
 import type {Json} from '../fakeServer.ts';
 
-export type Domain = [field: string, operator: string, operand: unknown][];
+type Domain = [field: string, operator: string, operand: unknown][];
 
 /** The model that each many2one field refers to. */
 const RELATIONS: Record<string, string> = {

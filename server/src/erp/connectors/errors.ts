@@ -4,7 +4,7 @@ const MAX_REASON_LENGTH = 300;
 const CONNECTION_ERROR_CODES = ['erpUnreachable', 'erpAddressRefused', 'erpRedirected', 'erpUnauthorized'];
 
 /** True if `error` would happen for any record, so the run stops and the records stay pending. */
-export function isConnectionError(error: DomainError): boolean {
+function isConnectionError(error: DomainError): boolean {
   return CONNECTION_ERROR_CODES.includes(error.code);
 }
 

@@ -118,6 +118,14 @@ describe.each(CASES)('$name, losesResponses: $losesResponses', ({startErp, loses
       ['a discount', [{qty: '3', discountPct: '10'}], '32.67'],
       ['a free-text line', [{}, FREE_TEXT_LINE], '18.15'],
       ['free goods', [{}, {discountPct: '100', priceSource: 'freeGoods'}], '12.10'],
+      [
+        'boxes from two lots',
+        [
+          {qty: '48', packSize: '24', lotNumber: 'L2701'},
+          {qty: '6', packSize: '24', lotNumber: 'L2702'},
+        ],
+        '653.40',
+      ],
       ['weighed goods and two VAT rates', [{qty: '1.25'}, {vatRate: '10'}], '26.13'],
       ['an exempt line', [{vatRate: '0', exemptionCode: 'E1'}], '10.00'],
       ['the surcharge', [{surchargeRate: '5.2'}, {vatRate: '10', surchargeRate: '1.4'}], '23.76'],
@@ -170,6 +178,24 @@ describe.each(CASES)('$name, losesResponses: $losesResponses', ({startErp, loses
     const returnNote = await driver.exportDocument(createReturnNote(driver.getSource(deliveryNote), {returnCondition}));
 
     expect([await countRecords(returnNote), await getStockChange()]).toEqual([1, expectedChange]);
+  });
+
+  test('the invoice of a partly returned delivery bills only what the customer kept', async () => {
+    const deliveryNote = await exportSale('deliveryNote', [{qty: '10'}]);
+    const quantities = {[deliveryNote.lines[0].id]: '4'};
+    await driver.exportDocument(
+      createReturnNote(driver.getSource(deliveryNote), {returnCondition: 'saleable', quantities}),
+    );
+
+    const invoice = await exportConversion([deliveryNote], 'invoice');
+
+    expect([await driver.readDebt(invoice), await getStockChange()]).toEqual(['72.60', '-6']);
+  });
+
+  test('delivered free goods leave stock', async () => {
+    await exportSale('deliveryNote', [{qty: '10'}, {discountPct: '100', priceSource: 'freeGoods'}]);
+
+    expect(await getStockChange()).toBe('-11');
   });
 
   test('an invoice keeps its own number and dates', async () => {

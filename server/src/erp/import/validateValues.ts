@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 export type Values = Record<string, unknown>;
 
-export interface Validation {
+interface Validation {
   /** Null if the row cannot be imported. */
   values: Values | null;
   failure: ErpFailure | null;

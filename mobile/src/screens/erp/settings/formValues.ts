@@ -14,7 +14,7 @@ interface SettingTexts {
   [name: string]: string | SettingTexts;
 }
 
-export interface ErpFormValues extends Config {
+interface ErpFormValues extends Config {
   /** Holds the fields of every ERP type, so that changing the type loses nothing. */
   settings: SettingTexts & {type: ErpType; url: string};
   apiKey: string;

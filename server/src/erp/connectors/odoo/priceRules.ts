@@ -3,16 +3,13 @@ import {
   compareDecimals,
   getLocalDate,
   listDistinct,
-  percentageSchema,
   PRICE_LIST_ITEM_DEFAULTS,
   selectPrice,
 } from '@trajin/domain';
-import Big from 'big.js';
-import * as v from 'valibot';
 import type {ErpPrice, ErpPriceList, ErpRead, RecordProblem} from '../connector.ts';
 import {readDecimal, readText} from '../values.ts';
+import {calculatePrice, canEvaluateRule, type BasePrice} from './calculatePrice.ts';
 import {getRelatedId, type OdooRecord} from './odooClient.ts';
-import {convertToNetPrice, type OdooTax} from './taxes.ts';
 
 export const PRICE_RULE_FIELDS = [
   'name',
@@ -46,13 +43,11 @@ export interface CompanyCalendar {
   timeZone: string;
 }
 
-export interface PricedProduct {
+export interface PricedProduct extends BasePrice {
   id: number;
   templateId: number | null;
   /** The product's category and its ancestors. */
   categoryIds: number[];
-  listPrice: number;
-  vat: Pick<OdooTax, 'rate' | 'isIncludedInPrice'>;
 }
 
 type Conditions = Pick<ErpPrice, 'minQty' | 'validFrom' | 'validTo'>;
@@ -93,7 +88,7 @@ export function evaluatePriceList(
         .flatMap(target => rulesByTarget.get(target) ?? [])
         .sort(comparePrecedence),
     );
-    const unsupportedRule = rules.find(rule => !canEvaluate(rule.record));
+    const unsupportedRule = rules.find(rule => !canEvaluateRule(rule.record));
     if (unsupportedRule) {
       reportRule(unsupportedRule, 'erpPriceRuleUnsupported');
       continue;
@@ -154,41 +149,6 @@ function removeShadowedRules(rules: Rule[]): Rule[] {
     (rule, index) =>
       !rules.slice(0, index).some(earlier => !hasDates(earlier) && compareDecimals(earlier.minQty, rule.minQty) <= 0),
   );
-}
-
-/** A rule based on the cost or on another list has inputs that are not imported. */
-function canEvaluate({compute_price: method, base}: OdooRecord): boolean {
-  return method === 'fixed' || ((method === 'percentage' || method === 'formula') && base === 'list_price');
-}
-
-function calculatePrice(rule: OdooRecord, {listPrice, vat}: PricedProduct): Pick<ErpPrice, 'price' | 'discountPct'> {
-  if (rule.compute_price === 'fixed') {
-    return {price: convertToNetPrice(Number(rule.fixed_price), vat), discountPct: '0'};
-  }
-  if (rule.compute_price === 'formula') {
-    return {price: convertToNetPrice(applyFormula(rule, new Big(listPrice)), vat), discountPct: '0'};
-  }
-  const discountPct = String(rule.percent_price);
-  return v.is(percentageSchema, discountPct)
-    ? {price: convertToNetPrice(listPrice, vat), discountPct}
-    : {price: convertToNetPrice(applyDiscount(new Big(listPrice), rule.percent_price), vat), discountPct: '0'};
-}
-
-function applyDiscount(price: Big, discountPct: unknown): Big {
-  return price.minus(price.times(Number(discountPct)).div(100));
-}
-
-function applyFormula(rule: OdooRecord, listPrice: Big): Big {
-  const step = Number(rule.price_round);
-  const discountedPrice = applyDiscount(listPrice, rule.price_discount);
-  const roundedPrice = step ? discountedPrice.div(step).round(0, Big.roundHalfUp).times(step) : discountedPrice;
-  const price = roundedPrice.plus(Number(rule.price_surcharge));
-  const minimumPrice = listPrice.plus(Number(rule.price_min_margin));
-  const maximumPrice = listPrice.plus(Number(rule.price_max_margin));
-  if (rule.price_min_margin && price.lt(minimumPrice)) {
-    return minimumPrice;
-  }
-  return rule.price_max_margin && price.gt(maximumPrice) ? maximumPrice : price;
 }
 
 /** Trajín takes the cheaper of a promotion and the standing price, Odoo the first match. Compares them at every boundary. */
