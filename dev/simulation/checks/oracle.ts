@@ -135,9 +135,12 @@ export function calculateOpenAmounts(rows: JournalRows): Tally {
   ]);
   // Refunds can take back more than was paid, and an invoice is never open for more than its total.
   return createTally(
-    listBilledInvoices(rows).map(({id, grossTotal}) => {
-      const openCents = tally.get(id) ?? 0n;
-      return [id, openCents <= 0n ? 0n : openCents > parseCents(grossTotal) ? parseCents(grossTotal) : openCents];
-    }),
+    listBilledInvoices(rows).map(({id, grossTotal}) => [id, clampCents(tally.get(id) ?? 0n, parseCents(grossTotal))]),
   );
+}
+
+/** Limits `cents` to `maximum`, and then to zero or more. */
+function clampCents(cents: bigint, maximum: bigint): bigint {
+  const limitedCents = cents > maximum ? maximum : cents;
+  return limitedCents > 0n ? limitedCents : 0n;
 }
