@@ -30,6 +30,19 @@ function matchFilter({customerId, method, period, paymentIds}: PaymentFilter): R
   return sql<SqlBool>`${sql.join(conditions.filter(Boolean), sql` AND `)}`;
 }
 
+/**
+ * The user in whose takings a row of `payments` counts. A reversal counts for the author of the original, unless that
+ * author had already settled the original.
+ */
+export const TAKINGS_USER_ID = sql<string>`coalesce(
+  (SELECT original.userId FROM payments AS original
+   WHERE original.id = payments.reversedPaymentId AND NOT EXISTS (
+     SELECT 1 FROM settlements
+     WHERE settlements.userId = original.userId AND instr(paymentIds, original.id) AND NOT instr(paymentIds, payments.id)
+   )),
+  payments.userId
+)`;
+
 export class PaymentRepository extends Repository {
   async findSummary(paymentId: string): Promise<PaymentSummary | null> {
     return (await this.selectSummaries().where('id', '=', paymentId).executeTakeFirst()) ?? null;
@@ -75,11 +88,12 @@ export class PaymentRepository extends Repository {
       .execute();
   }
 
-  /** The user's payments that no settlement names. */
+  /** The payments in the user's takings that no settlement names. */
   async listUnsettled(userId: string): Promise<Payment[]> {
+    // The first condition lets SQLite use its indexes.
     const {rows} = await sql<Payment>`
       SELECT * FROM payments
-      WHERE userId = ${userId}
+      WHERE (userId = ${userId} OR reversedPaymentId > '') AND ${TAKINGS_USER_ID} = ${userId}
         AND id NOT IN (SELECT value FROM settlements, json_each(paymentIds) WHERE settlements.userId = ${userId})
       ORDER BY at`.execute(this.executor);
     return rows;

@@ -99,3 +99,50 @@ test('offers no van when the ERP owns its stock', async () => {
 
   expect((await getDaySummary(device.repositories, await device.getWorkspace())).van).toBeNull();
 });
+
+describe('an admin’s reversal of a seller’s payment', () => {
+  let adminDevice, sellerDevice, payment;
+
+  beforeEach(async () => {
+    const company = await createFakeCompany();
+    adminDevice = company.device;
+    sellerDevice = await company.addMember('seller');
+    payment = await sellForCash(sellerDevice, '10.00');
+  });
+
+  async function reverseAsAdmin() {
+    await sellerDevice.syncNow();
+    await adminDevice.syncNow();
+    await reversePayment(adminDevice.context, {paymentId: payment.id, note: 'Importe equivocado'});
+    await adminDevice.syncNow();
+    await sellerDevice.syncNow();
+  }
+
+  async function settleBothDays() {
+    const sellerSettlement = await settleDay(sellerDevice);
+    await sellerDevice.syncNow();
+    await adminDevice.syncNow();
+    return {sellerCash: sellerSettlement.takings.cash, adminCash: (await settleDay(adminDevice)).takings.cash};
+  }
+
+  test('comes off the takings of the seller while the payment is unsettled', async () => {
+    await reverseAsAdmin();
+
+    expect(await settleBothDays()).toEqual({sellerCash: '0.00', adminCash: '0.00'});
+  });
+
+  test('comes off the takings of the admin once the payment is settled', async () => {
+    await settleDay(sellerDevice);
+
+    await reverseAsAdmin();
+
+    expect(await settleBothDays()).toEqual({sellerCash: '0.00', adminCash: '-10.00'});
+  });
+
+  test('comes off the collected total of the seller', async () => {
+    await reverseAsAdmin();
+
+    const filter = {userId: payment.userId, period: {startDate: payment.date, endDate: payment.date}};
+    expect(await sellerDevice.repositories.activity.sumPayments(filter)).toBe('0.00');
+  });
+});
