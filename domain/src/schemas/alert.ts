@@ -16,6 +16,8 @@ export interface AlertDetails {
   duplicateSettlement: {userName: string; date: string};
   /** The customer. */
   duplicateCustomerCode: {code: string; customerName: string};
+  /** The product. */
+  duplicateSku: {sku: string; productName: string};
   /** The installation. */
   clonedInstallation: {subSeries: string};
   /** The installation. After a restore, it supplied rows that the server had lost. */
@@ -38,6 +40,7 @@ const ALERT_KINDS: AlertKind[] = [
   'duplicateNumber',
   'duplicateSettlement',
   'duplicateCustomerCode',
+  'duplicateSku',
   'clonedInstallation',
   'recoveredData',
   'quarantinedItem',

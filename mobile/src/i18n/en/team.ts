@@ -107,6 +107,11 @@ export const team = {
         summary: '{{customerName}} shares the code {{code}} with another customer.',
         advice: 'Change one of the two codes. If they are the same customer, delete the one with no documents.',
       },
+      duplicateSku: {
+        title: 'Repeated SKU',
+        summary: '{{productName}} shares the SKU {{sku}} with another product.',
+        advice: 'Change one of the two SKUs. If they are the same product, move the stock to one and delete the other.',
+      },
       recoveredData: {
         title: 'Data recovered',
         summary: 'The device with series {{subSeries}} supplied data that the server had lost.',
@@ -123,7 +128,7 @@ export const team = {
         title: 'Entry held for review',
         summary: '{{entityName}}: it did not pass the server’s checks.',
         advice:
-          'It is stored, but does not count in balances or stock. Check it with its author, who can retry it from Sync once the cause is fixed.',
+          'It is stored, but only its own device counts it in balances and stock. A held invoice is not in the invoice book and is not sent to AEAT.',
       },
       brokenChain: {
         title: 'Broken VERI*FACTU chain',
@@ -145,6 +150,14 @@ export const team = {
     },
   },
   quarantine: {
+    remedies: {
+      sendDependency:
+        'It waits for an earlier change that failed. Open Sync on its device and retry that change; this one follows it.',
+      restorePermission:
+        'Its author no longer has permission for it. Restore their role in Team, or the ERP setting that allowed it, and have them press Retry in Sync. You can then withdraw the permission again.',
+      contactOperator:
+        'Do not enter it again or uninstall the app from its device. Send the technical details below to whoever runs your Trajín server, and press Retry in Sync on that device once they have fixed the cause. If it is an invoice, tell your tax adviser too.',
+    },
     heading: 'What the device sent',
     acceptedSince: 'The device sent it again and the server accepted it.',
     type: 'Type',

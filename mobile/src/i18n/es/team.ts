@@ -108,6 +108,11 @@ export const team = {
         summary: '{{customerName}} comparte el código {{code}} con otro cliente.',
         advice: 'Cambia uno de los dos códigos. Si son el mismo cliente, elimina el que no tenga documentos.',
       },
+      duplicateSku: {
+        title: 'Referencia repetida',
+        summary: '{{productName}} comparte la referencia {{sku}} con otro producto.',
+        advice: 'Cambia una de las dos referencias. Si son el mismo producto, pasa el stock a uno y elimina el otro.',
+      },
       recoveredData: {
         title: 'Datos recuperados',
         summary: 'El dispositivo con la serie {{subSeries}} ha aportado datos que el servidor había perdido.',
@@ -124,7 +129,7 @@ export const team = {
         title: 'Operación retenida',
         summary: '{{entityName}}: no ha superado las comprobaciones del servidor.',
         advice:
-          'Está guardada, pero no cuenta en saldos ni existencias. Revísala con su autor, que puede reintentarla desde Sincronización cuando se corrija la causa.',
+          'Está guardada, pero solo su dispositivo la cuenta en saldos y existencias. Una factura retenida no figura en el libro de facturas ni se envía a la AEAT.',
       },
       brokenChain: {
         title: 'Cadena VERI*FACTU rota',
@@ -146,6 +151,14 @@ export const team = {
     },
   },
   quarantine: {
+    remedies: {
+      sendDependency:
+        'Espera a un cambio anterior que falló. Abre Sincronización en su dispositivo y reintenta ese cambio; este irá detrás.',
+      restorePermission:
+        'Su autor ya no tiene permiso para hacerla. Devuélvele el rol en Equipo, o activa el ajuste del ERP que la permitía, y pídele que pulse Reintentar en Sincronización. Después puedes retirarle el permiso.',
+      contactOperator:
+        'No la repitas ni desinstales la aplicación de su dispositivo. Envía los detalles técnicos de abajo a quien gestiona tu servidor de Trajín y, cuando corrija la causa, pulsa Reintentar en Sincronización desde ese dispositivo. Si es una factura, avisa también a tu gestoría.',
+    },
     heading: 'Lo que envió el dispositivo',
     acceptedSince: 'El dispositivo lo volvió a enviar y el servidor lo aceptó.',
     type: 'Tipo',

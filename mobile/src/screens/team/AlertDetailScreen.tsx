@@ -17,6 +17,7 @@ import {useAlert, useResolveAlert} from '../../hooks/team/useAlerts.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 import type {ScreenProps} from '../../navigation/types.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
+import {getAlertAdvice} from './alertAdvice.ts';
 import {getAlertSummary, getSubjectLink} from './alertContent.ts';
 import {QuarantinedContent} from './QuarantinedContent.tsx';
 
@@ -88,7 +89,7 @@ function AlertExplanation({alert}: {alert: Alert}): ReactNode {
         }>
         <Text>{getAlertSummary(t, alert)}</Text>
       </StatusCard>
-      <Notice title={t('alerts.adviceHeading')} message={t(`alerts.kinds.${alert.kind}.advice`)} />
+      <Notice title={t('alerts.adviceHeading')} message={getAlertAdvice(t, alert)} />
       {subjectLink && (
         <Button
           variant="outlined"

@@ -76,3 +76,15 @@ test('shows the content of a quarantined invoice', async () => {
   expect(await screen.findByLabelText('Customer: Bar Sol')).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount: €30.00')).toBeOnTheScreen();
 });
+
+test.each([
+  ['missingReference', /retry that change/],
+  ['forbidden', /Restore their role/],
+  ['hashMismatch', /whoever runs your Trajín server/],
+])('names the remedy of an item that is quarantined for %s', async (errorCode, expectedAdvice) => {
+  await raiseAlert('quarantinedItem', {entity: 'documents', label: 'A2-2027-000001', errorCode}, createId());
+
+  await renderApp(device, {screen: 'Alerts', viewport: 'tablet'});
+
+  expect(await screen.findByText(expectedAdvice)).toBeOnTheScreen();
+});

@@ -15,6 +15,8 @@ export function getSubjectLink({kind, subjectId, details}: Alert): SubjectLink |
   switch (kind) {
     case 'negativeStock':
       return ['ProductDetail', {productId: details.productId}];
+    case 'duplicateSku':
+      return ['ProductDetail', {productId: subjectId}];
     case 'negativeCredit':
     case 'duplicateCustomerCode':
       return ['CustomerDetail', {customerId: subjectId}];

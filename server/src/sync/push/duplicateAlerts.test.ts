@@ -1,4 +1,4 @@
-import {addCustomer} from '../../../../dev/testing/deviceActions.ts';
+import {addCustomer, addProduct} from '../../../../dev/testing/deviceActions.ts';
 import {addCashCredit} from '../../../../dev/testing/paymentActions.ts';
 import {buildDayClosingInput} from '../../../../dev/testing/paymentBuilders.ts';
 import {TestDevice} from '../../../../dev/testing/testDevice.ts';
@@ -56,4 +56,16 @@ test('does not alert on two settlements with different payments', async () => {
   await closeDayAndSync(secondDevice);
 
   expect(await listAlerts()).toEqual([]);
+});
+
+test('alerts on the second of two products with one SKU', async () => {
+  await addProduct(firstDevice, {sku: 'Q1'});
+  await firstDevice.syncNow();
+
+  const {id} = await addProduct(secondDevice, {sku: 'Q1', name: 'Queso fresco'});
+  await secondDevice.syncNow();
+
+  expect(await listAlerts()).toMatchObject([
+    {kind: 'duplicateSku', subjectId: id, details: {sku: 'Q1', productName: 'Queso fresco'}},
+  ]);
 });

@@ -3,15 +3,20 @@ import {selectRows, type WriteScope} from '../../database/companyScope.ts';
 import {saveRows} from '../../database/syncedRows.ts';
 import type {ChangedRows} from '../workingSet.ts';
 
-/** Alerts on saved rows that repeat a customer code, a document number or a settled payment. Both rows are kept. */
+/** Alerts on saved rows that repeat a customer code, SKU, document number or settled payment. Both rows are kept. */
 export async function raiseDuplicateAlerts(
   scope: WriteScope,
-  {customers = [], documents = [], settlements = []}: ChangedRows,
+  {customers = [], products = [], documents = [], settlements = []}: ChangedRows,
 ): Promise<void> {
   const repeatedCodes = await findRepeatedValues(
     scope,
     'SELECT code AS value FROM customers WHERE company_id = $companyId AND code = ANY($values) AND NOT deleted',
     customers.map(customer => customer.code),
+  );
+  const repeatedSkus = await findRepeatedValues(
+    scope,
+    'SELECT sku AS value FROM products WHERE company_id = $companyId AND sku = ANY($values) AND NOT deleted',
+    products.map(product => product.sku),
   );
   const repeatedNumbers = await findRepeatedValues(
     scope,
@@ -30,6 +35,9 @@ export async function raiseDuplicateAlerts(
           scope.now,
         ),
       ),
+    ...products
+      .filter(product => !product.deleted && repeatedSkus.has(product.sku))
+      .map(({id, sku, name}) => createAlert('duplicateSku', id, {sku, productName: name}, scope.now)),
     ...documents
       .filter(({number}) => repeatedNumbers.has(number))
       .map(({id, number}) => createAlert('duplicateNumber', id, {number}, scope.now)),
