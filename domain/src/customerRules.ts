@@ -1,20 +1,14 @@
 import * as v from 'valibot';
 import {canCreateRow, canEditField, type AccessContext} from './permissions/masterData.ts';
-import type {Installation} from './schemas/account.ts';
 import type {RequirableCustomerField} from './schemas/config.ts';
 import {customerSchema, type Customer} from './schemas/customer.ts';
 
-const CODE_SEQUENCE_LENGTH = 4;
-
 export type CustomerInput = Omit<Customer, 'id' | 'updatedAt' | 'deleted' | 'externalId'>;
 
-/** It holds the installation's number, so two offline devices never propose the same code. */
-export function getCustomerCodePrefix(installation: Installation): string {
-  return `C${installation.number}-`;
-}
-
-export function formatCustomerCode(installation: Installation, sequence: number): string {
-  return getCustomerCodePrefix(installation) + String(sequence).padStart(CODE_SEQUENCE_LENGTH, '0');
+/** `phone` is free text, such as `600 11 22 33 / 954 111 222`. A number has at least nine digits. */
+export function getFirstPhoneNumber(phone: string): string {
+  const [firstNumber] = /\+?\d(?:\)?[ .-]?\(?\d){8,}/.exec(phone) ?? [phone];
+  return firstNumber.replace(/[^\d+]/g, '');
 }
 
 export function canSetCustomerField(access: AccessContext, field: string, isNew: boolean): boolean {

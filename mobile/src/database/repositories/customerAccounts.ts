@@ -25,16 +25,6 @@ const DOCUMENT_COLUMNS = [
 
 /** Customers' codes, debts and history. CustomerRepository searches the customers themselves. */
 export class CustomerAccountRepository extends Repository {
-  /** Returns the highest number that follows `codePrefix` in a code, those of deleted customers included, or 0. */
-  async getLastCodeSequence(codePrefix: string): Promise<number> {
-    const {sequence} = await this.executor
-      .selectFrom('customers')
-      .select(sql<number>`coalesce(max(CAST(substr(code, ${codePrefix.length + 1}) AS INTEGER)), 0)`.as('sequence'))
-      .where(sql<SqlBool>`code GLOB ${`${codePrefix}[0-9]*`}`)
-      .executeTakeFirstOrThrow();
-    return sequence;
-  }
-
   /** Skips deleted customers. */
   findByCode(code: string): Promise<{name: string} | undefined> {
     return this.executor

@@ -14,6 +14,7 @@ import {PaymentRepository} from './payments.ts';
 import {PendingEffectRepository} from './pendingEffects.ts';
 import {PriceListRepository} from './priceLists.ts';
 import {ProductRepository} from './products.ts';
+import {ProposedCodeRepository} from './proposedCodes.ts';
 import {RecordReviewRepository} from './recordReview.ts';
 import {RecentSaleRepository} from './recentSales.ts';
 import {RecordRepository} from './records.ts';
@@ -43,6 +44,7 @@ const REPOSITORY_CLASSES = {
   pendingEffects: PendingEffectRepository,
   priceLists: PriceListRepository,
   products: ProductRepository,
+  proposedCodes: ProposedCodeRepository,
   recordReview: RecordReviewRepository,
   recentSales: RecentSaleRepository,
   records: RecordRepository,

@@ -32,11 +32,11 @@ export function useProductMoves(productId: string): PagedQuery<MoveSummary> {
   );
 }
 
-/** Without a `productId`, returns a blank product with the company's default tax rate. */
+/** Without a `productId`, returns a blank product. */
 export function useEditedProduct(productId: string | undefined): UseQueryResult<EditedProduct | null> {
-  const {company} = useWorkspace();
-  return useLocalQuery<EditedProduct | null>(['editedProduct', productId], async ({rows}) =>
-    productId ? rows.findById('products', productId) : createBlankProduct(company),
+  const workspace = useWorkspace();
+  return useLocalQuery<EditedProduct | null>(['editedProduct', productId], repositories =>
+    productId ? repositories.rows.findById('products', productId) : createBlankProduct(repositories, workspace),
   );
 }
 

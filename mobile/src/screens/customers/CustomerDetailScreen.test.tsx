@@ -1,5 +1,6 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {createId} from '@trajin/domain';
+import {Linking} from 'react-native';
 import {addCustomer, addProduct, confirmSale} from '../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
 import {addCashCredit, issueInvoice} from '../../../../dev/testing/paymentActions.ts';
@@ -114,4 +115,13 @@ test('directions lead to the delivery address', async () => {
   await userEvent.press(await screen.findByRole('button', {name: 'Directions'}));
 
   expect(deviceState.openedDirections).toEqual([{coordinates: null, address: 'Nave 4, Getafe'}]);
+});
+
+test('Call dials the phone number', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce(true);
+  await renderDetail(await addCustomer(device, {phone: '+34 600 11 22 33'}));
+
+  await userEvent.press(await screen.findByRole('button', {name: 'Call'}));
+
+  expect(openUrl).toHaveBeenCalledWith('tel:+34600112233');
 });

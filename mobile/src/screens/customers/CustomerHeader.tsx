@@ -1,4 +1,4 @@
-import {getDisplayName, type Customer} from '@trajin/domain';
+import {getDisplayName, getFirstPhoneNumber, type Customer} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
@@ -16,13 +16,13 @@ export function CustomerHeader({customer, hasTitle}: {customer: Customer; hasTit
   const {phone} = customer;
   const address = getVisitAddress(customer);
 
-  function callNumber(phoneNumber: string): void {
-    Linking.openURL(`tel:${phoneNumber.replace(/[^\d+]/g, '')}`).catch(() => showMessage(t('detail.cannotCall')));
+  function callFirstNumber(phoneText: string): void {
+    Linking.openURL(`tel:${getFirstPhoneNumber(phoneText)}`).catch(() => showMessage(t('detail.cannotCall')));
   }
 
   const contactActions: IconButtonProps[] = [];
   if (phone !== null) {
-    contactActions.push({icon: 'phone-outline', label: t('detail.call'), onPress: () => callNumber(phone)});
+    contactActions.push({icon: 'phone-outline', label: t('detail.call'), onPress: () => callFirstNumber(phone)});
   }
   if (directionsAction) {
     contactActions.push(directionsAction);

@@ -3,8 +3,6 @@ import {
   createId,
   CUSTOMER_DEFAULTS,
   DomainError,
-  formatCustomerCode,
-  getCustomerCodePrefix,
   listRequiredCustomerFields,
   parseInput,
   type Customer,
@@ -19,11 +17,11 @@ export type EditedCustomer = EditedRow<'customers'>;
 
 /** Returns an unsaved customer with the installation's next free code. */
 export async function createBlankCustomer(
-  {customerAccounts}: Repositories,
+  {proposedCodes}: Repositories,
   installation: Installation,
 ): Promise<EditedCustomer> {
-  const lastSequence = await customerAccounts.getLastCodeSequence(getCustomerCodePrefix(installation));
-  return {...CUSTOMER_DEFAULTS, id: createId(), code: formatCustomerCode(installation, lastSequence + 1), name: ''};
+  const code = await proposedCodes.getNextCode('customers', installation);
+  return {...CUSTOMER_DEFAULTS, id: createId(), code, name: ''};
 }
 
 /** Throws InvalidInputError if a required field is missing, and DomainError `customerCodeInUse`. */

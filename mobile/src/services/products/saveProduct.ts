@@ -1,7 +1,9 @@
-import {createId, DomainError, PRODUCT_DEFAULTS, type Company, type Product} from '@trajin/domain';
+import {createId, DomainError, PRODUCT_DEFAULTS, type Product} from '@trajin/domain';
+import type {Repositories} from '../../database/repositories/index.ts';
 import {runWrite} from '../runWrite.ts';
 import {saveMasterRows, type EditedRow} from '../saveMasterRows.ts';
 import type {ServiceContext} from '../serviceContext.ts';
+import type {Workspace} from '../workspace.ts';
 
 export type EditedProduct = EditedRow<'products'>;
 
@@ -10,8 +12,13 @@ const UNIQUE_FIELDS = [
   {field: 'barcode', errorCode: 'barcodeInUse'},
 ] as const;
 
-export function createBlankProduct({defaultVat}: Company): EditedProduct {
-  return {...PRODUCT_DEFAULTS, id: createId(), sku: '', name: '', basePrice: '', vatRate: defaultVat};
+/** Returns an unsaved product with the installation's next free SKU and the company's default tax rate. */
+export async function createBlankProduct(
+  {proposedCodes}: Repositories,
+  {company, installation}: Workspace,
+): Promise<EditedProduct> {
+  const sku = await proposedCodes.getNextCode('products', installation);
+  return {...PRODUCT_DEFAULTS, id: createId(), sku, name: '', basePrice: '', vatRate: company.defaultVat};
 }
 
 /** Throws DomainError `skuInUse` or `barcodeInUse` if another product on this device has the code. */

@@ -27,6 +27,15 @@ test('prefills the unit and the default tax rate of the company', async () => {
   expect(await saveAndRead(device)).toMatchObject({basePrice: '0.895', unit: 'ud', vatRate: '10'});
 });
 
+test('proposes the next free SKU', async () => {
+  const {device} = await createFakeCompany();
+  await addProduct(device, {sku: 'R1-0007'});
+
+  await renderApp(device, {screen: 'ProductForm'});
+
+  expect(await screen.findByLabelText('SKU')).toHaveDisplayValue('R1-0008');
+});
+
 test('offers the IGIC rates in the Canary Islands', async () => {
   const {device} = await createFakeCompany({territory: 'canaryIslands', defaultVat: '7'});
   await renderApp(device, {screen: 'ProductForm'});
