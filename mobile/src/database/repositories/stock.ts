@@ -1,4 +1,5 @@
 import {getStockLevelId, type StockMove} from '@trajin/domain';
+import {sql} from 'kysely';
 import {insertRows} from '../bulkInsert.ts';
 import {fromThousandths, toSqlList} from '../sqlFragments.ts';
 import {Repository} from './repository.ts';
@@ -24,6 +25,19 @@ export class StockRepository extends Repository {
       .groupBy('productId')
       .execute();
     return new Map(reservations.map(({productId, qtyThousandths}) => [productId, fromThousandths(qtyThousandths)]));
+  }
+
+  /** False while goods have only left the warehouse: none were received, loaded, counted or imported. */
+  async isStocked(warehouseId: string): Promise<boolean> {
+    // A level's primary key starts with its warehouse, so this reads one key range.
+    const idPattern = getStockLevelId({warehouseId, productId: '*'});
+    const {rows} = await sql<{isStocked: number}>`
+      SELECT EXISTS (
+        SELECT 1 FROM stockOperations WHERE warehouseId = ${warehouseId}
+        UNION ALL
+        SELECT 1 FROM currentStock WHERE id GLOB ${idPattern} AND qtyThousandths > 0
+      ) AS isStocked`.execute(this.executor);
+    return rows[0].isStocked === 1;
   }
 
   insertMoves(moves: readonly StockMove[]): Promise<void> {

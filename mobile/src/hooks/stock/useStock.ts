@@ -1,12 +1,23 @@
-import type {UseMutationResult} from '@tanstack/react-query';
+import type {UseMutationResult, UseQueryResult} from '@tanstack/react-query';
 import type {StockAdjustment, StockEntry, StockScope} from '@trajin/domain';
 import type {ProductFilter} from '../../database/repositories/products.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
+import {isStockCounted} from '../../services/stock/productStock.ts';
 import {adjustStock, recordStockEntry} from '../../services/stock/stockOperations.ts';
 import {loadStockSpreadsheet} from '../../services/stock/stockSpreadsheet.ts';
 import {listSuggestedLines, type EntryLine, type Suggestion} from '../../services/stock/suggestedLines.ts';
-import {useServiceMutation, useWorkspace} from '../core/index.ts';
+import {useLocalQuery, useServiceMutation, useWorkspace} from '../core/index.ts';
 import type {SpreadsheetLoader} from '../useSpreadsheetExport.ts';
+
+export function useIsStockCounted(): UseQueryResult<boolean> {
+  const workspace = useWorkspace();
+  const key = ['isStockCounted', workspace.salesWarehouseId, workspace.config.allowNegativeStock];
+  return useLocalQuery(key, repositories => isStockCounted(repositories, workspace));
+}
+
+export function useIsStocked(warehouseId: string): UseQueryResult<boolean> {
+  return useLocalQuery(['isStocked', warehouseId], ({stock}) => stock.isStocked(warehouseId));
+}
 
 export function useRecordStockEntry(): UseMutationResult<void, Error, StockEntry> {
   return useServiceMutation(recordStockEntry);

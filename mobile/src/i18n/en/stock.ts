@@ -12,6 +12,15 @@ export const stock = {
   moreActions: 'More actions',
   adjust: 'Adjust',
   viewDocument: 'View {{number}}',
+  uncounted: {
+    product: 'No stock is recorded. You do not need it to sell.',
+    list: 'You do not need to count stock. To start, press Adjust and choose Set to with what you have now.',
+  },
+  emptyWarehouse: {
+    message: 'A load comes out of the warehouse, which has received no goods yet.',
+    action: 'I have no warehouse',
+    done: 'Only van stock is counted now. You can change this in Sales rules.',
+  },
   export: {vanColumn: 'Van ({{name}})', action: 'Export to Excel', saved: 'Spreadsheet saved to your files.'},
   reasons: {
     load: 'Van load',

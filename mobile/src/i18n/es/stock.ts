@@ -1,5 +1,5 @@
 export const stock = {
-  title: 'Stock',
+  title: 'Existencias',
   product: 'Producto',
   figures: {vanQty: 'Furgoneta', warehouseQty: 'Almacén', reservedQty: 'Reservado'},
   filter: {label: 'Mostrar', all: 'Todos los productos', inVan: 'En la furgoneta'},
@@ -12,6 +12,15 @@ export const stock = {
   moreActions: 'Más acciones',
   adjust: 'Ajustar',
   viewDocument: 'Ver {{number}}',
+  uncounted: {
+    product: 'No hay existencias registradas. No las necesitas para vender.',
+    list: 'No hace falta llevar las existencias. Para empezar, pulsa Ajustar y elige «Dejar en» con lo que tengas ahora.',
+  },
+  emptyWarehouse: {
+    message: 'La carga sale del almacén, que aún no ha recibido mercancía.',
+    action: 'No tengo almacén',
+    done: 'Ahora solo cuenta la furgoneta. Puedes cambiarlo en Reglas de venta.',
+  },
   export: {
     vanColumn: 'Furgoneta ({{name}})',
     action: 'Exportar a Excel',

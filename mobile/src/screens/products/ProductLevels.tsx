@@ -1,8 +1,17 @@
 import {canRunStockOperation, getStockScope, isNegative, isZero, type Product, type StockFigure} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Columns, DetailRow, KeyFigure, Section, SectionHeading, type ButtonProps} from '../../components/index.ts';
+import {
+  Columns,
+  DetailRow,
+  KeyFigure,
+  Section,
+  SectionHeading,
+  Text,
+  type ButtonProps,
+} from '../../components/index.ts';
 import {useSession, useWorkspace} from '../../hooks/core/index.ts';
+import {useIsStockCounted} from '../../hooks/stock/useStock.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
 import type {ProductOverview} from '../../services/products/productOverview.ts';
@@ -16,6 +25,7 @@ export function ProductLevels({overview, vanId}: {overview: ProductOverview; van
   const navigation = useAppNavigation();
   const {isReadOnly} = useSession();
   const workspace = useWorkspace();
+  const {data: isStockCounted} = useIsStockCounted();
   const {product, levels, reservedQty} = overview;
   const scope = getStockScope(workspace, vanId);
   const vanLevel = levels.find(({warehouse}) => warehouse.id === scope.vanId);
@@ -31,21 +41,28 @@ export function ProductLevels({overview, vanId}: {overview: ProductOverview; van
   return (
     <>
       <SectionHeading icon="truck-outline" title={t('title')} action={canAdjust ? adjustAction : undefined} />
-      <Section>
-        <Columns minColumnWidth={MIN_FIGURE_WIDTH}>
-          {vanLevel && <LevelFigure figure="vanQty" product={product} qty={vanLevel.qty} />}
-          {centralLevel && <LevelFigure figure="warehouseQty" product={product} qty={centralLevel.qty} />}
-          <LevelFigure figure="reservedQty" product={product} qty={reservedQty} />
-        </Columns>
-        {otherLevels.map(({warehouse, qty}) => (
-          <DetailRow
-            key={warehouse.id}
-            label={warehouse.name}
-            value={formatUnits(product, qty)}
-            valueColor={isNegative(qty) ? 'error' : undefined}
-          />
-        ))}
-      </Section>
+      {isStockCounted === false && (
+        <Section>
+          <Text color="secondaryText">{t('uncounted.product')}</Text>
+        </Section>
+      )}
+      {isStockCounted && (
+        <Section>
+          <Columns minColumnWidth={MIN_FIGURE_WIDTH}>
+            {vanLevel && <LevelFigure figure="vanQty" product={product} qty={vanLevel.qty} />}
+            {centralLevel && <LevelFigure figure="warehouseQty" product={product} qty={centralLevel.qty} />}
+            <LevelFigure figure="reservedQty" product={product} qty={reservedQty} />
+          </Columns>
+          {otherLevels.map(({warehouse, qty}) => (
+            <DetailRow
+              key={warehouse.id}
+              label={warehouse.name}
+              value={formatUnits(product, qty)}
+              valueColor={isNegative(qty) ? 'error' : undefined}
+            />
+          ))}
+        </Section>
+      )}
     </>
   );
 }

@@ -25,6 +25,16 @@ describe('an empty catalogue', () => {
   });
 });
 
+test('lists no quantity in a company that has sold without recording stock', async () => {
+  const {device} = await createFakeCompany();
+  const {customer, beer} = await addSalesCatalog(device);
+  await confirmSale(device, {customer, product: beer, qty: '3'});
+
+  await renderApp(device, {screen: 'ProductList'});
+
+  expect(await screen.findByRole('button', {name: /Cerveza rubia/})).toHaveTextContent(/CER1$/);
+});
+
 describe('a catalogue', () => {
   let device, catalog;
 

@@ -14,6 +14,7 @@ import {
 } from '../../components/index.ts';
 import {useSession, useWorkspace} from '../../hooks/core/index.ts';
 import {useProductList} from '../../hooks/products/useProducts.ts';
+import {useIsStockCounted} from '../../hooks/stock/useStock.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 import type {ScreenProps} from '../../navigation/types.ts';
 import type {ProductStock} from '../../services/stock/productStock.ts';
@@ -30,6 +31,7 @@ export function ProductListScreen({route, navigation}: ScreenProps<'ProductList'
   const [family, setFamily] = useState<string | null>(null);
   const scope = getStockScope(workspace);
   const query = useProductList({searchText, family, includeInactive: true}, scope);
+  const {data: isStockCounted} = useIsStockCounted();
   const selectedId = route.params?.selectedProductId;
   const canAdd = canCreateRow(workspace, 'products');
   const isCatalogEmpty = !query.isPending && query.rows.length === 0 && searchText === '' && family === null;
@@ -77,7 +79,7 @@ export function ProductListScreen({route, navigation}: ScreenProps<'ProductList'
               renderRow={stock => (
                 <ProductRow
                   stock={stock}
-                  scope={scope}
+                  scope={isStockCounted ? scope : null}
                   isSelected={isTwoPane && stock.product.id === selectedId}
                   onPress={() => openProduct(stock.product.id)}
                 />
@@ -95,7 +97,8 @@ export function ProductListScreen({route, navigation}: ScreenProps<'ProductList'
 
 interface ProductRowProps extends Pick<ListRowProps, 'isSelected' | 'onPress'> {
   stock: ProductStock;
-  scope: StockScope;
+  /** Null hides the quantities. */
+  scope: StockScope | null;
 }
 
 function ProductRow({stock, scope, ...rowProps}: ProductRowProps): ReactNode {
@@ -103,12 +106,13 @@ function ProductRow({stock, scope, ...rowProps}: ProductRowProps): ReactNode {
   const {formatUnitPrice} = useFormat();
   const {listLevelTexts} = useStockTexts();
   const {name, sku, basePrice, active, tracksStock} = stock.product;
+  const levelTexts = scope ? listLevelTexts(stock, scope) : [];
   return (
     <ListRow
       {...rowProps}
       title={name}
       amount={formatUnitPrice(basePrice)}
-      details={tracksStock ? [sku, ...listLevelTexts(stock, scope)] : [sku, t('list.service')]}
+      details={tracksStock ? [sku, ...levelTexts] : [sku, t('list.service')]}
       badge={active ? undefined : {label: t('list.inactive'), tone: 'neutral'}}
     />
   );

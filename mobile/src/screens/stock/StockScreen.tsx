@@ -3,6 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useExportAction} from '../../components/exports/useExportAction.ts';
 import {
+  Notice,
   PagedList,
   Screen,
   SelectRow,
@@ -16,7 +17,7 @@ import {
 import type {ColorName} from '../../constants/colors.ts';
 import {useSession, useWorkspace} from '../../hooks/core/index.ts';
 import {useProductList} from '../../hooks/products/useProducts.ts';
-import {useStockSpreadsheet} from '../../hooks/stock/useStock.ts';
+import {useIsStockCounted, useStockSpreadsheet} from '../../hooks/stock/useStock.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 import type {ScreenProps} from '../../navigation/types.ts';
 import type {ProductStock} from '../../services/stock/productStock.ts';
@@ -43,6 +44,7 @@ export function StockScreen({navigation}: ScreenProps<'Stock'>): ReactNode {
   const filter = {searchText, heldInWarehouseId, includeInactive: true, stockedOnly: true};
   const query = useProductList(filter, scope);
   const columns = useStockColumns(scope);
+  const {data: isStockCounted} = useIsStockCounted();
   const exportAction = useExportAction(useStockSpreadsheet(filter, scope));
 
   function openProduct(productId: string): void {
@@ -91,7 +93,14 @@ export function StockScreen({navigation}: ScreenProps<'Stock'>): ReactNode {
             <TableHeader columns={columns} />
             <PagedList
               query={query}
-              header={isLargeText ? filterRows : undefined}
+              header={
+                <>
+                  {isLargeText && filterRows}
+                  {isStockCounted === false && query.rows.length > 0 && (
+                    <Notice isBanner message={t('uncounted.list')} />
+                  )}
+                </>
+              }
               searchText={heldInWarehouseId === null ? searchText : undefined}
               getKey={({product}) => product.id}
               renderRow={row => (

@@ -11,13 +11,14 @@ import {
 } from '@trajin/domain';
 import type {Repositories} from '../../database/repositories/index.ts';
 import type {ServiceContext} from '../serviceContext.ts';
-import {getWorkspace} from '../workspace.ts';
+import {isStockCounted} from '../stock/productStock.ts';
+import {getWorkspace, type Workspace} from '../workspace.ts';
 
 /** The fields of a document that decide its prices and which stock it draws on. */
 export type SaleScope = Pick<DocumentContent, 'type' | 'customerId'>;
 
 export interface CatalogItem extends PricedProduct {
-  /** Null for a service. */
+  /** Null for a service, and in a company that counts no stock. */
   stockQty: string | null;
 }
 
@@ -50,8 +51,13 @@ export async function loadCatalogItems(
   const {repositories} = context.database;
   const customer = await repositories.rows.findById('customers', customerId);
   const pricedProducts = await attachPrices(repositories, customer, products);
+  const workspace = await getWorkspace(repositories, context.userId);
+  if (!(await isStockCounted(repositories, workspace))) {
+    return pricedProducts.map(item => ({...item, stockQty: null}));
+  }
   const quantities = await getSaleableQuantities(
-    context,
+    repositories,
+    workspace,
     type,
     products.map(product => product.id),
   );
@@ -63,12 +69,11 @@ export async function loadCatalogItems(
 
 /** A sale takes from the user's van. An order can also count on the central warehouse, less what other orders reserve. */
 async function getSaleableQuantities(
-  context: ServiceContext,
+  repositories: Repositories,
+  {salesWarehouseId, centralWarehouseId}: Workspace,
   type: DocumentType,
   productIds: readonly string[],
 ): Promise<Map<string, string>> {
-  const {repositories} = context.database;
-  const {salesWarehouseId, centralWarehouseId} = await getWorkspace(repositories, context.userId);
   const isOrder = type === 'order';
   const warehouseIds = listDistinct([salesWarehouseId, isOrder ? centralWarehouseId : null]);
   const warehouseQuantities = await Promise.all(

@@ -109,6 +109,15 @@ test.each([
   expect(await loadCatalogItems(device.context, {type, customerId: null}, [coffee])).toMatchObject([{stockQty}]);
 });
 
+test.each([
+  [true, null],
+  [false, '0'],
+])('with no stock recorded and allowNegativeStock %s, the stock shown is %s', async (allowNegativeStock, stockQty) => {
+  await setConfig(device, {allowNegativeStock});
+
+  expect(await loadCatalogItems(device.context, editor.state.content, [coffee])).toMatchObject([{stockQty}]);
+});
+
 describe('unsaved work', () => {
   beforeEach(() => editor.addByBarcode('CAF1'));
 

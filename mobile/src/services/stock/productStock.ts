@@ -1,5 +1,6 @@
-import type {Product, StockFigure, StockScope} from '@trajin/domain';
+import {listDistinct, type Product, type StockFigure, type StockScope} from '@trajin/domain';
 import type {Repositories} from '../../database/repositories/index.ts';
+import type {Workspace} from '../workspace.ts';
 
 /** A quantity that is outside the scope is `0`. */
 export interface ProductStock extends Record<StockFigure, string> {
@@ -22,4 +23,14 @@ export async function attachStock(
     warehouseQty: warehouseQuantities?.get(product.id) ?? '0',
     reservedQty: reservedQuantities.get(product.id) ?? '0',
   }));
+}
+
+/** False for a company that sells without recording stock. Its levels are only its sales, negated. */
+export async function isStockCounted(
+  {stock}: Repositories,
+  {config, salesWarehouseId, centralWarehouseId}: Workspace,
+): Promise<boolean> {
+  const warehouseIds = listDistinct([salesWarehouseId, centralWarehouseId]);
+  const areStocked = await Promise.all(warehouseIds.map(id => stock.isStocked(id)));
+  return areStocked.includes(true) || !config.allowNegativeStock;
 }

@@ -3,7 +3,7 @@ import {getVanStock, setConfig} from '../../../../../dev/testing/deviceActions.t
 import {createFakeCompany} from '../../../../../dev/testing/fakeCompany.ts';
 import {pressButton, renderApp, setViewport} from '../../../../../dev/testing/renderApp.tsx';
 import {addSalesCatalog} from '../../../../../dev/testing/salesCatalog.ts';
-import {enterStock} from '../../../../../dev/testing/stockActions.ts';
+import {enterStock, getStockLevels} from '../../../../../dev/testing/stockActions.ts';
 
 let device, catalog;
 
@@ -85,4 +85,15 @@ test('says so when there is nothing to deliver', async () => {
   await pressButton('Today’s deliveries');
 
   expect(await screen.findByText('There is nothing to deliver today.')).toBeOnTheScreen();
+});
+
+test('an admin who has no warehouse loads the van without making the warehouse negative', async () => {
+  await startLoadOfBeer('5');
+
+  await pressButton('I have no warehouse');
+  await screen.findByText(/^Only van stock is counted/);
+  await pressButton('Confirm load');
+
+  await screen.findByText('1 product loaded');
+  expect(await getStockLevels(device, catalog.beer)).toEqual({van: '5', central: '0'});
 });

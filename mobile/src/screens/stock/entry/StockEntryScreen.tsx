@@ -28,6 +28,7 @@ import {FailureDialog} from '../../editor/dialogs/FailureDialog.tsx';
 import {PaneTabs, type Pane} from '../../editor/PaneTabs.tsx';
 import {UnavailableOperation} from '../StockActions.tsx';
 import {WarehouseRow} from '../WarehouseRow.tsx';
+import {EmptyWarehouseNotice} from './EmptyWarehouseNotice.tsx';
 import {EntryCatalog} from './EntryCatalog.tsx';
 import {EntryRow} from './EntryRow.tsx';
 import {QuantityDialog} from './QuantityDialog.tsx';
@@ -59,12 +60,8 @@ function EntryForm({route, navigation, warehouses}: ScreenProps<'StockEntry'> & 
     .filter(({qty}) => isPositive(qty))
     .map(({product, qty}) => ({productId: product.id, qty}));
   const entry = {kind, warehouseId: warehouse.id, lines};
-  const rowProps = {
-    entryLines,
-    scope,
-    sourceWarehouseId: getSourceWarehouseId(entry, workspace),
-    onEdit: setEditedProduct,
-  };
+  const sourceWarehouseId = getSourceWarehouseId(entry, workspace);
+  const rowProps = {entryLines, scope, sourceWarehouseId, onEdit: setEditedProduct};
   return (
     <>
       <WarehouseRow warehouse={warehouse} choices={warehouses} onChange={id => navigation.setParams({vanId: id})} />
@@ -74,6 +71,7 @@ function EntryForm({route, navigation, warehouses}: ScreenProps<'StockEntry'> & 
         singlePane={pane === 'catalog' ? 'left' : 'right'}
         left={
           <EntryCatalog {...rowProps} heldInWarehouseId={kind === 'unload' ? warehouse.id : null}>
+            {kind === 'load' && sourceWarehouseId !== null && <EmptyWarehouseNotice warehouseId={sourceWarehouseId} />}
             {kind !== 'receive' && (
               <SuggestionButtons
                 kind={kind}
