@@ -32,12 +32,12 @@ export function useSubmissionStatus(): UseQueryResult<CurrentSubmissionStatus> {
   });
 }
 
-/** False for a seller, and until the server has answered. */
-export function useIsCertificateExpiring(): boolean {
+/** Null without a certificate, for a seller, and until the server has answered. */
+export function useCertificateValidity(): CertificateValidity | null {
   const {user, company} = useWorkspace();
   const isOffline = useIsOffline();
   const enabled = user.role === 'admin' && company.verifactu && !isOffline;
-  return useServerQuery(STATUS_KEY, fetchCurrentStatus, {enabled}).data?.certificateValidity === 'expiringSoon';
+  return useServerQuery(STATUS_KEY, fetchCurrentStatus, {enabled}).data?.certificateValidity ?? null;
 }
 
 export function useRetrySubmission(): UseMutationResult<void, Error, void> {

@@ -35,6 +35,14 @@ describe('without a route', () => {
     expect(await screen.findByText('Connect your ERP')).toBeVisible();
   });
 
+  test('the first steps lead to the certificate that VERI*FACTU needs', async () => {
+    await renderApp(device);
+
+    await pressButton(/Upload your digital certificate/);
+
+    expect(await screen.findByRole('heading', {name: 'VERI*FACTU'})).toBeVisible();
+  });
+
   test('the first steps end with the first sale', async () => {
     await issueInvoice(device, null, '10.00');
     await renderApp(device);

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/index.ts';
 import {useChainWarnings, useInvoicesToCorrect} from '../../hooks/verifactu/useRecords.ts';
-import {useIsCertificateExpiring} from '../../hooks/verifactu/useSubmission.ts';
+import {useCertificateValidity} from '../../hooks/verifactu/useSubmission.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
 
 /** Banners for rejected invoices, an expiring certificate and this device's chain. It draws nothing when all is well. */
@@ -11,7 +11,7 @@ export function RecordWarnings(): ReactNode {
   const navigation = useAppNavigation();
   const {data: chainWarnings = []} = useChainWarnings();
   const {data: invoices = []} = useInvoicesToCorrect();
-  const isCertificateExpiring = useIsCertificateExpiring();
+  const isCertificateExpiring = useCertificateValidity() === 'expiringSoon';
   const rejectedInvoices = invoices.filter(({problem}) => problem.record.submitStatus === 'rejected');
 
   function openRejectedInvoices(): void {
