@@ -1,3 +1,4 @@
+import {VIEWPORTS} from '../dev/testing/viewports.ts';
 import type {BrowserApp} from './support/browserApp.ts';
 import {expect, test} from './support/fixtures.ts';
 import {
@@ -142,5 +143,20 @@ test.describe('in a new company with Bar Ejemplo and P1', () => {
     await expect(app.page.getByRole('dialog')).toHaveText(/Not enough stock.*P1.*Needs 3 ud.*2 ud in stock/);
     await app.syncNow();
     expect(await queryDatabase(DOCUMENTS_QUERY, [company.id])).toEqual([]);
+  });
+
+  test('acceptance 11: the totals stay fully visible in dark mode with the largest text', async ({app, page}) => {
+    await enterOrder(app);
+
+    await page.emulateMedia({colorScheme: 'dark'});
+    await app.setTextScale(3.571);
+
+    await expect(app.getByLabel('Total: €32.67')).toHaveCSS('font-size', '34px');
+    for (const viewport of [VIEWPORTS.tablet, VIEWPORTS.phone]) {
+      await page.setViewportSize(viewport);
+      for (const label of ['Net: €27.00', 'VAT: €5.67', 'Total: €32.67']) {
+        await expect(app.getByLabel(label)).toBeInViewport({ratio: 1});
+      }
+    }
   });
 });

@@ -4,7 +4,7 @@ import {drawSignature} from './support/drawSignature.ts';
 import {expect, test} from './support/editorFixtures.ts';
 
 for (const viewportName of ['phone', 'tablet'] as const) {
-  test(`acceptance 11: the totals stay fully visible in dark mode with the largest text on a ${viewportName}`, async ({
+  test(`the tallest totals stay fully visible in dark mode with the largest text on a ${viewportName}`, async ({
     app,
     page,
     device,

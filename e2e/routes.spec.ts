@@ -30,9 +30,9 @@ test('acceptance 10: Today lists the 3 stops of the assigned route in order, and
   app,
   company,
 }) => {
-  await enterCustomer(app, 'Bar Centro', '12345678Z');
-  await enterCustomer(app, 'Café Sur', 'B87654323');
-  await enterCustomer(app, 'Mesón Norte', '00000001R');
+  await enterCustomer(app, 'Bar Centro');
+  await enterCustomer(app, 'Café Sur');
+  await enterCustomer(app, 'Mesón Norte');
   await enterRouteForToday(app, company.admin.name, ['Mesón Norte', 'Bar Centro', 'Café Sur']);
 
   await openTab(app, 'Today');

@@ -22,7 +22,7 @@ async function saveForm(app: BrowserApp): Promise<void> {
   await app.getButton('Save').waitFor({state: 'hidden'});
 }
 
-export async function enterCustomer(app: BrowserApp, name: string, taxId: string): Promise<void> {
+export async function enterCustomer(app: BrowserApp, name: string, taxId = ''): Promise<void> {
   await openTab(app, 'Customers');
   await app.getButton('Add customer').click();
   await app.getField('Legal name').fill(name);
