@@ -11,12 +11,14 @@ export interface CustomerPickerProps {
   onDismiss(): void;
   /** A row above the results that stands for no customer, such as "All customers". */
   firstRow?: ListRowProps;
+  /** Adds a row above the results for creating a customer. */
+  onAdd?(): void;
   /** Draws a checkbox on each row, for a caller that keeps the picker open to choose several customers. */
   selectedIds?: readonly string[];
 }
 
-export function CustomerPicker({firstRow, selectedIds, ...dialogProps}: CustomerPickerProps): ReactNode {
-  const {t} = useTranslation('editor');
+export function CustomerPicker({firstRow, onAdd, selectedIds, ...dialogProps}: CustomerPickerProps): ReactNode {
+  const {t} = useTranslation(['editor', 'customers']);
   const [searchText, setSearchText] = useState('');
   const query = useCustomerSearch({searchText});
   return (
@@ -34,8 +36,17 @@ export function CustomerPicker({firstRow, selectedIds, ...dialogProps}: Customer
         details: [customer.code, customer.tradeName && customer.name, customer.taxId],
       })}
       hasDoneButton={selectedIds !== undefined}
-      header={firstRow && <ListRow {...firstRow} />}
-      empty={{icon: 'account-outline', title: t('pickers.noCustomers'), message: t('pickers.noCustomersHint')}}
+      header={
+        <>
+          {onAdd && <ListRow icon="account-plus-outline" title={t('customers:form.newTitle')} onPress={onAdd} />}
+          {firstRow && <ListRow {...firstRow} />}
+        </>
+      }
+      empty={{
+        icon: 'account-outline',
+        title: t('pickers.noCustomers'),
+        message: onAdd ? undefined : t('pickers.noCustomersHint'),
+      }}
     />
   );
 }

@@ -30,6 +30,7 @@ export const customers = {
     appliesSurcharge: 'Equivalence surcharge',
     invoicingMode: 'Invoicing',
   },
+  invoiceDataMissing: 'An invoice needs the customer’s tax ID and address.',
   invoicingModes: {perDelivery: 'Each delivery', monthly: 'Monthly'},
   form: {
     newTitle: 'New customer',

@@ -145,6 +145,8 @@ export const sync = {
     epochChanged: 'The server was restored from a backup. Sync again.',
     editConflict: 'This was changed somewhere else first, so your edit was not applied.',
     duplicateId: 'The server already holds a different version of this change. Tell an administrator.',
+    unexpected: 'The server could not store this change. It stays on this device; tell an administrator.',
+    payloadTooLarge: 'This is too large to send to the server.',
     requestRefused: 'The server refused this request.',
   },
 };

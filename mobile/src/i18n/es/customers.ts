@@ -30,6 +30,7 @@ export const customers = {
     appliesSurcharge: 'Recargo de equivalencia',
     invoicingMode: 'Facturación',
   },
+  invoiceDataMissing: 'Una factura necesita el NIF y la dirección del cliente.',
   invoicingModes: {perDelivery: 'Por entrega', monthly: 'Mensual'},
   form: {
     newTitle: 'Nuevo cliente',

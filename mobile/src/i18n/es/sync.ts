@@ -145,6 +145,8 @@ export const sync = {
     epochChanged: 'El servidor se ha restaurado desde una copia de seguridad. Vuelve a sincronizar.',
     editConflict: 'Se cambió antes desde otro sitio, así que tu cambio no se ha aplicado.',
     duplicateId: 'El servidor ya tiene otra versión de este cambio. Avisa a un administrador.',
+    unexpected: 'El servidor no ha podido guardar este cambio. Sigue en este dispositivo; avisa a un administrador.',
+    payloadTooLarge: 'Es demasiado grande para enviarlo al servidor.',
     requestRefused: 'El servidor ha rechazado la petición.',
   },
 };

@@ -38,6 +38,19 @@ test('asks for the customer of a new order', async () => {
   expect(await screen.findByRole('button', {name: 'Customer: Bar Ejemplo'})).toBeOnTheScreen();
 });
 
+test('gives the open document to a customer who is added from the picker', async () => {
+  await renderEditor();
+  await fireEvent.changeText(await screen.findByLabelText('Café molido'), '1');
+  await pressButton('Customer: Bar Ejemplo');
+
+  await pressButton(/New customer/);
+  await fireEvent.changeText(await screen.findByLabelText('Legal name'), 'Bar Nuevo');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', {name: 'Customer: Bar Nuevo'})).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total: €12.10')).toBeOnTheScreen();
+});
+
 test('shows open invoices and uninvoiced deliveries as owed', async () => {
   await confirmSale(device, {customer, product: coffee});
   await confirmSale(device, {type: 'deliveryNote', customer, product: coffee});

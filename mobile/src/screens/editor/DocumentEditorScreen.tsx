@@ -1,6 +1,6 @@
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {QueryState, Screen} from '../../components/index.ts';
+import {QueryState, Screen, useSnackbar} from '../../components/index.ts';
 import {useSession} from '../../hooks/core/index.ts';
 import {EditorContext, useEditor, useEditorState, useOpenEditor} from '../../hooks/editor/useEditor.ts';
 import type {ScreenProps} from '../../navigation/types.ts';
@@ -11,7 +11,7 @@ import {useDeleteDraft, useLeaveGuard} from './useEditorExits.ts';
 
 export function DocumentEditorScreen({route}: ScreenProps<'DocumentEditor'>): ReactNode {
   const {t} = useTranslation('editor');
-  const {isWalkIn = false, ...target} = route.params;
+  const {isWalkIn = false, addedCustomerId, ...target} = route.params;
   const query = useOpenEditor(target);
   if (!query.data) {
     return (
@@ -22,15 +22,21 @@ export function DocumentEditorScreen({route}: ScreenProps<'DocumentEditor'>): Re
   }
   return (
     <EditorContext value={query.data}>
-      <OpenEditor asksForCustomer={!isWalkIn && !target.draftId} />
+      <OpenEditor asksForCustomer={!isWalkIn && !target.draftId} addedCustomerId={addedCustomerId} />
     </EditorContext>
   );
 }
 
-function OpenEditor({asksForCustomer}: {asksForCustomer: boolean}): ReactNode {
+interface OpenEditorProps {
+  asksForCustomer: boolean;
+  addedCustomerId: string | undefined;
+}
+
+function OpenEditor({asksForCustomer, addedCustomerId}: OpenEditorProps): ReactNode {
   const {t} = useTranslation('editor');
   const editor = useEditor();
   const {isReadOnly} = useSession();
+  const {showError} = useSnackbar();
   const {type, invoiceType, hasDraft} = useEditorState(state => ({
     type: state.content.type,
     invoiceType: state.content.invoiceType,
@@ -42,6 +48,11 @@ function OpenEditor({asksForCustomer}: {asksForCustomer: boolean}): ReactNode {
   );
   const deleteDraft = useDeleteDraft();
   useLeaveGuard();
+  useEffect(() => {
+    if (addedCustomerId) {
+      editor.setCustomer(addedCustomerId).catch(showError);
+    }
+  }, [addedCustomerId, editor, showError]);
 
   return (
     <Screen

@@ -47,7 +47,9 @@ function CustomerForm({initialCustomer, isNew}: {initialCustomer: EditedCustomer
 
   const form = useCustomerForm(customer, isNew, async input => {
     await saveMutation.mutateAsync({...customer, ...input});
-    if (!isNew || getPreviousScreen() !== 'CustomerList') {
+    if (isNew && getPreviousScreen() === 'DocumentEditor') {
+      navigation.popTo('DocumentEditor', {addedCustomerId: customer.id}, {merge: true});
+    } else if (!isNew || getPreviousScreen() !== 'CustomerList') {
       navigation.goBack();
     } else if (isTwoPane) {
       navigation.popTo('CustomerList', {selectedCustomerId: customer.id});

@@ -10,7 +10,7 @@ import {useOpenDialog} from '../dialogs/dialogRequest.ts';
 
 /** The warnings that do not depend on the lines. */
 export function DocumentNotices(): ReactNode {
-  const {t} = useTranslation('editor');
+  const {t} = useTranslation(['editor', 'customers']);
   const {environment} = useWorkspace().installation;
   const openDialog = useOpenDialog();
   const chainWarnings = useChainWarnings();
@@ -18,13 +18,17 @@ export function DocumentNotices(): ReactNode {
   const customer = useEditorState(state => state.data.customer);
   const hasAutosaveFailed = useEditorState(state => state.hasAutosaveFailed);
   const recipientProblems = listRecipientProblems(kind, customer, environment);
+  const recipientMessage =
+    customer?.taxId === null && customer.address === null
+      ? t('customers:invoiceDataMissing')
+      : recipientProblems.map(problem => translateErrorCode(problem.code)).join(' ');
   return (
     <>
       {recipientProblems.length > 0 && (
         <Notice
           isBanner
           tone={recipientProblems.some(problem => problem.isBlocking) ? 'error' : 'warning'}
-          message={recipientProblems.map(problem => translateErrorCode(problem.code)).join(' ')}
+          message={recipientMessage}
           action={{label: t('recipient.fix'), onPress: () => openDialog({name: 'recipient'})}}
         />
       )}
