@@ -1,23 +1,38 @@
 import Big from 'big.js';
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
 
+const MAX_COMMON_PREFIX_LENGTH = 3;
+
+type SearchedTable = 'customers' | 'products' | 'documents';
+
 /** The right side of `IN` for any number of values, bound as one parameter. */
 export function toSqlList(values: readonly string[]): RawBuilder<string> {
   return sql<string>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 
-/** True for rows with a word that starts with each word of `searchText`, in any order and ignoring accents. */
-export function matchSearchText(
-  table: 'customers' | 'products' | 'documents',
-  searchText: string,
-): RawBuilder<SqlBool> {
+/** Selects the rowids that matchSearchText accepts. Returns null if `searchText` has no word. */
+export function selectSearchMatches(table: SearchedTable, searchText: string): RawBuilder<unknown> | null {
   const words = searchText.normalize('NFC').match(/[\p{L}\p{N}]+/gu);
-  if (!words) {
+  const index = sql.table(`${table}Search`);
+  return words && sql`SELECT rowid FROM ${index} WHERE ${index} MATCH ${words.map(word => `"${word}"*`).join(' ')}`;
+}
+
+/**
+ * True for rows with a word that starts with each word of `searchText`, in any order and ignoring accents.
+ * SQLite reads and sorts every match, unless `hasManyMatches`: then it scans the sort index and stops at a full page.
+ */
+export function matchSearchText(
+  table: SearchedTable,
+  searchText: string,
+  hasManyMatches = searchText.length <= MAX_COMMON_PREFIX_LENGTH,
+): RawBuilder<SqlBool> {
+  const matches = selectSearchMatches(table, searchText);
+  if (!matches) {
     return sql<SqlBool>`1`;
   }
-  const index = sql.table(`${table}Search`);
-  const query = words.map(word => `"${word}"*`).join(' ');
-  return sql<SqlBool>`${sql.table(table)}.rowid IN (SELECT rowid FROM ${index} WHERE ${index} MATCH ${query})`;
+  const isMatch = sql<SqlBool>`${sql.table(table)}.rowid IN (${matches})`;
+  // The unary plus keeps the query planner from starting at the matches.
+  return hasManyMatches ? sql<SqlBool>`+(${isMatch})` : isMatch;
 }
 
 /** Amounts are text with exactly two decimals, so removing the point gives exact cents. */

@@ -16,8 +16,9 @@ export const LEDGER_STATEMENTS = [
      openTotal TEXT NOT NULL, allocatedTotal TEXT NOT NULL, paidTotal TEXT NOT NULL, salesTotal TEXT NOT NULL,
      consumedQuantities TEXT NOT NULL, serverState TEXT
    )`,
-  // The last three columns let sales reports read the index alone.
-  'CREATE INDEX documentStatesByDate ON documentStates (date, confirmedAt, userId, customerId, salesTotal)',
+  // id keeps documents of one instant in creation order. type and status let a filter skip rows without reading them.
+  'CREATE INDEX documentStatesByDate ON documentStates (date, confirmedAt, id, type, status)',
+  'CREATE INDEX salesByDate ON documentStates (date, userId, customerId, salesTotal)',
   'CREATE INDEX documentStatesByCustomer ON documentStates (customerId, date, confirmedAt)',
   'CREATE INDEX openDocumentStates ON documentStates (type, date, confirmedAt) WHERE isOpen = 1',
   'CREATE INDEX openDocumentStatesByCustomer ON documentStates (customerId) WHERE isOpen = 1',
@@ -33,9 +34,10 @@ export const LEDGER_STATEMENTS = [
      FROM stockLevels`,
   `CREATE TABLE stockMoves (
      warehouseId TEXT NOT NULL, productId TEXT NOT NULL, qty TEXT NOT NULL, reason TEXT NOT NULL, docId TEXT,
-     operationId TEXT, at TEXT NOT NULL
+     operationId TEXT, at TEXT NOT NULL, utcDate TEXT AS (substr(at, 1, 10))
    )`,
-  'CREATE INDEX stockMovesByProduct ON stockMoves (productId, at)',
+  // With productId first, nearly every move of a pulled page would rewrite a different page of the index.
+  'CREATE INDEX stockMovesByDay ON stockMoves (utcDate, productId)',
   'CREATE TABLE reservations (documentId TEXT NOT NULL, productId TEXT NOT NULL, qtyThousandths INTEGER NOT NULL)',
   'CREATE INDEX reservationsByDocument ON reservations (documentId)',
   'CREATE INDEX reservationsByProduct ON reservations (productId, qtyThousandths)',

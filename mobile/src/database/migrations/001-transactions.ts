@@ -16,6 +16,7 @@ export const TRANSACTION_STATEMENTS = [
      addedSalesTotal TEXT NOT NULL, recipient TEXT, issuer TEXT NOT NULL, sources TEXT NOT NULL,
      taxGroups TEXT NOT NULL, notes TEXT, signature TEXT, lines TEXT NOT NULL
    )`,
+  'CREATE INDEX documentsByDate ON documents (date, confirmedAt)',
   createRefusalTrigger('documentsRefuseUpdate', 'UPDATE', 'documents'),
   createRefusalTrigger('documentsRefuseDelete', 'DELETE', 'documents'),
   `CREATE TABLE documentLinks (
@@ -48,7 +49,8 @@ export const TRANSACTION_STATEMENTS = [
      ${EVENT_COLUMNS}, kind TEXT NOT NULL, customerId TEXT, amount TEXT NOT NULL, changeAmount TEXT NOT NULL,
      method TEXT, reversedPaymentId TEXT, externalId TEXT, allocations TEXT NOT NULL
    )`,
-  'CREATE INDEX paymentsByDate ON payments (date, at, userId, amount)',
+  'CREATE INDEX paymentsByDate ON payments (date, at)',
+  'CREATE INDEX paymentAmountsByDate ON payments (date, userId, method, amount)',
   'CREATE INDEX paymentsByCustomer ON payments (customerId, date, at)',
   'CREATE INDEX paymentsByUser ON payments (userId, id)',
   'CREATE INDEX reversalsByPayment ON payments (reversedPaymentId) WHERE reversedPaymentId IS NOT NULL',

@@ -1,10 +1,10 @@
 import {calculateDocumentTotals, getLocalDate, type DocumentFilter, type DocumentSummary} from '@trajin/domain';
 import {sql, type SelectQueryBuilder, type SqlBool} from 'kysely';
-import {matchSearchText} from '../sqlFragments.ts';
+import {matchSearchText, selectSearchMatches} from '../sqlFragments.ts';
 import type {PageRequest, Tables} from '../tables.ts';
 import {Repository} from './repository.ts';
 
-const MAX_SORTED_MATCH_COUNT = 2000;
+const MAX_SORTED_MATCH_COUNT = 500;
 
 export class DocumentListRepository extends Repository {
   /** Returns confirmed documents, newest first. */
@@ -13,10 +13,11 @@ export class DocumentListRepository extends Repository {
     if (status === 'draft') {
       return [];
     }
-    // SQLite would read and sort every match. The unary plus makes it scan by date and stop at a full page instead.
-    const isMatch = matchSearchText('documents', searchText);
-    const shouldScan = searchText !== '' && (await this.hasManyMatches(searchText));
-    let query = this.selectSummaries().where(shouldScan ? sql<SqlBool>`+(${isMatch})` : isMatch);
+    const hasManyMatches = await this.hasManyMatches(searchText);
+    // The index documentsByDate holds the rowids that a search returns, so scanning it reads no row that fails.
+    let query = this.selectSummaries(hasManyMatches ? 'documents' : 'documentStates').where(
+      matchSearchText('documents', searchText, hasManyMatches),
+    );
     if (status) {
       // A literal lets SQLite use the partial index openDocumentStates.
       query = status === 'open' ? query.where(sql<boolean>`isOpen = 1`) : query.where('status', '=', status);
@@ -75,24 +76,24 @@ export class DocumentListRepository extends Repository {
   }
 
   private async hasManyMatches(searchText: string): Promise<boolean> {
-    const match = await this.executor
-      .selectFrom('documents')
-      .select('id')
-      .where(matchSearchText('documents', searchText))
-      .offset(MAX_SORTED_MATCH_COUNT)
-      .limit(1)
-      .executeTakeFirst();
-    return match !== undefined;
+    const matches = selectSearchMatches('documents', searchText);
+    if (!matches) {
+      return false;
+    }
+    const {rows} = await sql`${matches} LIMIT 1 OFFSET ${MAX_SORTED_MATCH_COUNT}`.execute(this.executor);
+    return rows.length > 0;
   }
 
-  private selectSummaries(): SelectQueryBuilder<Tables, 'documentStates' | 'documents', DocumentSummary> {
+  private selectSummaries(
+    sortedTable: 'documents' | 'documentStates' = 'documentStates',
+  ): SelectQueryBuilder<Tables, 'documentStates' | 'documents', DocumentSummary> {
     return this.executor
       .selectFrom('documentStates')
       .innerJoin('documents', 'documents.id', 'documentStates.id')
       .select(['documents.id', 'documents.type', 'documents.date', 'invoiceType', 'number', 'dueDate', 'grossTotal'])
       .select(['status', 'isOpen', 'consumedQuantities'])
       .select(sql<string | null>`coalesce(recipient ->> 'tradeName', recipient ->> 'name')`.as('customerName'))
-      .orderBy('documentStates.date', 'desc')
-      .orderBy('documentStates.confirmedAt', 'desc');
+      .orderBy(`${sortedTable}.date`, 'desc')
+      .orderBy(`${sortedTable}.confirmedAt`, 'desc');
   }
 }
