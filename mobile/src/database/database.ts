@@ -9,6 +9,10 @@ export const CONNECTION_PRAGMAS = [
   'PRAGMA journal_mode = WAL',
   // A printed invoice must survive a power loss.
   'PRAGMA synchronous = FULL',
+  // On iOS, fsync alone leaves the data in the cache of the storage device.
+  'PRAGMA fullfsync = ON',
+  // Android 12 and earlier give SQLite no temporary directory, so a large insert or sort would fail with an I/O error.
+  'PRAGMA temp_store = MEMORY',
   // 16 MB. With the default of 2 MB, a large company's indexes are read again for every screen.
   'PRAGMA cache_size = -16000',
 ];
