@@ -9,7 +9,9 @@ import {CHANGE_STEPS, FIRST_PULL_STEPS, type PullStep} from './steps.ts';
 import {serializeRowSets, type WireRow} from './wireRows.ts';
 
 // Even without compression, a 1 Mbit/s link carries this within the device's 15 s timeout.
-const PAGE_CHARACTER_BUDGET = 1_200_000;
+const MAX_PAGE_CHARACTERS = 1_200_000;
+// A page of this size takes no further chunk. A device cannot confirm a sale while it stores a page.
+const FULL_PAGE_CHARACTERS = 300_000;
 
 interface SyncPosition extends Pick<PullResponse, 'lastItem'> {
   epoch: string;
@@ -84,10 +86,13 @@ async function readPage(context: PassContext, startPass: Pass, steps: PullStep[]
   const pass = {...startPass};
   let characterCount = 0;
   while (pass.stepIndex < steps.length) {
+    if (characterCount >= FULL_PAGE_CHARACTERS) {
+      return {rows, nextPass: pass};
+    }
     const step = steps[pass.stepIndex];
     const groups = changedSteps.includes(step) ? await readChunk(context, pass, step) : [];
     for (const group of groups) {
-      if (characterCount >= PAGE_CHARACTER_BUDGET) {
+      if (characterCount >= MAX_PAGE_CHARACTERS) {
         return {rows, nextPass: pass};
       }
       rows.push(...group);
