@@ -16,6 +16,9 @@ import type {StoredRow} from '../database/models/syncedModels.ts';
 export type RowLoader = (table: SyncedTable, ids: string[]) => Promise<StoredRow<SyncedTable>[]>;
 export type ChangedRows = {[Table in SyncedTable]?: StoredRow<Table>[]};
 
+/** By ID. A null value records that the row does not exist. */
+type LoadedRows = Map<string, StoredRow<SyncedTable> | null>;
+
 export class UnloadedRowError extends Error {}
 
 /**
@@ -27,8 +30,7 @@ export class WorkingSet {
   readonly version: number;
   readonly now: Date;
   private readonly loadRows: RowLoader;
-  /** A null value records that the row does not exist. */
-  private readonly rowsByKey = new Map<string, StoredRow<SyncedTable> | null>();
+  private readonly rowsByTable: {[Table in SyncedTable]?: LoadedRows} = {};
   private readonly changedIdsByTable = new Map<SyncedTable, Set<string>>();
 
   constructor(loadRows: RowLoader, {version, now}: {version: number; now: Date}) {
@@ -38,17 +40,17 @@ export class WorkingSet {
   }
 
   async loadKeys(keys: readonly RowKey[]): Promise<void> {
-    const newKeys = keys.filter(({table, id}) => !this.rowsByKey.has(`${table}/${id}`));
+    const newKeys = keys.filter(({table, id}) => !this.getLoadedRows(table).has(id));
     for (const [table, tableKeys] of groupByKey(newKeys, key => key.table)) {
       const ids = listDistinct(tableKeys.map(key => key.id));
       const rows = await this.loadRows(table, ids);
-      ids.forEach(id => this.rowsByKey.set(`${table}/${id}`, null));
-      rows.forEach(row => this.rowsByKey.set(`${table}/${row.id}`, row));
+      ids.forEach(id => this.getLoadedRows(table).set(id, null));
+      rows.forEach(row => this.getLoadedRows(table).set(row.id, row));
     }
   }
 
   findRow<Table extends SyncedTable>(table: Table, id: string): StoredRow<Table> | null {
-    const row = this.rowsByKey.get(`${table}/${id}`);
+    const row = this.getLoadedRows(table).get(id);
     if (row === undefined) {
       throw new UnloadedRowError(`${table}/${id} was read before loadKeys loaded it`);
     }
@@ -73,7 +75,7 @@ export class WorkingSet {
     row: SyncedRows[Table],
     writerInstallationId: string | null = null,
   ): void {
-    this.rowsByKey.set(`${table}/${row.id}`, {...row, version: this.version, writerInstallationId});
+    this.getLoadedRows(table).set(row.id, {...row, version: this.version, writerInstallationId});
     this.changedIdsByTable.set(table, (this.changedIdsByTable.get(table) ?? new Set<string>()).add(row.id));
   }
 
@@ -85,5 +87,9 @@ export class WorkingSet {
     return Object.fromEntries(
       [...this.changedIdsByTable].map(([table, ids]) => [table, [...ids].map(id => this.getRow(table, id))]),
     );
+  }
+
+  private getLoadedRows(table: SyncedTable): LoadedRows {
+    return (this.rowsByTable[table] ??= new Map());
   }
 }
