@@ -7,6 +7,12 @@ export function createSecurityHeaders(redirectUris: string[]): RequestHandler {
   return helmet({
     // A client that opens the sign-in pages in a window must be able to see that window close.
     crossOriginOpenerPolicy: false,
+    // These concern obsolete browsers and plug-ins, or pages with scripts or external links. Every sync would carry them.
+    originAgentCluster: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
