@@ -46,7 +46,8 @@ export function calculateDocumentTotals(lines: readonly (LinePrice & LineTaxes)[
 }
 
 export function calculateDocumentAmounts(lines: readonly DraftLine[]): DocumentAmounts {
-  return {...calculateDocumentTotals(lines), lines: lines.map(line => ({...line, lineNet: calculateLineNet(line)}))};
+  const netLines = lines.map(line => ({...line, lineNet: calculateLineNet(line)}));
+  return {...sumTaxGroups(calculateTaxGroups(netLines, line => line.lineNet)), lines: netLines};
 }
 
 export function calculateTaxGroups<Line extends LineTaxes>(
