@@ -27,6 +27,20 @@ test.each(['cp858', 'windows1252'])('R16: prints the exact name and amount on 58
   expect(lines).toContain('Total                    32,67 €');
 });
 
+test('puts the figures of a row with a long description on their own line', () => {
+  const row = {
+    description: 'Aceite de oliva virgen extra',
+    details: [],
+    figures: ['-1 ud'],
+    figureSummary: 'Contado 11 de 12',
+  };
+  const table = {descriptionTitle: 'Recuento', figureTitles: ['Diferencia'], rows: [row]};
+
+  const {lines} = decodeReceipt(encodeReceipt({...buildPrintout(INVOICE), table}, NARROW_FORMAT));
+
+  expect(lines).toContain(' Contado 11 de 12          -1 ud');
+});
+
 test('R16: prints a decodable QR on 58 mm paper', () => {
   expect(printDocument(INVOICE).qrCodes).toMatchObject([
     {

@@ -84,10 +84,11 @@ function writeRow(writer: ReceiptWriter, {heading, description, details, figures
     writer.writeText(heading, {isBold: true});
   }
   const lastFigure = figures[figures.length - 1];
-  if (details.length === 0) {
-    writer.writePair(`${description} ${figureSummary}`, lastFigure);
+  const title = details.length === 0 ? description : `${description} (${details.join(', ')})`;
+  if (`${title} ${figureSummary} ${lastFigure}`.length <= writer.columnCount) {
+    writer.writePair(`${title} ${figureSummary}`, lastFigure);
   } else {
-    writer.writeText(`${description} (${details.join(', ')})`);
+    writer.writeText(title);
     writer.writePair(figureSummary, lastFigure, {indent: 1});
   }
 }
