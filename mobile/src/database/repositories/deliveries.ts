@@ -18,15 +18,18 @@ export type DueDelivery = Pick<SalesDocument, 'id' | 'number' | 'date' | 'delive
   Pick<DocumentState, 'openTotal'> & {customerName: string};
 
 /** An order without a delivery date is due from the day after it was taken. */
+function getDueCondition(date: string): RawBuilder<unknown> {
+  return sql`state.type = 'order' AND isOpen = 1 AND coalesce(deliveryDate <= ${date}, state.date < ${date})`;
+}
+
 function selectDueOrders(columns: RawBuilder<unknown>, scope: DeliveryScope): RawBuilder<unknown> {
   const {date, includedCustomerIds, excludedCustomerIds, authorId} = scope;
   return sql`
     SELECT ${columns} FROM documentStates AS state JOIN documents USING (id)
-    WHERE state.type = 'order' AND isOpen = 1
+    WHERE ${getDueCondition(date)}
       AND (state.customerId IN ${toSqlList(includedCustomerIds)}
         OR ((${authorId} IS NULL OR state.userId = ${authorId})
-          AND state.customerId NOT IN ${toSqlList(excludedCustomerIds)}))
-      AND coalesce(deliveryDate <= ${date}, state.date < ${date})`;
+          AND state.customerId NOT IN ${toSqlList(excludedCustomerIds)}))`;
 }
 
 /** Open orders whose delivery date has come. */
@@ -38,6 +41,14 @@ export class DeliveryRepository extends Repository {
     const query = sql<DueDelivery>`
       ${selectDueOrders(columns, scope)} ORDER BY state.date, state.confirmedAt LIMIT ${limit} OFFSET ${offset}`;
     return (await query.execute(this.executor)).rows;
+  }
+
+  async findOldestDueId(customerId: string, date: string): Promise<string | null> {
+    const query = sql<{id: string}>`
+      SELECT id FROM documentStates AS state JOIN documents USING (id)
+      WHERE state.customerId = ${customerId} AND ${getDueCondition(date)}
+      ORDER BY state.date, state.confirmedAt LIMIT 1`;
+    return (await query.execute(this.executor)).rows.at(0)?.id ?? null;
   }
 
   /** Returns how many orders are due, and which of `includedCustomerIds` have one. */

@@ -112,6 +112,7 @@ export const customers = {
     order: 'New order',
     deliveryNote: 'New delivery note',
     invoice: 'New invoice',
+    deliverOrder: 'Deliver order',
     recordPayment: 'Record payment',
     logVisit: 'Log visit',
     visit: 'Visit',

@@ -113,6 +113,7 @@ export const customers = {
     order: 'Nuevo pedido',
     deliveryNote: 'Nuevo albarán',
     invoice: 'Nueva factura',
+    deliverOrder: 'Entregar pedido',
     recordPayment: 'Registrar cobro',
     logVisit: 'Registrar visita',
     visit: 'Visita',

@@ -1,4 +1,3 @@
-import type {Customer} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -7,11 +6,12 @@ import {MAX_TEXT_SCALE} from '../../constants/fonts.ts';
 import {SPACING} from '../../constants/spacing.ts';
 import {useSession} from '../../hooks/core/index.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
+import type {CustomerOverview} from '../../services/customers/customerOverview.ts';
 
 const MIN_ROW_WIDTH = 320;
 
-/** Pinned, so that each action is one tap away. The document that the customer usually gets comes first. */
-export function CustomerActions({customer}: {customer: Customer}): ReactNode {
+/** Pinned, so that each action is one tap away. A due delivery comes first, or else the customer's usual document. */
+export function CustomerActions({overview: {customer, dueOrderId}}: {overview: CustomerOverview}): ReactNode {
   const {t} = useTranslation(['customers', 'common']);
   const navigation = useAppNavigation();
   const customerId = customer.id;
@@ -24,12 +24,20 @@ export function CustomerActions({customer}: {customer: Customer}): ReactNode {
     label: t(`actions.${mainType}`),
     onPress: () => navigation.navigate('DocumentEditor', {type: mainType, customerId}),
   };
+  const mainButton: ButtonProps =
+    dueOrderId === null
+      ? saleButton
+      : {
+          label: t('actions.deliverOrder'),
+          onPress: () => navigation.navigate('DocumentEditor', {type: 'deliveryNote', sourceDocId: dueOrderId}),
+        };
   const paymentButton: ButtonProps = {
     variant: 'confirm',
     label: t('actions.recordPayment'),
     onPress: () => navigation.navigate('PaymentEntry', {customerId}),
   };
-  const otherSaleButtons = otherTypes.map((type): ButtonProps => ({
+  const secondaryTypes = dueOrderId === null ? otherTypes : [mainType, ...otherTypes];
+  const otherSaleButtons = secondaryTypes.map((type): ButtonProps => ({
     variant: 'outlined',
     label: t(`common:documentTypes.${type}`),
     accessibilityLabel: t(`actions.${type}`),
@@ -45,7 +53,7 @@ export function CustomerActions({customer}: {customer: Customer}): ReactNode {
     <Footer>
       <MaxTextScaleContext value={MAX_TEXT_SCALE.topBar}>
         <Columns minColumnWidth={MIN_ROW_WIDTH}>
-          <ActionRow buttons={customer.deleted ? [paymentButton] : [saleButton, paymentButton]} />
+          <ActionRow buttons={customer.deleted ? [paymentButton] : [mainButton, paymentButton]} />
           {!customer.deleted && <ActionRow buttons={[...otherSaleButtons, visitButton]} />}
         </Columns>
       </MaxTextScaleContext>

@@ -5,6 +5,7 @@ import {addCustomer, addProduct, confirmSale} from '../../../../dev/testing/devi
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
 import {addCashCredit, issueInvoice} from '../../../../dev/testing/paymentActions.ts';
 import {renderApp} from '../../../../dev/testing/renderApp.tsx';
+import {takeOrder} from '../../../../dev/testing/routeActions.ts';
 import {deleteCustomer} from '../../services/customers/saveCustomer.ts';
 import {recordTransaction} from '../../services/recordTransaction.ts';
 import {runWrite} from '../../services/runWrite.ts';
@@ -41,6 +42,26 @@ test('a monthly customer leads with the delivery note', async () => {
   await renderDetail(await addCustomer(device, {invoicingMode: 'monthly'}));
 
   expect((await listActionLabels())[0]).toBe('New delivery note');
+});
+
+test('delivers a due order from the pinned actions', async () => {
+  const customer = await addCustomer(device);
+  const order = await takeOrder(device, customer, await addProduct(device), '2027-01-08');
+  await renderDetail(customer);
+
+  await userEvent.press(await screen.findByRole('button', {name: 'Deliver order'}));
+
+  expect(await screen.findByText(`From order ${order.number}`)).toBeOnTheScreen();
+});
+
+test('does not lead with an order for a later day', async () => {
+  const customer = await addCustomer(device);
+  await takeOrder(device, customer, await addProduct(device), '2027-01-09');
+
+  await renderDetail(customer);
+
+  await screen.findByRole('button', {name: 'New invoice'});
+  expect(screen.queryByRole('button', {name: 'Deliver order'})).toBeNull();
 });
 
 test('a deleted customer can only pay', async () => {

@@ -46,7 +46,7 @@ export function CustomerPane({customerId, hasTitle = false}: CustomerPaneProps):
               </View>
             </Columns>
           </ScrollBody>
-          <CustomerActions customer={overview.customer} />
+          <CustomerActions overview={overview} />
         </>
       )}
     </QueryState>
@@ -60,15 +60,15 @@ function OpenDocuments({overview: {openDocuments, uninvoicedTotal}}: {overview: 
   return (
     <>
       <RowSection
-        icon="file-document-outline"
-        title={t('detail.openInvoices')}
-        rows={listByType('invoice')}
-        RowComponent={CustomerDocumentRow}
-      />
-      <RowSection
         icon="clipboard-text-clock-outline"
         title={t('detail.openOrders')}
         rows={listByType('order')}
+        RowComponent={CustomerDocumentRow}
+      />
+      <RowSection
+        icon="file-document-outline"
+        title={t('detail.openInvoices')}
+        rows={listByType('invoice')}
         RowComponent={CustomerDocumentRow}
       />
       <RowSection

@@ -16,6 +16,8 @@ export interface CustomerListEntry {
 export interface CustomerOverview extends CustomerListEntry, CustomerBalance {
   priceListName: string | null;
   openDocuments: CustomerDocument[];
+  /** The oldest order whose delivery date has come. */
+  dueOrderId: string | null;
   recentOrders: CustomerDocument[];
   visits: CustomerVisit[];
 }
@@ -52,7 +54,7 @@ export async function listCustomerEntries(
 }
 
 export async function findCustomerOverview(
-  {rows, balances, customerAccounts}: Repositories,
+  {rows, balances, customerAccounts, deliveries}: Repositories,
   customerId: string,
   today: string,
 ): Promise<CustomerOverview | null> {
@@ -68,6 +70,7 @@ export async function findCustomerOverview(
     priceListName: priceList && !priceList.deleted ? priceList.name : null,
     overdueTotal: sumOverdueInvoices(openDocuments, today),
     openDocuments,
+    dueOrderId: await deliveries.findOldestDueId(customerId, today),
     recentOrders: await customerAccounts.listClosedOrders(customerId, HISTORY_ROW_COUNT),
     visits: await customerAccounts.listVisits(customerId, HISTORY_ROW_COUNT),
   };
