@@ -162,6 +162,7 @@ export const documents = {
       '11': 'November',
       '12': 'December',
     },
+    notSynced: 'These invoices may not have reached the server. Sync before another administrator invoices this month.',
     empty: 'Nothing to invoice',
     emptyHint: 'Delivery notes wait here when their customer is set to monthly invoicing.',
     unfinishedMonth: 'This month is not over. Later deliveries will go on another invoice.',

@@ -161,6 +161,8 @@ export const documents = {
       '11': 'Noviembre',
       '12': 'Diciembre',
     },
+    notSynced:
+      'Puede que estas facturas no hayan llegado al servidor. Sincroniza antes de que otro administrador facture este mes.',
     empty: 'No hay nada que facturar',
     emptyHint: 'Aquí esperan los albaranes de los clientes con facturación mensual.',
     unfinishedMonth: 'Este mes no ha terminado. Las entregas posteriores irán en otra factura.',
