@@ -84,7 +84,7 @@ test('says so when there is nothing to deliver', async () => {
 
   await pressButton('Today’s deliveries');
 
-  expect(await screen.findByText('There is nothing to deliver today.')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing more needs loading for today’s deliveries.')).toBeOnTheScreen();
 });
 
 test('an admin who has no warehouse loads the van without making the warehouse negative', async () => {
