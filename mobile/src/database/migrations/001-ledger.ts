@@ -19,7 +19,7 @@ export const LEDGER_STATEMENTS = [
   // id keeps documents of one instant in creation order. type and status let a filter skip rows without reading them.
   'CREATE INDEX documentStatesByDate ON documentStates (date, confirmedAt, id, type, status)',
   'CREATE INDEX salesByDate ON documentStates (date, userId, customerId, salesTotal)',
-  'CREATE INDEX documentStatesByCustomer ON documentStates (customerId, date, confirmedAt)',
+  'CREATE INDEX documentStatesByCustomer ON documentStates (customerId, date, confirmedAt, id, userId, salesTotal)',
   'CREATE INDEX openDocumentStates ON documentStates (type, date, confirmedAt) WHERE isOpen = 1',
   'CREATE INDEX openDocumentStatesByCustomer ON documentStates (customerId) WHERE isOpen = 1',
 

@@ -44,6 +44,7 @@ export const MASTER_DATA_STATEMENTS = [
      invoicingMode TEXT NOT NULL, externalId TEXT
    )`,
   'CREATE INDEX customersByName ON customers (sortKey)',
+  'CREATE INDEX customersByPriceList ON customers (priceListId, deleted)',
   'CREATE INDEX customersByCode ON customers (code)',
   `CREATE TABLE products (
      ${MASTER_COLUMNS}, ${defineSortKey('name')}, sku TEXT NOT NULL, name TEXT NOT NULL, unit TEXT NOT NULL,

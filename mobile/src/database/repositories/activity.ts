@@ -67,10 +67,11 @@ export class ActivityRepository extends Repository {
 
   /** Highest total first, without the customers whose total is zero. */
   async listCustomerSales(filter: ActivityFilter, {offset, limit}: PageRequest): Promise<CustomerSales[]> {
+    // The unary plus makes SQLite scan documentStatesByCustomer, which is faster than sorting the period by customer.
     const totals = this.executor
       .selectFrom('documentStates')
       .select(['customerId', ...SALES_COLUMNS])
-      .where(matchFilter('documentStates', filter))
+      .where(sql<SqlBool>`+(${matchFilter('documentStates', filter)})`)
       .groupBy('customerId')
       .having(sql`cents`, '!=', 0)
       .orderBy('cents', 'desc')

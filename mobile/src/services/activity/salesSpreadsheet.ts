@@ -21,6 +21,9 @@ export async function loadSalesSpreadsheet(
   const t = i18n.getFixedT(language, ['activity', 'common']);
   const {activity} = repositories;
   const filter = await limitToHistory(repositories, requestedFilter);
+  const typeNames = t('common:documentTypes', {returnObjects: true});
+  const invoiceTypeNames = t('common:invoiceTypes', {returnObjects: true});
+  const statusNames = t('common:documentStatuses', {returnObjects: true});
 
   const dateColumn: SheetColumn<{date: string}> = {title: t('export.date'), type: 'date', getValue: row => row.date};
   const countColumn: SheetColumn<Sales> = {
@@ -39,11 +42,10 @@ export async function loadSalesSpreadsheet(
     {
       title: t('export.type'),
       type: 'text',
-      getValue: ({type, invoiceType}) =>
-        invoiceType ? t(`common:invoiceTypes.${invoiceType}`) : t(`common:documentTypes.${type}`),
+      getValue: ({type, invoiceType}) => (invoiceType ? invoiceTypeNames[invoiceType] : typeNames[type]),
     },
     {title: t('export.number'), type: 'text', getValue: row => row.number, width: 20},
-    {title: t('export.status'), type: 'text', getValue: row => t(`common:documentStatuses.${row.status}`)},
+    {title: t('export.status'), type: 'text', getValue: row => statusNames[row.status]},
     {...customerColumn, getValue: row => row.recipient?.name ?? t('common:walkInCustomer')},
     {title: t('export.taxId'), type: 'text', getValue: row => row.recipient?.taxId ?? null},
     {title: t('seller'), type: 'text', getValue: row => row.userName},
