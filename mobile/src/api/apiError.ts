@@ -9,6 +9,9 @@ const CODES_BY_STATUS: Record<number, string> = {
   429: 'rateLimited',
 };
 
+/** Without the API's error body, these come from a captive portal, or from a proxy whose server is stopped. */
+const INTERMEDIARY_STATUSES = [403, 404];
+
 /** A request that the server understood and refused with a 4xx status. Sending it again unchanged will not help. */
 export class RequestRefusedError extends DomainError {}
 
@@ -26,7 +29,10 @@ export function translateApiError(error: unknown): unknown {
   if (code) {
     return new DomainError(code, message);
   }
-  return v.is(errorResponseSchema, response.data)
-    ? new RequestRefusedError(response.data.code, response.data.message, response.data.details)
+  if (v.is(errorResponseSchema, response.data)) {
+    return new RequestRefusedError(response.data.code, response.data.message, response.data.details);
+  }
+  return INTERMEDIARY_STATUSES.includes(response.status)
+    ? new DomainError('serverUnavailable', message)
     : new RequestRefusedError('requestRefused', message);
 }
