@@ -27,7 +27,7 @@ export function runCompanyTransaction<Result>(
   companyId: string,
   write: (scope: WriteScope) => Promise<Result>,
 ): Promise<Result> {
-  return database.sequelize.transaction(async transaction => {
+  async function lockAndWrite(transaction: Transaction): Promise<Result> {
     const [lockedRow] = await database.sequelize.query<{epoch: string; version: number}>(
       'UPDATE company_versions SET version = version + 1 WHERE company_id = $1 RETURNING epoch, version',
       {transaction, bind: [companyId], type: QueryTypes.SELECT},
@@ -36,7 +36,8 @@ export function runCompanyTransaction<Result>(
       throw new DomainError('notFound', `companyId ${companyId} does not exist`);
     }
     return write({database, companyId, transaction, ...lockedRow, now: clock.getCurrentTime()});
-  });
+  }
+  return database.limitCompanyWriters(companyId, () => database.sequelize.transaction(lockAndWrite));
 }
 
 /** Runs a SELECT with named bind parameters. `$companyId` is always bound. */

@@ -1,4 +1,5 @@
 import {Sequelize} from 'sequelize';
+import {createKeyedLimiter, type KeyedLimiter} from './keyedLimiter.ts';
 import {defineAccountModels, type AccountModels} from './models/accountModels.ts';
 import {defineErpModels, type ErpModels} from './models/erpModels.ts';
 import {defineImportModels, type ImportModels} from './models/importModels.ts';
@@ -7,11 +8,15 @@ import {defineSyncStateModels, type SyncStateModels} from './models/syncStateMod
 import {defineVerifactuModels, type VerifactuModels} from './models/verifactuModels.ts';
 
 const POOL_SIZE = 10;
+/** One writer holds the company's version lock and the next waits for it. */
+const WRITERS_PER_COMPANY = 2;
 
 export interface Database extends SyncStateModels, AccountModels, ErpModels, ImportModels, VerifactuModels {
   sequelize: Sequelize;
   /** Read and write these through syncedRows.ts, which scopes them by company and stamps their version. */
   syncedModels: SyncedModels;
+  /** Queues a company's further writers without a connection, so that they cannot exhaust the pool. */
+  limitCompanyWriters: KeyedLimiter;
 }
 
 export function createDatabase(databaseUrl: string): Database {
@@ -23,6 +28,7 @@ export function createDatabase(databaseUrl: string): Database {
   return {
     sequelize,
     syncedModels: defineSyncedModels(sequelize),
+    limitCompanyWriters: createKeyedLimiter(WRITERS_PER_COMPANY),
     ...defineSyncStateModels(sequelize),
     ...defineAccountModels(sequelize),
     ...defineErpModels(sequelize),
