@@ -3,6 +3,7 @@ import {SignInBrowser} from '../../../dev/testing/signInBrowser.ts';
 import {startTestServer} from '../../../dev/testing/testServer.ts';
 import {getProfile} from '../companies/getProfile.ts';
 import {createLogger} from '../logger.ts';
+import {acceptInvitation} from './receivedInvitations.ts';
 
 const DAY_MS = 86_400_000;
 
@@ -50,6 +51,16 @@ test('accepting joins the company with the role and van of the invitation', asyn
     company: {id: admin.companyId},
     user: {role: 'seller', vanWarehouseId: admin.user.vanWarehouseId},
   });
+});
+
+test('a second tap on the accept button returns to the app', async () => {
+  const {body: invitation} = await inviteUser();
+  const browser = await signIn();
+  await acceptInvitation(server.context, account.id, invitation.id);
+
+  await browser.submitForm('invitations', {invitationId: invitation.id});
+
+  expect(browser.url.protocol).toBe('es.trajin.app:');
 });
 
 test('signing in without accepting joins no company', async () => {

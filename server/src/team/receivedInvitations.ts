@@ -35,23 +35,28 @@ export function listReceivedInvitations(
   });
 }
 
+/** Does nothing if the account has a company, so a second tap is safe. */
 export async function acceptInvitation(context: ServerContext, accountId: string, invitationId: string): Promise<void> {
-  const unavailableError = new DomainError(
-    'invitationUnavailable',
-    `account ${accountId} cannot accept invitation ${invitationId}`,
-  );
   const invitation = (await listReceivedInvitations(context, accountId)).find(({id}) => id === invitationId);
-  if (!invitation) {
-    throw unavailableError;
+  if (invitation) {
+    await joinCompany(context, accountId, invitation);
   }
-  const {companyId, role, vanWarehouseId} = invitation;
-  await runCompanyTransaction(context, companyId, async scope => {
+  if (!(await findMembership(context.database, accountId))) {
+    throw new DomainError('invitationUnavailable', `account ${accountId} cannot accept invitation ${invitationId}`);
+  }
+}
+
+function joinCompany(
+  context: ServerContext,
+  accountId: string,
+  {id, companyId, role, vanWarehouseId}: ReceivedInvitation,
+): Promise<void> {
+  return runCompanyTransaction(context, companyId, async scope => {
     const {database, transaction} = scope;
     const {email, name} = await lockAccount(database, accountId, transaction);
-    const deletedCount = await database.invitations.destroy({where: {companyId, id: invitationId}, transaction});
-    if (deletedCount === 0 || (await findMembership(database, accountId, transaction))) {
-      throw unavailableError;
+    const deletedCount = await database.invitations.destroy({where: {companyId, id}, transaction});
+    if (deletedCount > 0 && !(await findMembership(database, accountId, transaction))) {
+      await saveRows(scope, 'users', [{id: accountId, email, name, role, vanWarehouseId, active: true}]);
     }
-    await saveRows(scope, 'users', [{id: accountId, email, name, role, vanWarehouseId, active: true}]);
   });
 }
