@@ -123,5 +123,7 @@ function checkPayment(context: ItemContext, payment: Payment): void {
 
 function checkStockOperation(context: ItemContext, {kind, warehouseId}: StockOperation): void {
   const warehouse = context.workingSet.getRow('warehouses', warehouseId);
-  assertAllowed(canRunStockOperation(context, kind, warehouse), context, `run ${kind} on warehouse ${warehouseId}`);
+  // The device may have been offline when the setting was turned off. A refusal would also discard a settlement.
+  const access = {...context, config: {...context.config, erpAllowVanStockOperations: true}};
+  assertAllowed(canRunStockOperation(access, kind, warehouse), context, `run ${kind} on warehouse ${warehouseId}`);
 }

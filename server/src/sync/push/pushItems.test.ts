@@ -10,6 +10,8 @@ import {buildDayClosingInput} from '../../../../dev/testing/paymentBuilders.ts';
 import {sendRequest} from '../../../../dev/testing/sendRequest.ts';
 import {TestDevice} from '../../../../dev/testing/testDevice.ts';
 import {startTestServer} from '../../../../dev/testing/testServer.ts';
+import {runCompanyTransaction} from '../../database/companyScope.ts';
+import {saveRows} from '../../database/syncedRows.ts';
 import {createLogger} from '../../logger.ts';
 
 const EDGE_VALUES = [
@@ -115,6 +117,23 @@ test('accepts a settlement with a reversal that another user recorded first', as
   );
 
   const results = await pushSyncItems(admin, [createSyncItem(admin, 'settlements', closing)]);
+
+  expect(results).toMatchObject([{status: 'sent'}]);
+});
+
+test('accepts a settlement that unloaded the van before van stock operations were turned off', async () => {
+  const configEntry = {
+    id: 'erpAllowVanStockOperations',
+    value: false,
+    deleted: false,
+    updatedAt: admin.company.updatedAt,
+  };
+  await runCompanyTransaction(server.context, admin.companyId, async scope => {
+    await saveRows(scope, 'companies', [{...admin.company, mode: 'erp'}]);
+    await saveRows(scope, 'configEntries', [configEntry]);
+  });
+
+  const results = await pushSyncItems(admin, [createSyncItem(admin, 'settlements', buildPayload('settlements'))]);
 
   expect(results).toMatchObject([{status: 'sent'}]);
 });
