@@ -1,6 +1,5 @@
 import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
-import {SCREENS} from './screens.ts';
 import {TABS} from './sections.ts';
 import {SectionStack} from './SectionStack.tsx';
 import {TabBar} from './TabBar.tsx';
@@ -14,7 +13,7 @@ function renderTabBar(tabBarProps: BottomTabBarProps): ReactNode {
 export function SectionTabNavigator(): ReactNode {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
-      {TABS.filter(tab => tab.firstScreen in SCREENS).map(tab => (
+      {TABS.map(tab => (
         <Tab.Screen key={tab.name} name={tab.name}>
           {() => <SectionStack firstScreen={tab.firstScreen} />}
         </Tab.Screen>

@@ -17,7 +17,6 @@ import {
 import {MAX_TEXT_SCALE} from '../constants/fonts.ts';
 import {RADIUS, SPACING, TOUCH_TARGET} from '../constants/spacing.ts';
 import {useWorkspace} from '../hooks/core/index.ts';
-import {SCREENS} from './screens.ts';
 import {listMenuSections} from './sections.ts';
 import type {ScreenName} from './types.ts';
 import {useSignOut} from './useSignOut.ts';
@@ -47,7 +46,7 @@ export function SideMenu({onSelect, onDismiss}: SideMenuProps): ReactNode {
   const insets = useSafeAreaInsets();
   const {user, company} = useWorkspace();
   const signOut = useSignOut();
-  const sections = listMenuSections(user.role, company.mode).filter(({screen}) => screen in SCREENS);
+  const sections = listMenuSections(user.role, company.mode);
   const insetStyle = {paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left};
   return (
     <Overlay label={t('menu.label')} onDismiss={onDismiss}>

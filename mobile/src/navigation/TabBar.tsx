@@ -31,34 +31,32 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNod
   }
   return (
     <View role="tablist" style={[styles.bar, insetStyle, {borderColor: colors.divider}]}>
-      {TABS.map(tab => {
-        const route = state.routes.find(({name}) => name === tab.name);
+      {TABS.map((tab, index) => {
+        const route = state.routes[index];
         const label = t(`tabs.${tab.firstScreen}`);
         const isFocused = route === focusedRoute;
         const color = isFocused ? 'primary' : 'secondaryText';
         return (
-          route && (
-            <Touchable
-              key={tab.name}
-              role="tab"
-              aria-label={label}
-              aria-selected={isFocused}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={label}
-              onPress={() => selectTab(route)}
-              style={[styles.tab, {borderColor: isFocused ? colors.primary : colors.transparent}]}>
-              <Icon name={tab.icon} color={color} size={24} />
-              <Text
-                variant={isFocused ? 'label' : 'caption'}
-                color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={MAX_TEXT_SCALE.tabBar}
-                style={styles.label}>
-                {label}
-              </Text>
-            </Touchable>
-          )
+          <Touchable
+            key={tab.name}
+            role="tab"
+            aria-label={label}
+            aria-selected={isFocused}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
+            onPress={() => selectTab(route)}
+            style={[styles.tab, {borderColor: isFocused ? colors.primary : colors.transparent}]}>
+            <Icon name={tab.icon} color={color} size={24} />
+            <Text
+              variant={isFocused ? 'label' : 'caption'}
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_TEXT_SCALE.tabBar}
+              style={styles.label}>
+              {label}
+            </Text>
+          </Touchable>
         );
       })}
     </View>

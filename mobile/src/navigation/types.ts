@@ -41,4 +41,4 @@ export type StackParams = ActivityParams &
 
 export type ScreenName = keyof StackParams;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<StackParams, Name>;
-export type ScreenTable<Names extends ScreenName> = {[Name in Names]?: ComponentType<ScreenProps<Name>>};
+export type ScreenTable<Names extends ScreenName> = {[Name in Names]: ComponentType<ScreenProps<Name>>};
