@@ -22,6 +22,11 @@ const PROPERTIES_MISSING_ON_HERMES = [
   {property: 'toBase64'},
   {property: 'formatToParts'},
 ];
+const DYNAMIC_PACKAGE_IMPORT = {
+  selector: 'ImportExpression[source.value=/^[^.]/]',
+  message:
+    'A debug build cannot load a lazy bundle from outside mobile/. Import a local module that imports the package.',
+};
 
 function restrictImports(files, patterns) {
   return {files, ignores: TEST_FILES, rules: {'no-restricted-imports': ['error', {patterns}]}};
@@ -58,6 +63,7 @@ export default [
     rules: {
       'no-restricted-globals': ['error', ...BROWSER_GLOBALS, ...GLOBALS_MISSING_ON_HERMES],
       'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_HERMES],
+      'no-restricted-syntax': ['error', DYNAMIC_PACKAGE_IMPORT],
       'react-native/no-color-literals': 'error',
     },
   },

@@ -20,7 +20,7 @@ export interface SheetColumn<Row> {
   width?: number;
 }
 
-interface Sheet {
+export interface Sheet {
   name: string;
   columnWidths: number[];
   cells: (CellObject | null)[][];
@@ -57,16 +57,6 @@ export function buildSheet<Row>(name: string, columns: readonly SheetColumn<Row>
 }
 
 export async function createSpreadsheetFile({baseName, sheets}: Spreadsheet): Promise<FileContent> {
-  const {utils, write} = await import('xlsx');
-  const workbook = utils.book_new();
-  for (const {name, columnWidths, cells} of sheets) {
-    // The library's types omit its documented `dense` option, which stores cells in arrays.
-    const worksheet = utils.aoa_to_sheet(cells, {dense: true} as object);
-    worksheet['!cols'] = columnWidths.map(width => ({wch: width}));
-    worksheet['!autofilter'] = {ref: worksheet['!ref']!};
-    utils.book_append_sheet(workbook, worksheet, name);
-  }
-  // The library advises a shared string table (`bookSST`) for Numbers on iOS.
-  const base64: string = write(workbook, {type: 'base64', bookType: 'xlsx', bookSST: true, compression: true});
-  return {fileName: `${baseName}.xlsx`, mimeType: XLSX_MIME_TYPE, base64};
+  const {writeWorkbook} = await import('./writeWorkbook.ts');
+  return {fileName: `${baseName}.xlsx`, mimeType: XLSX_MIME_TYPE, base64: writeWorkbook(sheets)};
 }
