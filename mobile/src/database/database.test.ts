@@ -25,3 +25,10 @@ test('refuses a file that a newer app has migrated', async () => {
 
   await expect(openDatabase(connection)).rejects.toMatchObject({code: 'updateRequired'});
 });
+
+test('keeps temporary data in memory', async () => {
+  const connection = await createMemoryDatabaseService().openConnection('new');
+  await openDatabase(connection);
+
+  expect(await connection.execute('PRAGMA temp_store')).toEqual([{temp_store: 2}]);
+});
