@@ -38,7 +38,8 @@ export async function pullChanges(context: SyncContext, observer: PullObserver):
 
     if (await storePage(context, page)) {
       hasChanges = true;
-      await (startsInHistory && !isComplete ? observer.onHistoryProgress() : observer.onDataChanged());
+      const isWithinHistory = startsInHistory && page.phase === 'history';
+      await (isWithinHistory ? observer.onHistoryProgress() : observer.onDataChanged());
     }
     if (!nextPage) {
       return {isComplete, hasChanges, historyStartDate: getHistoryStartDate(page)};

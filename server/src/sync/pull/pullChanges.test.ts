@@ -94,6 +94,45 @@ test('sends an old invoice in a first pull only while it is open', async () => {
   expect(listPulledRows(pages, 'documents').map(invoice => invoice.id)).toEqual([openInvoice.id]);
 });
 
+describe('an interrupted first pull', () => {
+  /** The first page holds an open invoice that is older than the history. The invoice is then paid. */
+  async function payInvoiceAfterFirstPage() {
+    const admin = await server.createCompany();
+    const device = await new TestDevice({serverUrl: server.url}).signIn(await server.issueTokens(admin.account.id));
+    device.currentTime = new Date('2025-01-10T10:00:00Z');
+    const invoice = await confirmSale(device, {customer: await addCustomer(device), product: await addProduct(device)});
+    await device.syncNow();
+    await saveCompanyRows(
+      admin,
+      'alerts',
+      Array.from({length: 2000}, () =>
+        createAlert('duplicateNumber', createId(), {number: invoice.number}, new Date()),
+      ),
+    );
+    const {cursor, completeVersion} = await pullPage(admin);
+    expect(completeVersion).toBeNull();
+    await payInvoice(device, invoice);
+    await device.syncNow();
+    return {admin, cursor};
+  }
+
+  test('completes only after the changes to the rows that it had sent', async () => {
+    const {admin, cursor} = await payInvoiceAfterFirstPage();
+
+    const pages = await pullAllPages(admin, cursor);
+
+    expect(listPulledRows(pages, 'documentStates')).toMatchObject([{openTotal: '0.00'}]);
+  });
+
+  test('misses no change when another user resumes it', async () => {
+    const {admin, cursor} = await payInvoiceAfterFirstPage();
+
+    const pages = await pullAllPages(await server.addMember(admin.companyId), cursor);
+
+    expect(listPulledRows(pages, 'documentStates')).toMatchObject([{openTotal: '0.00'}]);
+  });
+});
+
 describe('alerts', () => {
   async function raiseAlert() {
     const admin = await server.createCompany();

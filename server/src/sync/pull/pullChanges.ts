@@ -43,9 +43,11 @@ export async function pullChanges(
   const {rows, nextPass} = isUpToDate ? {rows: [], nextPass: null} : await readPage(context, pass, steps);
 
   const reachedVersions = nextPass ? {} : {version: pass.targetVersion, restrictedVersion: pass.targetVersion};
+  // A resumed pass has read some tables before their latest changes, so another pass must follow.
+  const isComplete = !nextPass && pass.targetVersion === position.version;
   const envelope: Omit<PullResponse, 'rowSets'> = {
     cursor: encodeCursor({...cursor, ...reachedVersions, pass: nextPass}),
-    completeVersion: nextPass ? null : pass.targetVersion,
+    completeVersion: isComplete ? pass.targetVersion : null,
     phase: nextPass ? steps[nextPass.stepIndex].phase : 'changes',
     totalRowCount: since === undefined ? await countFirstPullRows(context, pass) : null,
     serverTime: now.toISOString(),
@@ -77,7 +79,12 @@ function resolveCursor(since: string | undefined, actor: Actor, epoch: string): 
   }
   const cursor = decodeCursor(since);
   assertSameEpoch(cursor.epoch, epoch);
-  return cursor.audience === audience ? cursor : {...cursor, audience, restrictedVersion: 0, pass: null};
+  if (cursor.audience === audience) {
+    return cursor;
+  }
+  // The pass restarts with its original target, so that the next pass updates the rows that it has already sent.
+  const pass = cursor.pass && {...cursor.pass, stepIndex: 0, lastRow: null};
+  return {...cursor, audience, restrictedVersion: 0, pass};
 }
 
 async function readPage(context: PassContext, startPass: Pass, steps: PullStep[]): Promise<Page> {
