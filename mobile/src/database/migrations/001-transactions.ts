@@ -50,7 +50,7 @@ export const TRANSACTION_STATEMENTS = [
      method TEXT, reversedPaymentId TEXT, externalId TEXT, allocations TEXT NOT NULL
    )`,
   'CREATE INDEX paymentsByDate ON payments (date, at)',
-  'CREATE INDEX paymentAmountsByDate ON payments (date, userId, method, amount)',
+  'CREATE INDEX paymentAmountsByDate ON payments (date, userId, method, reversedPaymentId, amount)',
   'CREATE INDEX paymentsByCustomer ON payments (customerId, date, at)',
   'CREATE INDEX paymentsByUser ON payments (userId, id)',
   'CREATE INDEX reversalsByPayment ON payments (reversedPaymentId) WHERE reversedPaymentId IS NOT NULL',

@@ -42,11 +42,14 @@ const SALES_COLUMNS = [
   sql<number>`sum(${selectCents('salesTotal')} > 0)`.as('saleCount'),
 ] as const;
 
+// Only a reversal needs its row. The other payments are read from the index paymentAmountsByDate.
+const PAYMENT_USER_ID = sql`iif(payments.reversedPaymentId IS NULL, payments.userId, ${TAKINGS_USER_ID})`;
+
 function matchFilter(
   table: 'documentStates' | 'payments' | 'visits',
   {period, userId}: ActivityFilter,
 ): RawBuilder<SqlBool> {
-  const rowUserId = table === 'payments' ? TAKINGS_USER_ID : sql.ref(`${table}.userId`);
+  const rowUserId = table === 'payments' ? PAYMENT_USER_ID : sql.ref(`${table}.userId`);
   return sql<SqlBool>`${sql.ref(`${table}.date`)} BETWEEN ${period.startDate} AND ${period.endDate}
     AND (${userId} IS NULL OR ${rowUserId} = ${userId})`;
 }
