@@ -39,6 +39,7 @@ export interface TestTokens {
 
 export type Assignment = Partial<Pick<User, 'role' | 'vanWarehouseId'>>;
 
+const providersByContext = new WeakMap<AuthContext, ReturnType<typeof createOidcProvider>>();
 let testPasswordHash: Promise<string> | undefined;
 
 /** Creates a verified account, or returns the one that has `email`. */
@@ -88,7 +89,8 @@ export function addTestMember(
 
 /** Token lifetimes follow the system time, not the context's clock. */
 export async function issueTestTokens(context: AuthContext, accountId: string): Promise<TestTokens> {
-  const provider = createOidcProvider(context);
+  const provider = providersByContext.get(context) ?? createOidcProvider(context);
+  providersByContext.set(context, provider);
   const grantId = await createGrant(provider, accountId);
   const client = (await provider.Client.find(OAUTH_CLIENT.clientId))!;
   const properties = {client, accountId, grantId, scope: OAUTH_CLIENT.scopes.join(' '), gty: 'authorization_code'};

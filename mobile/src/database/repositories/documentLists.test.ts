@@ -1,3 +1,5 @@
+import {createInitialState} from '@trajin/domain';
+import {buildInvoice} from '../../../../dev/testing/builders.ts';
 import {
   addCustomer,
   addProduct,
@@ -81,3 +83,16 @@ test.each([{status: 'open'}, {type: 'invoice'}, {searchText: 'ejemplo'}, {endDat
     expect(await listDrafts(filter)).toEqual([]);
   },
 );
+
+test('lists the newest documents first when a search has hundreds of matches', async () => {
+  const {repositories} = (await createFakeCompany()).device;
+  const invoices = Array.from({length: 600}, (_, index) =>
+    buildInvoice({}, {sequence: index + 1, now: new Date(Date.parse('2027-06-01T10:00:00Z') - index * 3_600_000)}),
+  );
+  await repositories.rows.upsertRows('documents', invoices);
+  await repositories.rows.upsertRows('documentStates', invoices.map(createInitialState));
+
+  const page = await repositories.documentLists.listDocuments({searchText: 'ejemplo'}, {offset: 0, limit: 2});
+
+  expect(page.map(({number}) => number)).toEqual(['A1-2027-000001', 'A1-2027-000002']);
+});
