@@ -29,17 +29,21 @@
       android:supportsRtl="false"
       tools:replace="android:allowBackup,android:supportsRtl">
       <activity
-        android:name=".MainActivity"
-        android:label="@string/app_name"
+        android:name=".LauncherActivity"
         android:theme="@style/LaunchTheme"
-        android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
-        android:launchMode="singleTask"
-        android:windowSoftInputMode="adjustResize"
         android:exported="true">
         <intent-filter>
             <action android:name="android.intent.action.MAIN" />
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
       </activity>
+      <activity
+        android:name=".MainActivity"
+        android:label="@string/app_name"
+        android:theme="@style/LaunchTheme"
+        android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+        android:launchMode="singleTask"
+        android:windowSoftInputMode="adjustResize"
+        android:exported="false" />
     </application>
 </manifest>
