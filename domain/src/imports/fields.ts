@@ -34,13 +34,28 @@ export const IMPORT_FIELDS = {
 } as const satisfies Record<ImportKind, readonly string[]>;
 export type ImportField<Kind extends ImportKind = ImportKind> = (typeof IMPORT_FIELDS)[Kind][number];
 
-/** Every row needs these fields. */
-export const REQUIRED_IMPORT_FIELDS: Record<ImportKind, ImportField[]> = {
+const REQUIRED_IMPORT_FIELDS: Record<ImportKind, ImportField[]> = {
   customers: ['code'],
   products: ['sku'],
   prices: ['priceList', 'sku'],
   stock: ['sku', 'qty'],
 };
+
+interface MatchedColumn {
+  field: ImportField | null;
+  /** Empty if the whole column is. */
+  sampleValue: string;
+}
+
+/** A customer file without any code identifies its customers by legal name. */
+export function isImportKeyedByName(kind: ImportKind, columns: readonly MatchedColumn[]): boolean {
+  return kind === 'customers' && !columns.some(({field, sampleValue}) => field === 'code' && sampleValue !== '');
+}
+
+/** Returns the fields that every row needs. */
+export function listRequiredImportFields(kind: ImportKind, columns: readonly MatchedColumn[]): ImportField[] {
+  return isImportKeyedByName(kind, columns) ? ['name'] : REQUIRED_IMPORT_FIELDS[kind];
+}
 
 /** A row needs these fields to create a record, but not to update one. */
 export const CREATION_IMPORT_FIELDS: Record<ImportKind, ImportField[]> = {

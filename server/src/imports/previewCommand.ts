@@ -7,8 +7,8 @@ import {
   IMPORT_KINDS,
   importKindSchema,
   importOptionsSchema,
+  listRequiredImportFields,
   parseInput,
-  REQUIRED_IMPORT_FIELDS,
   type ImportColumn,
   type ImportField,
   type ImportRowError,
@@ -28,6 +28,7 @@ const FIXES_BY_ERROR_CODE: Record<string, string> = {
   scientificNotation: 'Format the column as text and enter the full code again.',
   extraCells: 'Quote the value that holds the delimiter, or add a header for the column.',
   duplicateRow: 'Keep one of the two rows.',
+  duplicateName: 'Keep one of the two rows, or give every customer a code.',
   required: 'Fill in the cell.',
 };
 
@@ -82,7 +83,7 @@ async function printPreview(): Promise<void> {
     console.error(`Note: no column matches ${field}, so the file can update ${request.kind} but not create any.`);
   }
   const errors = [
-    ...REQUIRED_IMPORT_FIELDS[request.kind]
+    ...listRequiredImportFields(request.kind, layout.columns)
       .filter(isMissing)
       .map(field => `Row ${layout.headerRowNumber}: no header matches the required field ${field}.`),
     ...rows.flatMap(row => row.errors).map(formatRowError),

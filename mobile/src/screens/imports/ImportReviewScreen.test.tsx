@@ -14,8 +14,8 @@ beforeEach(async () => {
   backend.routes[`POST /imports/${TEST_IMPORT_ID}/apply`] = ({body}) => handleApply(body);
 });
 
-function renderReview(previewFields) {
-  const params = {kind: 'products', fileName: 'productos.csv', preview: buildImportPreview(previewFields)};
+function renderReview(previewFields, kind = 'products') {
+  const params = {kind, fileName: 'productos.csv', preview: buildImportPreview(previewFields)};
   return renderApp(device, {screen: 'ImportReview', params});
 }
 
@@ -33,6 +33,12 @@ test('names the columns that will not be imported', async () => {
   await renderReview();
 
   expect(await screen.findByText('Columns that will not be imported: Neto')).toBeOnTheScreen();
+});
+
+test('explains how customers without codes are matched', async () => {
+  await renderReview({columns: [{header: 'Nombre', sampleValue: 'Bar Sol', field: 'name'}]}, 'customers');
+
+  expect(await screen.findByText(/Customers are matched by name/)).toBeOnTheScreen();
 });
 
 test.each([
@@ -89,5 +95,5 @@ test('moves a field from one column to another', async () => {
 test('opens on the columns if a required one is missing', async () => {
   await renderReview({missingFields: ['sku']});
 
-  expect(await screen.findByText('Choose the column that holds “SKU”.')).toBeVisible();
+  expect(await screen.findByText('Choose the column that holds “SKU”, or add it to the file.')).toBeVisible();
 });

@@ -75,7 +75,7 @@ export function ImportReviewScreen({route, navigation}: ScreenProps<'ImportRevie
           <ScrollBody>
             {paneChoice}
             <ImportFormatFields preview={preview} options={options} isDisabled={isBusy} onChange={changeOptions} />
-            <ImportRows preview={preview} />
+            <ImportRows kind={kind} preview={preview} />
           </ScrollBody>
         }
       />

@@ -1,4 +1,4 @@
-import {listDistinct, type ImportPreview} from '@trajin/domain';
+import {isImportKeyedByName, listDistinct, type ImportKind, type ImportPreview} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Columns, KeyFigure, Notice, Section, SectionHeading, Text} from '../../components/index.ts';
@@ -10,7 +10,7 @@ const OUTCOMES = ['created', 'updated', 'unchanged'] as const;
 const MIN_FIGURE_WIDTH = 100;
 
 /** The errors of the file or, once it has none, what importing it will do. */
-export function ImportRows({preview}: {preview: ImportPreview}): ReactNode {
+export function ImportRows({kind, preview}: {kind: ImportKind; preview: ImportPreview}): ReactNode {
   const {t} = useTranslation('imports');
   const {formatQuantity} = useFormat();
   const {columns, counts, errorCount, errors, missingFields, sampleRows} = preview;
@@ -39,6 +39,7 @@ export function ImportRows({preview}: {preview: ImportPreview}): ReactNode {
                 />
               ))}
             </Columns>
+            {isImportKeyedByName(kind, columns) && <Notice message={t('review.keyedByName')} />}
             {ignoredHeaders.length > 0 && (
               <Notice message={t('review.ignoredColumns', {headers: ignoredHeaders.join(', ')})} />
             )}

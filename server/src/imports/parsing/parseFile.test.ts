@@ -1,5 +1,5 @@
 import {DEFAULT_IMPORT_OPTIONS} from '@trajin/domain';
-import {zipSync} from 'fflate';
+import {strFromU8, unzipSync, zipSync} from 'fflate';
 import {buildWorkbook} from '../../../../dev/testing/importFiles.ts';
 import {parseFile} from './parseFile.ts';
 
@@ -166,6 +166,17 @@ describe('limits', () => {
     return content;
   }
 
+  /** Each sheet has one cell, at row 60,000 and column 200. */
+  function buildSparseWorkbook() {
+    const files = unzipSync(buildWorkbook({Hoja1: [[1]], Hoja2: [[1]]}));
+    for (const path of ['xl/worksheets/sheet1.xml', 'xl/worksheets/sheet2.xml']) {
+      files[path] = Buffer.from(
+        strFromU8(files[path]).replace('<row r="1"><c r="A1"', '<row r="60000"><c r="GR60000"'),
+      );
+    }
+    return zipSync(files);
+  }
+
   test('accepts 100,000 rows', async () => {
     expect((await parseProducts(buildCsv(100_000))).rows).toHaveLength(100_000);
   });
@@ -180,6 +191,7 @@ describe('limits', () => {
       () => setDeclaredSize(zipSync({'a.xml': Buffer.from('a')}, {level: 0}), 'a.xml', 2 ** 28),
       'importContentTooLarge',
     ],
+    ['sheets that together span 24 million cells', buildSparseWorkbook, 'importContentTooLarge'],
     ['millions of empty lines', () => `sku;price${'\n'.repeat(2_000_000)}A1;1`, 'importTooManyRows'],
     ['a line of 100,001 characters', () => 'a'.repeat(100_001), 'importContentTooLarge'],
     ['no content', () => '', 'importEmptyFile'],

@@ -65,7 +65,7 @@ export async function parseFile({
       headerRowNumber: headerIndex + 1,
       columns,
     },
-    rows: parseRows(kind, sourceRows, columnFields, options),
+    rows: parseRows(kind, sourceRows, columns, options),
     sourceRows,
   };
 }

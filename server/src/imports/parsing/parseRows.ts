@@ -1,5 +1,7 @@
 import {
-  REQUIRED_IMPORT_FIELDS,
+  isImportKeyedByName,
+  listRequiredImportFields,
+  type ImportColumn,
   type ImportField,
   type ImportKind,
   type ImportOptions,
@@ -10,6 +12,8 @@ import {getColumnDefinitions} from './columnDefinitions.ts';
 import {parseCell} from './parseCell.ts';
 
 const MAX_EXCERPT_LENGTH = 80;
+
+type KeyField = 'sku' | 'code' | 'name';
 
 interface NonTextValues {
   paymentDays: number;
@@ -38,13 +42,15 @@ export function getCellExcerpt(cell: Cell | undefined): string {
   return getCellText(cell).slice(0, MAX_EXCERPT_LENGTH);
 }
 
-/** `columnFields` has one entry per column of the header. */
+/** `fileColumns` has one entry per column of the header. */
 export function parseRows(
   kind: ImportKind,
   sourceRows: readonly SourceRow[],
-  columnFields: readonly (ImportField | null)[],
+  fileColumns: readonly ImportColumn[],
   options: ImportOptions,
 ): ParsedRow[] {
+  const columnFields = fileColumns.map(column => column.field);
+  const requiredFields = listRequiredImportFields(kind, fileColumns);
   const columns = [...getColumnDefinitions(kind)]
     .map(([field, definition]) => ({field, definition, columnIndex: columnFields.indexOf(field)}))
     .filter(column => column.columnIndex >= 0);
@@ -53,7 +59,7 @@ export function parseRows(
     const row: ParsedRow = {rowNumber, values: {}, errors: []};
     for (const {field, definition, columnIndex} of columns) {
       const cell = cells[columnIndex] ?? '';
-      if (cell === '' && !REQUIRED_IMPORT_FIELDS[kind].includes(field)) {
+      if (cell === '' && !requiredFields.includes(field)) {
         continue;
       }
       const result = cell === '' ? {errorCode: 'required'} : parseCell(cell, definition, options);
@@ -70,24 +76,31 @@ export function parseRows(
     }
     return row;
   });
-  addDuplicateErrors(kind, rows);
+  addDuplicateErrors(kind, getKeyField(kind, fileColumns), rows);
   return rows;
 }
 
-function addDuplicateErrors(kind: ImportKind, rows: readonly ParsedRow[]): void {
-  const field = kind === 'customers' ? 'code' : 'sku';
+function getKeyField(kind: ImportKind, fileColumns: readonly ImportColumn[]): KeyField {
+  if (kind !== 'customers') {
+    return 'sku';
+  }
+  return isImportKeyedByName(kind, fileColumns) ? 'name' : 'code';
+}
+
+function addDuplicateErrors(kind: ImportKind, field: KeyField, rows: readonly ParsedRow[]): void {
+  const code = field === 'name' ? 'duplicateName' : 'duplicateRow';
   const firstRowNumbers = new Map<string, number>();
   for (const {rowNumber, values, errors} of rows) {
     const value = values[field];
     if (value === undefined || errors.length > 0) {
       continue;
     }
-    const key = JSON.stringify([value, ...listKeyQualifiers(kind, values)]);
+    const key = JSON.stringify([field === 'name' ? foldText(value) : value, ...listKeyQualifiers(kind, values)]);
     const firstRowNumber = firstRowNumbers.get(key);
     if (firstRowNumber === undefined) {
       firstRowNumbers.set(key, rowNumber);
     } else {
-      errors.push({rowNumber, field, value, code: 'duplicateRow', firstRowNumber});
+      errors.push({rowNumber, field, value, code, firstRowNumber});
     }
   }
 }

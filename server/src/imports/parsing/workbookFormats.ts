@@ -16,7 +16,7 @@ type XmlAttributes = Record<string, string>;
 const BUILT_IN_FORMAT_CODES: Record<string, string> = {'9': '0%', '10': '0.00%'};
 const FILLED_CELL_TAG_PATTERN = /<(?:\w+:)?c\s[^<>]*(?<!\/)>/g;
 
-/** read-excel-file allocates every cell up to the last filled row and column. */
+/** read-excel-file allocates every cell up to the last filled row and column, in all sheets at once. */
 const MAX_CELL_COUNT = (IMPORT_LIMITS.rowCount + HEADER_SEARCH_ROW_COUNT) * IMPORT_LIMITS.columnCount;
 
 const xmlParser = new XMLParser({
@@ -36,8 +36,13 @@ export function readWorkbookFormats(content: Uint8Array): (SheetFormats | null)[
   const pathsById = new Map(relationships.map(({Id, Target}) => [Id, posix.resolve('/xl', Target).slice(1)]));
   const styleFormats = parseStyleFormats(readText('xl/styles.xml'));
 
+  let totalCellCount = 0;
   return sheets.map(sheet => {
-    const formats = scanSheet(readText(pathsById.get(sheet.id) ?? ''), styleFormats);
+    const {formats, cellCount} = scanSheet(readText(pathsById.get(sheet.id) ?? ''), styleFormats);
+    totalCellCount += cellCount;
+    if (totalCellCount > MAX_CELL_COUNT) {
+      throw createContentTooLargeError(`the sheets must span at most ${MAX_CELL_COUNT} cells, got ${totalCellCount}`);
+    }
     return (sheet.state ?? 'visible') === 'visible' ? formats : null;
   });
 }
@@ -72,23 +77,23 @@ function parseFormatCode(formatCode: string): CellFormat | undefined {
   return /^0{2,30}$/.test(formatCode) ? {type: 'zeroPadded', digitCount: formatCode.length} : undefined;
 }
 
-function scanSheet(sheetXml: string, styleFormats: readonly (CellFormat | undefined)[]): SheetFormats {
+function scanSheet(
+  sheetXml: string,
+  styleFormats: readonly (CellFormat | undefined)[],
+): {formats: SheetFormats; cellCount: number} {
   const formats: SheetFormats = [];
   const filledRowIndexes = new Set<number>();
+  let rowCount = 0;
   let columnCount = 0;
   for (const [tag] of sheetXml.matchAll(FILLED_CELL_TAG_PATTERN)) {
     const [, columnName = 'A', rowNumber = '1'] = /\sr=["']([A-Z]+)(\d+)/.exec(tag) ?? [];
     const rowIndex = Number(rowNumber) - 1;
     const columnNumber = parseColumnName(columnName);
     filledRowIndexes.add(rowIndex);
+    rowCount = Math.max(rowCount, rowIndex + 1);
     columnCount = Math.max(columnCount, columnNumber);
     assertWithinLimit('columnCount', columnCount);
     assertWithinLimit('rowCount', filledRowIndexes.size - HEADER_SEARCH_ROW_COUNT);
-    if (rowIndex * columnCount > MAX_CELL_COUNT) {
-      throw createContentTooLargeError(
-        `a sheet must span at most ${MAX_CELL_COUNT} cells, got ${rowNumber} × ${columnCount}`,
-      );
-    }
 
     const styleIndex = Number(/\ss=["'](\d+)/.exec(tag)?.[1] ?? 0);
     const format: CellFormat | undefined = /\st=["']e["']/.test(tag) ? {type: 'error'} : styleFormats[styleIndex];
@@ -97,7 +102,7 @@ function scanSheet(sheetXml: string, styleFormats: readonly (CellFormat | undefi
       formats[rowIndex][columnNumber - 1] = format;
     }
   }
-  return formats;
+  return {formats, cellCount: rowCount * columnCount};
 }
 
 /** `A` is 1 and `AA` is 27. */

@@ -1,8 +1,9 @@
 import {
   CREATION_IMPORT_FIELDS,
   listChangedFields,
-  REQUIRED_IMPORT_FIELDS,
+  listRequiredImportFields,
   type Company,
+  type ImportColumn,
   type ImportCounts,
   type ImportField,
   type ImportKind,
@@ -37,10 +38,12 @@ export class ImportPlan {
   private readonly kind: ImportKind;
   private readonly matchedFields: readonly (ImportField | null)[];
 
-  constructor(kind: ImportKind, matchedFields: readonly (ImportField | null)[]) {
+  constructor(kind: ImportKind, columns: readonly ImportColumn[]) {
     this.kind = kind;
-    this.matchedFields = matchedFields;
-    this.missingFields = new Set(REQUIRED_IMPORT_FIELDS[kind].filter(field => !matchedFields.includes(field)));
+    this.matchedFields = columns.map(column => column.field);
+    this.missingFields = new Set(
+      listRequiredImportFields(kind, columns).filter(field => !this.matchedFields.includes(field)),
+    );
   }
 
   isApplicable(): boolean {

@@ -112,6 +112,48 @@ describe('customers', () => {
   });
 });
 
+describe('customers without codes', () => {
+  test.each(['nombre;nif\nBar Sol;\nBar Luna;', 'código;nombre\n;Bar Sol\n;Bar Luna'])(
+    'the new customers of %j get unused codes',
+    async text => {
+      await storeRow('customers', buildCustomer({code: 'IMP-00001', deleted: true}));
+
+      expect((await planCsv('customers', text)).records.customers).toMatchObject([
+        {code: 'IMP-00002', name: 'Bar Sol'},
+        {code: 'IMP-00003', name: 'Bar Luna'},
+      ]);
+    },
+  );
+
+  test('a row updates the customer with its legal name', async () => {
+    const {id} = await storeRow('customers', buildCustomer({name: 'Café Sol'}));
+
+    const plan = await planCsv('customers', 'nombre;teléfono\nCAFE SOL;600123456');
+
+    expect(plan.records.customers).toMatchObject([{id, code: 'C001', phone: '600123456'}]);
+  });
+
+  test('a stored customer with the same name and another tax ID is reported', async () => {
+    await storeRow('customers', buildCustomer({name: 'José García', taxId: '12345678Z'}));
+
+    const plan = await planCsv('customers', 'nombre;nif\nJosé García;87654321X');
+
+    expect(plan.errors).toMatchObject([{rowNumber: 2, code: 'ambiguousName'}]);
+  });
+
+  test('a repeated name is reported', async () => {
+    const plan = await planCsv('customers', 'nombre;nif\nBar Sol;\nBAR SOL;');
+
+    expect(plan.errors).toMatchObject([{rowNumber: 3, code: 'duplicateName', firstRowNumber: 2}]);
+  });
+
+  test('an empty code among filled ones is reported', async () => {
+    const plan = await planCsv('customers', 'código;nombre\n1;Bar Sol\n;Bar Luna');
+
+    expect(plan.errors).toMatchObject([{rowNumber: 3, field: 'code', code: 'required'}]);
+  });
+});
+
 describe('prices', () => {
   test('a new price list is created once, even across batches', async () => {
     await storeRow('products', buildProduct());

@@ -1,9 +1,17 @@
-import {DomainError, splitIntoChunks, type Company, type ImportKind, type SyncedTable} from '@trajin/domain';
+import {
+  DomainError,
+  isImportKeyedByName,
+  splitIntoChunks,
+  type Company,
+  type ImportKind,
+  type SyncedTable,
+} from '@trajin/domain';
 import {Op} from 'sequelize';
 import type {CompanyScope} from '../../database/companyScope.ts';
 import {findRows, getCompanySettings} from '../../database/syncedRows.ts';
 import type {ParsedFile} from '../parsing/parseFile.ts';
 import type {ParsedRow} from '../parsing/parseRows.ts';
+import {assignCustomerCodes} from './assignCustomerCodes.ts';
 import {ImportPlan, type PlanningScope} from './importPlan.ts';
 import {planCustomers} from './planCustomers.ts';
 import {planPrices} from './planPrices.ts';
@@ -42,15 +50,14 @@ export async function planImport(
   onProgress?: (checkedRowCount: number) => Promise<void>,
 ): Promise<ImportPlan> {
   const planningScope = {...scope, company: await getStandaloneCompany(scope)};
-  const plan = new ImportPlan(
-    kind,
-    file.layout.columns.map(column => column.field),
-  );
+  const {columns} = file.layout;
+  const plan = new ImportPlan(kind, columns);
   if (plan.missingFields.size > 0) {
     return plan;
   }
+  const keyedRows = isImportKeyedByName(kind, columns) ? await assignCustomerCodes(scope, file.rows) : file.rows;
   let checkedRowCount = 0;
-  for (const rows of splitIntoChunks(file.rows, ROWS_PER_BATCH)) {
+  for (const rows of splitIntoChunks(keyedRows, ROWS_PER_BATCH)) {
     rows.forEach(row => plan.errors.push(...row.errors));
     const validRows = rows.filter(row => row.errors.length === 0);
     await PLANNERS[kind].planRows(planningScope, validRows, plan);
