@@ -19,7 +19,7 @@ import type {Actor} from '../../../server/src/http/actor.ts';
 import {assertSameEpoch} from '../../../server/src/sync/epoch.ts';
 import {evaluateBatch} from '../../../server/src/sync/push/evaluateBatch.ts';
 import {parseItem} from '../../../server/src/sync/push/parseItem.ts';
-import {WorkingSet} from '../../../server/src/sync/workingSet.ts';
+import {WorkingSet, type RowLoader} from '../../../server/src/sync/workingSet.ts';
 
 interface Entry {
   table: SyncedTable;
@@ -54,8 +54,8 @@ export class FakeCompanyStore {
 
   async pushItems(actor: Actor, {epoch, items}: PushRequest): Promise<PushResponse> {
     assertSameEpoch(epoch, this.epoch);
-    const loadRows = async (table: SyncedTable, ids: string[]): Promise<StoredRow<SyncedTable>[]> =>
-      ids.flatMap(id => this.findRow(table, id) ?? []);
+    const loadRows: RowLoader = async keys =>
+      keys.flatMap(({table, id}) => this.entriesByKey.get(`${table}/${id}`) ?? []);
     const workingSet = new WorkingSet(loadRows, {version: ++this.version, now: new Date()});
     const context = {
       workingSet,

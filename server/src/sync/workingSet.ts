@@ -1,7 +1,5 @@
 import {
   createAlert,
-  groupByKey,
-  listDistinct,
   type AlertDetails,
   type AlertKind,
   type DocumentWithState,
@@ -11,9 +9,10 @@ import {
   type SyncedRows,
   type SyncedTable,
 } from '@trajin/domain';
+import type {StoredTableRow} from '../database/jsonRows.ts';
 import type {StoredRow} from '../database/models/syncedModels.ts';
 
-export type RowLoader = (table: SyncedTable, ids: string[]) => Promise<StoredRow<SyncedTable>[]>;
+export type RowLoader = (keys: readonly RowKey[]) => Promise<StoredTableRow[]>;
 export type ChangedRows = {[Table in SyncedTable]?: StoredRow<Table>[]};
 
 /** By ID. A null value records that the row does not exist. */
@@ -41,12 +40,9 @@ export class WorkingSet {
 
   async loadKeys(keys: readonly RowKey[]): Promise<void> {
     const newKeys = keys.filter(({table, id}) => !this.getLoadedRows(table).has(id));
-    for (const [table, tableKeys] of groupByKey(newKeys, key => key.table)) {
-      const ids = listDistinct(tableKeys.map(key => key.id));
-      const rows = await this.loadRows(table, ids);
-      ids.forEach(id => this.getLoadedRows(table).set(id, null));
-      rows.forEach(row => this.getLoadedRows(table).set(row.id, row));
-    }
+    const storedRows = newKeys.length > 0 ? await this.loadRows(newKeys) : [];
+    newKeys.forEach(({table, id}) => this.getLoadedRows(table).set(id, null));
+    storedRows.forEach(({table, row}) => this.getLoadedRows(table).set(row.id, row));
   }
 
   findRow<Table extends SyncedTable>(table: Table, id: string): StoredRow<Table> | null {

@@ -1,12 +1,13 @@
 import type {BusinessTransaction, SyncedTable} from '@trajin/domain';
 import {insertRows} from '../database/bulkInsert.ts';
 import type {WriteScope} from '../database/companyScope.ts';
-import {findRows, saveStoredRows} from '../database/syncedRows.ts';
+import {findRowsByKeys} from '../database/jsonRows.ts';
+import {saveStoredRows} from '../database/syncedRows.ts';
 import {applyTransaction, loadTransactionRows} from './applyTransaction.ts';
 import {WorkingSet} from './workingSet.ts';
 
 export function createWorkingSet(scope: WriteScope): WorkingSet {
-  return new WorkingSet((table, ids) => findRows(scope, table, {id: ids}), scope);
+  return new WorkingSet(keys => findRowsByKeys(scope, keys), scope);
 }
 
 export async function saveWorkingSet(scope: WriteScope, workingSet: WorkingSet): Promise<void> {

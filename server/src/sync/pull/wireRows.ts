@@ -1,7 +1,7 @@
 // PostgreSQL writes each row's JSON, so a large pull costs this process no parsing and no serializing.
 import {groupByKey, type SyncedTable} from '@trajin/domain';
-import {DataTypes} from 'sequelize';
 import {selectRows, type CompanyScope} from '../../database/companyScope.ts';
+import {selectJsonValue} from '../../database/jsonRows.ts';
 import {SYNCED_COLUMNS} from '../../database/models/syncedColumns.ts';
 
 export interface WireRow {
@@ -27,13 +27,7 @@ export function selectWireRows(
 ): Promise<WireRow[]> {
   const model = scope.database.syncedModels[table];
   const attributes = model.getAttributes();
-  const expressions = listWireColumns(table).map(name => {
-    const {type, field} = attributes[name];
-    if (type instanceof DataTypes.DATE) {
-      return `to_char("${field}" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-    }
-    return type instanceof DataTypes.DECIMAL ? `"${field}"::text` : `"${field}"`;
-  });
+  const expressions = listWireColumns(table).map(name => selectJsonValue(attributes[name]));
   const sql = `
     SELECT '${table}' AS "table", id, version, ${table === 'invoiceRecords' ? 'invoice_id' : 'id'} AS "groupId",
       json_build_array(${expressions.join()})::text AS json
