@@ -104,11 +104,12 @@ export class SyncItemRepository extends Repository {
     return {pendingCount: getCount('pending'), conflictCount: getCount('conflict'), failedCount: getCount('failed')};
   }
 
-  /** Returns the IDs of the master rows that have an edit waiting to be pushed. */
-  async listPendingRowIds(): Promise<Set<string>> {
+  /** Returns the IDs of the master rows that have an edit waiting to be pushed, by `userId` if it is given. */
+  async listPendingRowIds(userId?: string): Promise<Set<string>> {
+    const isByAuthor = userId ? sql`userId = ${userId}` : sql`true`;
     const {rows} = await sql<{rowId: string}>`
       SELECT edit.value ->> '$.row.id' AS rowId FROM syncItems, json_each(payload, '$.edits') AS edit
-      WHERE status = 'pending' AND entity IN ${toSqlList(MASTER_TABLES)}`.execute(this.executor);
+      WHERE status = 'pending' AND entity IN ${toSqlList(MASTER_TABLES)} AND ${isByAuthor}`.execute(this.executor);
     return new Set(rows.map(row => row.rowId));
   }
 

@@ -4,7 +4,10 @@ import type {ServiceContext} from '../serviceContext.ts';
 import {applyPage} from '../sync/applyPage.ts';
 
 /** Copies a document that the device lacks from the server. From then on it opens offline and pulls keep it current. */
-export async function downloadMissingDocument({api, database}: ServiceContext, documentId: string): Promise<void> {
+export async function downloadMissingDocument(
+  {api, database, userId}: ServiceContext,
+  documentId: string,
+): Promise<void> {
   if (await hasDocument(database.repositories, documentId)) {
     return;
   }
@@ -12,7 +15,7 @@ export async function downloadMissingDocument({api, database}: ServiceContext, d
   await database.runTransaction(async repositories => {
     // A pull may have stored a newer state during the request.
     if (!(await hasDocument(repositories, documentId))) {
-      await applyPage(repositories, {rowSets, completeVersion: null});
+      await applyPage(repositories, {rowSets, completeVersion: null}, userId);
     }
   });
 }

@@ -15,7 +15,7 @@ import {applyPage} from './applyPage.ts';
 async function pullWithoutPush(device, editPage = () => {}) {
   const page = await fetchChanges(device.context.api, await device.repositories.localState.getValue('pullCursor'));
   editPage(page);
-  await device.context.database.runTransaction(repositories => applyPage(repositories, page));
+  await device.context.database.runTransaction(repositories => applyPage(repositories, page, device.context.userId));
 }
 
 async function setUpTwoDevices() {
@@ -78,6 +78,24 @@ test('keeps an unsent edit over the pulled row', async () => {
   await pullWithoutPush(device);
 
   expect((await device.repositories.rows.getById('customers', customer.id)).name).toBe('Bar Local');
+});
+
+test("takes the pulled row over a signed-out user's edit whose push response was lost", async () => {
+  const {backend, store, device: adminDevice, addMember} = await createFakeCompany();
+  const sharedDevice = await addMember('seller');
+  const customer = await addCustomer(sharedDevice);
+  sharedDevice.lostResponsePath = '/sync/push';
+  await Promise.allSettled([sharedDevice.syncNow()]);
+  await sharedDevice.runtime.signOut();
+  await adminDevice.syncNow();
+  await saveRow(adminDevice, 'customers', {...customer, name: 'Bar Remoto'});
+  await adminDevice.syncNow();
+  const nextSeller = backend.accounts.createAccount();
+  backend.accounts.addMember(store, nextSeller, 'seller');
+
+  await sharedDevice.signIn(nextSeller.tokens);
+
+  expect((await sharedDevice.repositories.rows.getById('customers', customer.id)).name).toBe('Bar Remoto');
 });
 
 test('ignores a table and a column that only a newer server has', async () => {

@@ -20,13 +20,14 @@ import type {IncludedEffect} from '../../database/repositories/pendingEffects.ts
 export async function applyPage(
   repositories: Repositories,
   {rowSets, completeVersion}: Pick<PullResponse, 'rowSets' | 'completeVersion'>,
+  userId: string,
 ): Promise<boolean> {
   const newDocuments = await listNewRows(repositories, rowSets, 'documents');
   const newOperations = await listNewRows(repositories, rowSets, 'stockOperations');
   const newCancellations = await listNewRows(repositories, rowSets, 'cancellations');
 
   const pendingRowIds = rowSets.some(({table}) => isMasterTable(table))
-    ? await repositories.syncItems.listPendingRowIds()
+    ? await repositories.syncItems.listPendingRowIds(userId)
     : new Set<string>();
   for (const rowSet of rowSets) {
     await repositories.rows.upsertServerRows(omitPendingRows(rowSet, pendingRowIds));
@@ -59,7 +60,10 @@ async function listNewRows<Table extends SyncedTable>(
   return pulledRows.filter(row => !storedIds.has(row.id));
 }
 
-/** A row edited during the pull keeps its local value. Its push settles which version wins. */
+/**
+ * A row that the user edited during the pull keeps its local value. Its push settles which version wins.
+ * Another user's pending edit does not count: the server may hold it already, and would not send the row again.
+ */
 function omitPendingRows(rowSet: RowSet, pendingRowIds: Set<string>): RowSet {
   if (pendingRowIds.size === 0 || !isMasterTable(rowSet.table)) {
     return rowSet;

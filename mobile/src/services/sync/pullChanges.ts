@@ -70,7 +70,7 @@ function storePage({database, clock, userId}: SyncContext, page: PullResponse): 
   const now = clock.getCurrentTime();
   const historyStartDate = getHistoryStartDate(page);
   return database.runTransaction(async repositories => {
-    const hasChanges = await applyPage(repositories, page);
+    const hasChanges = await applyPage(repositories, page, userId);
     await saveProgress(repositories, page);
     if (page.rowSets.some(({table}) => table === 'users')) {
       await deleteForbiddenRows(repositories, userId);
