@@ -10,7 +10,7 @@ export interface GroupedInvoicingOutcomeProps {
 }
 
 export function GroupedInvoicingOutcome({
-  result: {invoices, errorsByCustomerId},
+  result: {invoices, errorsByCustomerId, isSynced},
 }: GroupedInvoicingOutcomeProps): ReactNode {
   const {t} = useTranslation('documents');
   const {formatAmount} = useFormat();
@@ -33,6 +33,7 @@ export function GroupedInvoicingOutcome({
           action={{label: t('grouping.showInvoices'), onPress: () => setIsListOpen(true)}}
         />
       )}
+      {invoices.length > 0 && !isSynced && <Notice isBanner tone="warning" message={t('grouping.notSynced')} />}
       {errorsByCustomerId.size > 0 && (
         <Notice isBanner tone="error" message={t('grouping.failed', {count: errorsByCustomerId.size})} />
       )}

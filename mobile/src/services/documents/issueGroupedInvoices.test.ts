@@ -75,6 +75,36 @@ test('includes a delivery that a seller has synced meanwhile', async () => {
   expect((await invoiceDecember()).invoices).toMatchObject([{grossTotal: '24.20'}]);
 });
 
+test('finds nothing to invoice after another admin has invoiced the month', async () => {
+  await deliverOn('2026-12-01');
+  await device.syncNow();
+  const otherDevice = await company.addMember('admin');
+
+  await invoiceDecember();
+  device.setConnected(false);
+
+  expect((await invoiceDecember([customer], otherDevice)).invoices).toEqual([]);
+});
+
+test('raises an alert when two admins invoice one delivery note at once', async () => {
+  const deliveryNote = await deliverOn('2026-12-01');
+  await device.syncNow();
+  const otherDevice = await company.addMember('admin');
+
+  await Promise.all([invoiceDecember(), invoiceDecember([customer], otherDevice)]);
+
+  expect(company.store.listRows('alerts')).toMatchObject([{kind: 'duplicateConversion', subjectId: deliveryNote.id}]);
+});
+
+test('reports a run as not synced if the connection drops during it', async () => {
+  await deliverOn('2026-12-01');
+  const context = {...device.context, notifyLocalWrite: async () => device.setConnected(false)};
+
+  const result = await issueGroupedInvoices(context, {month: '2026-12', customerIds: [customer.id]});
+
+  expect(result).toMatchObject({invoices: [{grossTotal: '12.10'}], isSynced: false});
+});
+
 test('needs a connection', async () => {
   device.setConnected(false);
 

@@ -15,9 +15,11 @@ type IssuedInvoice = Pick<SalesDocument, 'id' | 'number' | 'grossTotal'> & {cust
 export interface GroupedInvoicingResult {
   invoices: IssuedInvoice[];
   errorsByCustomerId: Map<string, unknown>;
+  /** False if the closing sync failed, so other admins still see the delivery notes as uninvoiced. */
+  isSynced: boolean;
 }
 
-/** Syncs, then invoices each customer in a transaction of its own, so that one customer's problem stops no other. */
+/** Syncs before and after. Each customer has a transaction of its own, so that one customer's problem stops no other. */
 export async function issueGroupedInvoices(
   context: ServiceContext,
   {month, customerIds}: GroupedInvoicingRequest,
@@ -35,16 +37,18 @@ export async function issueGroupedInvoices(
   );
   // One notification at the end: each one makes every mounted screen read its data again.
   const batchContext = {...context, notifyLocalWrite: async () => {}};
-  const result: GroupedInvoicingResult = {invoices: [], errorsByCustomerId: new Map()};
+  const invoices: IssuedInvoice[] = [];
+  const errorsByCustomerId = new Map<string, unknown>();
   for (const group of groups) {
     try {
-      result.invoices.push(...(await runWrite(batchContext, write => invoiceGroup(write, group))));
+      invoices.push(...(await runWrite(batchContext, write => invoiceGroup(write, group))));
     } catch (error) {
-      result.errorsByCustomerId.set(group.customerId, error);
+      errorsByCustomerId.set(group.customerId, error);
     }
   }
   await context.notifyLocalWrite();
-  return result;
+  const [closingSync] = await Promise.allSettled([context.syncNow()]);
+  return {invoices, errorsByCustomerId, isSynced: closingSync.status === 'fulfilled'};
 }
 
 async function invoiceGroup(
