@@ -7,6 +7,7 @@ import {SPACING} from '../../constants/spacing.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 import {MaxTextScaleContext} from '../basics/Text.tsx';
 import {ButtonRow} from '../layout/ButtonRow.tsx';
+import {Columns} from '../layout/Columns.tsx';
 import {DetailRow} from '../rows/DetailRow.tsx';
 import {useColors} from '../theme/useColors.ts';
 import {useLayout} from '../theme/useLayout.ts';
@@ -25,6 +26,8 @@ export function TotalsFooter({totals, territory, children}: TotalsFooterProps): 
   const {isLargeText} = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const taxName = t(`taxNames.${TERRITORY_TAXES[territory].taxName}`);
+  // Side by side, they leave more of a phone's height to the lines.
+  const SubtotalLayout = isLargeText ? Fragment : Columns;
   return (
     <MaxTextScaleContext value={MAX_TEXT_SCALE.pinned}>
       <View style={[styles.footer, {backgroundColor: colors.surface}]}>
@@ -62,8 +65,10 @@ export function TotalsFooter({totals, territory, children}: TotalsFooterProps): 
           </ScrollView>
         )}
         <View style={styles.rows}>
-          <DetailRow label={t('totals.net')} value={formatAmount(totals.netTotal)} />
-          <DetailRow label={taxName} value={formatAmount(totals.vatTotal)} />
+          <SubtotalLayout>
+            <DetailRow label={t('totals.net')} value={formatAmount(totals.netTotal)} />
+            <DetailRow label={taxName} value={formatAmount(totals.vatTotal)} />
+          </SubtotalLayout>
           {!isZero(totals.surchargeTotal) && (
             <DetailRow label={t('totals.surcharge')} value={formatAmount(totals.surchargeTotal)} />
           )}

@@ -8,7 +8,7 @@ import {MAX_TEXT_SCALE} from '../../../constants/fonts.ts';
 import {RADIUS, SPACING} from '../../../constants/spacing.ts';
 import {useCreditPosition} from '../../../hooks/editor/useEditorChecks.ts';
 
-/** What the customer owes, uninvoiced deliveries included, opposite the credit limit. */
+/** What the customer owes, uninvoiced deliveries included, opposite the credit limit. With neither, it draws nothing. */
 export function CreditRow(): ReactNode {
   const {t} = useTranslation('editor');
   const colors = useColors();
@@ -18,6 +18,9 @@ export function CreditRow(): ReactNode {
   }
   const {creditLimit} = position;
   const owedAmount = sumAmounts([position.balance, position.uninvoicedTotal]);
+  if (isZero(owedAmount) && creditLimit === null) {
+    return null;
+  }
   const {foreground, background} = TONES[isPositive(owedAmount) ? 'error' : 'success'];
   const amountText = isNegative(owedAmount)
     ? t('credit.inCredit', {amount: negateAmount(owedAmount)})

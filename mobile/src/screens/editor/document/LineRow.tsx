@@ -84,7 +84,7 @@ function LineRowContent({lineId}: {lineId: string}): ReactNode {
             details={[
               formatStock(stockQty),
               formatTax(line),
-              line.productId !== null && !isOffer && priceSource,
+              line.productId !== null && line.priceSource === 'manual' && priceSource,
               line.lotNumber && t('line.lot', {lotNumber: line.lotNumber}),
             ]}
           />
