@@ -1,5 +1,5 @@
 import {calculateDocumentTotals, getLocalDate, type DocumentFilter, type DocumentSummary} from '@trajin/domain';
-import {sql, type SelectQueryBuilder, type SqlBool} from 'kysely';
+import {sql, type SelectQueryBuilder} from 'kysely';
 import {matchSearchText, selectSearchMatches} from '../sqlFragments.ts';
 import type {PageRequest, Tables} from '../tables.ts';
 import {Repository} from './repository.ts';
