@@ -33,6 +33,7 @@ export {useForm, type Form} from './forms/useForm.ts';
 export {ButtonRow} from './layout/ButtonRow.tsx';
 export {Columns} from './layout/Columns.tsx';
 export {Footer} from './layout/Footer.tsx';
+export {HiddenWhileTyping} from './layout/HiddenWhileTyping.tsx';
 export {Screen} from './layout/Screen.tsx';
 export {ScrollBody} from './layout/ScrollBody.tsx';
 export {Section} from './layout/Section.tsx';

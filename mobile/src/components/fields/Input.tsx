@@ -1,4 +1,5 @@
 import type {ReactNode, Ref} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, type TextInputInstance, type TextInputProps} from 'react-native';
 import {FONTS, TEXT_VARIANTS} from '../../constants/fonts.ts';
 import {SPACING, TOUCH_TARGET} from '../../constants/spacing.ts';
@@ -10,11 +11,14 @@ export interface InputProps extends TextInputProps {
 
 /** A themed TextInput. The box around it draws the border and the focus state. */
 export function Input({style, ...inputProps}: InputProps): ReactNode {
+  const {t} = useTranslation();
   const colors = useColors();
   return (
     <TextInput
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.primary}
+      // The number pads of iOS have no return key. This adds a button that closes them.
+      inputAccessoryViewButtonLabel={t('actions.done')}
       style={[styles.input, {color: colors.text}, style]}
       {...inputProps}
     />

@@ -7,7 +7,7 @@ import {MAX_TEXT_SCALE} from '../../constants/fonts.ts';
 import {useSession, useWorkspace} from '../../hooks/core/index.ts';
 import {useEditorState} from '../../hooks/editor/useEditor.ts';
 import {useCreditExcess} from '../../hooks/editor/useEditorChecks.ts';
-import {useIsKeyboardVisible} from '../../hooks/editor/useIsKeyboardVisible.ts';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 import {useSubmitActions} from './useEditorExits.ts';
 

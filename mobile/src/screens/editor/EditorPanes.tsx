@@ -4,7 +4,7 @@ import {FamilyRow} from '../../components/catalog/index.ts';
 import {PagedList, SectionHeading, TwoPane, useLayout, type EmptyStateProps} from '../../components/index.ts';
 import {useCatalog, type CatalogEntry} from '../../hooks/editor/useCatalog.ts';
 import {useCanEditLines, useEditorState} from '../../hooks/editor/useEditor.ts';
-import {useIsKeyboardVisible} from '../../hooks/editor/useIsKeyboardVisible.ts';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible.ts';
 import {CatalogHeading} from './catalog/CatalogHeading.tsx';
 import {CatalogRow} from './catalog/CatalogRow.tsx';
 import {ProductSearch} from './catalog/ProductSearch.tsx';
@@ -102,7 +102,7 @@ export function EditorPanes(): ReactNode {
           <>
             {!isTypingSearch && <DocumentHeader />}
             {search}
-            <PaneTabs pane={pane} lineCount={lineIds.length} onChange={setPane} />
+            {!isTypingSearch && <PaneTabs pane={pane} lineCount={lineIds.length} onChange={setPane} />}
             {pane === 'catalog' && familyRow}
           </>
         }

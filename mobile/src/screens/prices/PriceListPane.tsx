@@ -6,6 +6,7 @@ import {
   Button,
   ButtonRow,
   Footer,
+  HiddenWhileTyping,
   Notice,
   PagedList,
   SearchField,
@@ -65,7 +66,7 @@ export function PriceListPane({priceList, initialSearchText = '', onDeleted}: Pr
   );
   return (
     <>
-      {!isLargeText && titleRow}
+      <HiddenWhileTyping>{!isLargeText && titleRow}</HiddenWhileTyping>
       <SearchField label={t('products:list.search')} value={searchText} onChange={setSearchText} />
       <PagedList
         query={query}
@@ -95,17 +96,19 @@ export function PriceListPane({priceList, initialSearchText = '', onDeleted}: Pr
         }}
       />
       {canEdit && (
-        <Footer>
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              label={t('change.title')}
-              disabled={query.rows.length === 0}
-              onPress={() => setDialog({name: 'priceChange'})}
-            />
-            <Button variant="confirm" label={t('item.add')} onPress={() => setDialog({name: 'productPicker'})} />
-          </ButtonRow>
-        </Footer>
+        <HiddenWhileTyping>
+          <Footer>
+            <ButtonRow>
+              <Button
+                variant="secondary"
+                label={t('change.title')}
+                disabled={query.rows.length === 0}
+                onPress={() => setDialog({name: 'priceChange'})}
+              />
+              <Button variant="confirm" label={t('item.add')} onPress={() => setDialog({name: 'productPicker'})} />
+            </ButtonRow>
+          </Footer>
+        </HiddenWhileTyping>
       )}
       {dialog?.name === 'priceList' && (
         <PriceListDialog priceList={priceList} onDeleted={onDeleted} onDismiss={closeDialog} />

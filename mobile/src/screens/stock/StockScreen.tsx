@@ -3,6 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useExportAction} from '../../components/exports/useExportAction.ts';
 import {
+  HiddenWhileTyping,
   Notice,
   PagedList,
   Screen,
@@ -88,7 +89,7 @@ export function StockScreen({navigation}: ScreenProps<'Stock'>): ReactNode {
         leftRatio={0.56}
         left={
           <>
-            {!isLargeText && filterRows}
+            <HiddenWhileTyping>{!isLargeText && filterRows}</HiddenWhileTyping>
             <ProductSearchField value={searchText} onChange={setSearchText} onScan={({id}) => openProduct(id)} />
             <TableHeader columns={columns} />
             <PagedList
@@ -114,7 +115,9 @@ export function StockScreen({navigation}: ScreenProps<'Stock'>): ReactNode {
               )}
               empty={heldInWarehouseId === null ? noProducts : emptyVan}
             />
-            <MainStockActions vanId={van?.id} productId={isTwoPane ? selectedId : undefined} />
+            <HiddenWhileTyping>
+              <MainStockActions vanId={van?.id} productId={isTwoPane ? selectedId : undefined} />
+            </HiddenWhileTyping>
           </>
         }
         right={<SelectedProductPane productId={selectedId} vanId={van?.id} hasChoices={query.rows.length > 0} />}

@@ -15,7 +15,7 @@ import {
   useForm,
 } from '../../../components/index.ts';
 import {useEditor} from '../../../hooks/editor/useEditor.ts';
-import {useIsKeyboardVisible} from '../../../hooks/editor/useIsKeyboardVisible.ts';
+import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible.ts';
 import type {DismissProps} from './dialogRequest.ts';
 import {SIGNATURE_BOX, SignaturePad} from './SignaturePad.tsx';
 

@@ -12,6 +12,7 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   Footer,
+  HiddenWhileTyping,
   PagedList,
   Screen,
   SectionHeading,
@@ -64,8 +65,10 @@ function EntryForm({route, navigation, warehouses}: ScreenProps<'StockEntry'> & 
   const rowProps = {entryLines, scope, sourceWarehouseId, onEdit: setEditedProduct};
   return (
     <>
-      <WarehouseRow warehouse={warehouse} choices={warehouses} onChange={id => navigation.setParams({vanId: id})} />
-      {!isTwoPane && <PaneTabs pane={pane} lineCount={lines.length} onChange={setPane} />}
+      <HiddenWhileTyping>
+        <WarehouseRow warehouse={warehouse} choices={warehouses} onChange={id => navigation.setParams({vanId: id})} />
+        {!isTwoPane && <PaneTabs pane={pane} lineCount={lines.length} onChange={setPane} />}
+      </HiddenWhileTyping>
       <TwoPane
         leftRatio={0.5}
         singlePane={pane === 'catalog' ? 'left' : 'right'}
@@ -133,15 +136,17 @@ function EntryFooter({entry, onRecorded}: {entry: StockEntry; onRecorded(): void
 
   return (
     <>
-      <Footer>
-        <Button
-          variant="confirm"
-          label={t(`${entry.kind}.submit`)}
-          disabled={isReadOnly || entry.lines.length === 0}
-          isLoading={isSubmitting}
-          onPress={submitEntry}
-        />
-      </Footer>
+      <HiddenWhileTyping>
+        <Footer>
+          <Button
+            variant="confirm"
+            label={t(`${entry.kind}.submit`)}
+            disabled={isReadOnly || entry.lines.length === 0}
+            isLoading={isSubmitting}
+            onPress={submitEntry}
+          />
+        </Footer>
+      </HiddenWhileTyping>
       {error && <FailureDialog title={t('editor:notConfirmed')} error={error} onDismiss={reset} />}
     </>
   );
