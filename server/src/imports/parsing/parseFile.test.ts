@@ -153,6 +153,14 @@ describe('a workbook', () => {
   });
 });
 
+test('reads a lone dash in a text column as empty', async () => {
+  expect(await parseValues('sku;ean\nA1;-')).toEqual([{sku: 'A1'}]);
+});
+
+test('reports a lone dash in a number column, where it can mean zero', async () => {
+  expect(await parseErrors('sku;price\nA1;-')).toMatchObject([{field: 'basePrice', code: 'invalidNumber'}]);
+});
+
 describe('limits', () => {
   function buildCsv(rowCount) {
     return ['sku;price', ...Array.from({length: rowCount}, (_, index) => `A${index};`)].join('\n');

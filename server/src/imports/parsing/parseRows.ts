@@ -8,10 +8,11 @@ import {
   type ImportRowError,
 } from '@trajin/domain';
 import {foldText, getCellText, type Cell} from './cells.ts';
-import {getColumnDefinitions} from './columnDefinitions.ts';
+import {getColumnDefinitions, type CellType} from './columnDefinitions.ts';
 import {parseCell} from './parseCell.ts';
 
 const MAX_EXCERPT_LENGTH = 80;
+const NUMBER_TYPES: CellType[] = ['decimal', 'amount', 'integer', 'percentage'];
 
 type KeyField = 'sku' | 'code' | 'name';
 
@@ -58,7 +59,7 @@ export function parseRows(
   const rows = sourceRows.map(({rowNumber, cells}) => {
     const row: ParsedRow = {rowNumber, values: {}, errors: []};
     for (const {field, definition, columnIndex} of columns) {
-      const cell = cells[columnIndex] ?? '';
+      const cell = removePlaceholder(cells[columnIndex] ?? '', definition.type);
       if (cell === '' && !requiredFields.includes(field)) {
         continue;
       }
@@ -78,6 +79,11 @@ export function parseRows(
   });
   addDuplicateErrors(kind, getKeyField(kind, fileColumns), rows);
   return rows;
+}
+
+/** A lone dash stands for an empty cell. In a number column it can also be Excel's accounting format for zero. */
+function removePlaceholder(cell: Cell, type: CellType): Cell {
+  return cell === '-' && !NUMBER_TYPES.includes(type) ? '' : cell;
 }
 
 function getKeyField(kind: ImportKind, fileColumns: readonly ImportColumn[]): KeyField {
