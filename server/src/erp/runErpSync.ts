@@ -12,7 +12,6 @@ import {openConnector} from './openConnector.ts';
 import {exportAndImport} from './runSteps.ts';
 
 const IMPORT_INTERVAL_SECONDS = 15 * MINUTE_SECONDS;
-/** Also lets the ERP finish a request that timed out before its record is looked for again. */
 const RETRY_DELAY_SECONDS = 5 * MINUTE_SECONDS;
 /** Covers the ERP's late commits and the difference between the two clocks. */
 const CURSOR_OVERLAP_SECONDS = 10 * MINUTE_SECONDS;

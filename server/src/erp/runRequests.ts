@@ -25,12 +25,13 @@ export async function retryRecord(context: ErpContext, companyId: string, errorI
   await resolveExportError(context, companyId, error, 'pending');
 }
 
-/** Stops exporting a record that the admin has entered in the ERP by hand. */
+/** Stops exporting a record that the admin has entered in the ERP by hand, and starts the import that links it. */
 export async function dismissRecord(context: ErpContext, companyId: string, errorId: string): Promise<void> {
   const error = await getRecordError(context, companyId, errorId);
   if (error.direction === 'import') {
     throw new DomainError('notFound', `errorId ${errorId} is not the error of an export`);
   }
+  await context.database.erpConnections.update({nextImportAt: context.clock.getCurrentTime()}, {where: {companyId}});
   await resolveExportError(context, companyId, error, 'dismissed');
 }
 

@@ -35,6 +35,8 @@ export async function exportAndImport(run: RunScope, query: ReadQuery, isFirstRu
     query,
     isFirstRun ? DEPENDENT_STEPS : [...LINKING_STEPS, ...DEPENDENT_STEPS],
   );
+  // The import may have linked a record entered by hand, which blocked exports were waiting for.
+  await exportRecords(run);
   return isLinked && isImported;
 }
 

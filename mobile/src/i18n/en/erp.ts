@@ -19,6 +19,11 @@ export const erp = {
     progress: 'Exchanging data with the ERP',
     retryHint: 'Sellers can keep working. Trajín tries again every few minutes and no sale is lost.',
   },
+  warning: {
+    runFailed: 'The exchange of data with the ERP has stopped.',
+    recordsNotSent: 'Some records have not reached the ERP.',
+    open: 'See why',
+  },
   recordErrors: {
     heading: 'Records to review',
     emptyTitle: 'Nothing to review',
@@ -28,7 +33,8 @@ export const erp = {
     otherField: 'another field',
     dismiss: 'Entered by hand',
     dismissTitle: 'Stop sending {{label}}?',
-    dismissMessage: 'Do this only after you have entered it in the ERP yourself. Trajín will not send it again.',
+    dismissMessage:
+      'Do this only after you have entered it in the ERP yourself: an invoice with the same number and date, a customer with the same name and tax ID. Trajín will not send it again.',
     dismissConfirm: 'Stop sending',
   },
   entities: {
@@ -226,6 +232,8 @@ export const erp = {
     erpCustomerPricesUnsupported: 'Prices per customer are not imported. Use price levels.',
     erpCustomerUnknown: 'Its customer was not imported, so it cannot be collected in Trajín.',
     erpDependencyMissing: 'It waits for its customer, order, invoice or payment to reach the ERP.',
+    erpExportUnconfirmed:
+      'The ERP has not confirmed {{label}}. Trajín waits a few minutes so that it is not created twice.',
     erpFieldIgnored: 'Imported without “{{field}}”. Correct it in the ERP: {{problem}}',
     erpInvalidField: 'Not imported because of “{{field}}”. Correct it in the ERP: {{problem}}',
     erpInvalidResponse: 'The answer from {{path}} is not in the expected format. Check the URL and the mapping.',
@@ -252,6 +260,7 @@ export const erp = {
     erpReferenceLost:
       '{{path}} took the record but cannot find it by its reference. Look for it in the ERP before you retry.',
     erpRefused: 'The ERP answered: {{reason}}',
+    erpRunLimitExceeded: 'The run was stopped because it took over an hour or read over 512 MB.',
     erpTaxMissing: 'The ERP has no matching {{rate, percentage}} sales tax that is excluded from the price.',
     erpTaxRateUnknown: 'Not imported: a rate of {{rate, percentage}} does not exist in your territory.',
     erpTooManyRows: '{{path}} has more than 500,000 records or 10,000 pages.',

@@ -20,6 +20,11 @@ export const erp = {
     retryHint:
       'Los vendedores pueden seguir trabajando. Trajín lo reintenta cada pocos minutos y no se pierde ninguna venta.',
   },
+  warning: {
+    runFailed: 'El intercambio de datos con el ERP se ha detenido.',
+    recordsNotSent: 'Hay registros que no han llegado al ERP.',
+    open: 'Ver motivo',
+  },
   recordErrors: {
     heading: 'Incidencias',
     emptyTitle: 'Sin incidencias',
@@ -29,7 +34,8 @@ export const erp = {
     otherField: 'otro campo',
     dismiss: 'Anotado a mano',
     dismissTitle: '¿Dejar de enviar {{label}}?',
-    dismissMessage: 'Hazlo solo si ya lo has anotado en el ERP. Trajín no volverá a enviarlo.',
+    dismissMessage:
+      'Hazlo solo si ya lo has anotado en el ERP: una factura, con el mismo número y fecha; un cliente, con el mismo nombre y NIF. Trajín no volverá a enviarlo.',
     dismissConfirm: 'Dejar de enviar',
   },
   entities: {
@@ -229,6 +235,7 @@ export const erp = {
     erpCustomerPricesUnsupported: 'Los precios por cliente no se importan. Usa niveles de precios.',
     erpCustomerUnknown: 'Su cliente no se ha importado, así que no se puede cobrar en Trajín.',
     erpDependencyMissing: 'Espera a que su cliente, pedido, factura o cobro llegue al ERP.',
+    erpExportUnconfirmed: 'El ERP no ha confirmado {{label}}. Trajín espera unos minutos para que no se duplique.',
     erpFieldIgnored: 'Importado sin «{{field}}». Corrígelo en el ERP: {{problem}}',
     erpInvalidField: 'No importado por «{{field}}». Corrígelo en el ERP: {{problem}}',
     erpInvalidResponse: 'La respuesta de {{path}} no tiene el formato esperado. Revisa la URL y las correspondencias.',
@@ -256,6 +263,7 @@ export const erp = {
     erpReferenceLost:
       '{{path}} ha aceptado el registro, pero no lo encuentra por su referencia. Búscalo en el ERP antes de reintentar.',
     erpRefused: 'El ERP ha respondido: {{reason}}',
+    erpRunLimitExceeded: 'El intercambio se detuvo porque duró más de una hora o leyó más de 512 MB.',
     erpTaxMissing:
       'El ERP no tiene un impuesto de venta equivalente del {{rate, percentage}} no incluido en el precio.',
     erpTaxRateUnknown: 'No importado: el tipo del {{rate, percentage}} no existe en tu territorio.',

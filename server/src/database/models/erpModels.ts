@@ -34,6 +34,8 @@ export interface ErpExportRow {
   position: string;
   /** `blocked` waits for another record, and every run tries it again. `dismissed` was entered in the ERP by hand. */
   status: 'pending' | 'blocked' | 'failed' | 'exported' | 'dismissed';
+  /** Until then the ERP may be processing an attempt that got no response, so the record is not sent again. */
+  retryAt: Date | null;
 }
 
 export interface ErpErrorRow extends ErpRecordError {
@@ -75,6 +77,7 @@ export function defineErpModels(sequelize: Sequelize): ErpModels {
       recordId: {type: UUID, primaryKey: true},
       position: {type: BIGINT, autoIncrement: true},
       status: TEXT,
+      retryAt: DATE,
     }),
     erpErrors: sequelize.define('erpErrors', {
       companyId: {type: UUID, primaryKey: true},

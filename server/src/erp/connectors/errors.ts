@@ -1,11 +1,23 @@
 import {DomainError, type ErpFailure} from '@trajin/domain';
 
 const MAX_REASON_LENGTH = 300;
-const CONNECTION_ERROR_CODES = ['erpUnreachable', 'erpAddressRefused', 'erpRedirected', 'erpUnauthorized'];
+const CONNECTION_ERROR_CODES = [
+  'erpUnreachable',
+  'erpAddressRefused',
+  'erpRedirected',
+  'erpUnauthorized',
+  'erpRunLimitExceeded',
+];
+const LOST_RESPONSE_REASONS: unknown[] = ['ETIMEDOUT', 'ECONNRESET', 'HTTP 504', 'HTTP 524'];
 
 /** True if `error` would happen for any record, so the run stops and the records stay pending. */
 function isConnectionError(error: DomainError): boolean {
   return CONNECTION_ERROR_CODES.includes(error.code);
+}
+
+/** True if the ERP may have received the request and may still be processing it. */
+export function isResponseLost(error: unknown): boolean {
+  return error instanceof DomainError && LOST_RESPONSE_REASONS.includes(error.details.reason);
 }
 
 /** Returns the failure of one record or resource. Throws `error` again if it is not limited to one. */

@@ -52,6 +52,10 @@ export async function hasUnfinishedExport({database, companyId}: CompanyScope, r
   return (await database.erpExports.count({where: {companyId, recordId: recordIds, status: UNFINISHED_STATUSES}})) > 0;
 }
 
+export async function isExportDismissed({database, companyId}: CompanyScope, key: ExportKey): Promise<boolean> {
+  return (await database.erpExports.count({where: {companyId, ...key, status: 'dismissed'}})) > 0;
+}
+
 /** Returns what Trajín has posted and the ERP has not: the stock moves, and the documents whose state differs. */
 export async function findUnexportedEffects(
   scope: CompanyScope,

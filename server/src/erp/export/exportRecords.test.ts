@@ -5,6 +5,8 @@ import {addCustomer, confirmSale, payInvoice, setConfig} from '../../../../dev/t
 import {startTestServer} from '../../../../dev/testing/testServer.ts';
 import {confirmDocument} from '../../../../mobile/src/services/documents/confirmDocument.ts';
 
+const MINUTE_MS = 60_000;
+
 let server, erp, company, device, customer, product;
 
 beforeAll(async () => {
@@ -54,10 +56,49 @@ test('exports an order once when the response to it is lost', async () => {
   await confirmSale(device, {type: 'order', customer, product});
   interceptPosts('/orders', processRequest => processRequest() && 'disconnect');
   await pushAndRun();
+  server.clock.advanceTime(5 * MINUTE_MS);
 
   const {exportedCount} = await company.runSync();
 
   expect([exportedCount, erp.tables.orders.length]).toEqual([1, 1]);
+});
+
+test('Run now does not repeat a request that timed out while the ERP may still be processing it', async () => {
+  await confirmSale(device, {type: 'order', customer, product});
+  let finishFirstRequest;
+  interceptPosts('/orders', processRequest => {
+    finishFirstRequest = processRequest;
+    return {status: 504};
+  });
+  await pushAndRun();
+  erp.server.interceptRequest = null;
+
+  await company.runFullSync();
+  finishFirstRequest();
+
+  expect(erp.tables.orders).toHaveLength(1);
+});
+
+test('stores the retry delay before it sends, so that a crash keeps it', async () => {
+  const order = await confirmSale(device, {type: 'order', customer, product});
+  let exportRow;
+  interceptPosts('/orders', async processRequest => {
+    exportRow = await server.context.database.erpExports.findOne({where: {recordId: order.id}, raw: true});
+    return processRequest();
+  });
+
+  await pushAndRun();
+
+  expect(exportRow.retryAt.getTime()).toBeGreaterThan(server.clock.getCurrentTime().getTime());
+});
+
+test('exports at once when an unavailable ERP is back', async () => {
+  await confirmSale(device, {type: 'order', customer, product});
+  interceptPosts('/orders', () => ({status: 503}));
+  await pushAndRun();
+  erp.server.interceptRequest = null;
+
+  expect(await company.runFullSync()).toMatchObject({exportedCount: 1});
 });
 
 test('keeps records pending, without errors, while the ERP is down', async () => {
@@ -88,6 +129,21 @@ test('does not import an exported customer as a second one', async () => {
   await pushAndRun();
 
   expect(await company.findRows('customers', {name: 'Bodega Nueva'})).toMatchObject([{id, externalId: '3'}]);
+});
+
+test('an order goes to the customer that the office entered by hand', async () => {
+  const fields = {name: 'Bodega Nueva', taxId: 'B12345674'};
+  await confirmSale(device, {type: 'order', customer: await addCustomer(device, fields), product});
+  interceptPosts('/customers', () => ({status: 422}));
+  await pushAndRun();
+  erp.server.interceptRequest = null;
+  erp.tables.customers.push({...erp.tables.customers[0], ...fields, id: 3, code: 'C003'});
+  const [customerError] = (await company.getStatus()).errors;
+  await company.admin.sendRequest('post', `/erp/errors/${customerError.id}/dismissal`);
+
+  await company.runFullSync();
+
+  expect(erp.tables.orders).toMatchObject([{customerId: '3'}]);
 });
 
 test('reports a new customer once new customers are turned off', async () => {

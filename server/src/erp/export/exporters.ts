@@ -24,7 +24,7 @@ import {
   createDependencyError,
   getExternalId,
 } from './convertRecords.ts';
-import {hasUnfinishedExport} from './exportQueue.ts';
+import {hasUnfinishedExport, isExportDismissed} from './exportQueue.ts';
 
 interface PreparedExport {
   /** Names the record in an error. */
@@ -76,9 +76,15 @@ async function ensureCustomerExported(run: RunScope, customerId: string): Promis
   await saveLinks(run, [{entity: 'customers', recordId: customerId, externalId, importedValues: {}}]);
 }
 
-/** A customer from before the link is not in the queue, so its first transaction exports it. */
+/**
+ * A customer from before the link is not in the queue, so its first transaction exports it.
+ * One that was entered in the ERP by hand waits for the import to link it.
+ */
 async function prepareCustomer(run: RunScope, customerId: string | null): Promise<void> {
-  if (customerId !== null && !(await hasUnfinishedExport(run, [customerId]))) {
+  if (customerId === null || (await hasUnfinishedExport(run, [customerId]))) {
+    return;
+  }
+  if (!(await isExportDismissed(run, {entity: 'customers', recordId: customerId}))) {
     await ensureCustomerExported(run, customerId);
   }
 }

@@ -1,0 +1,3 @@
+export const ERP_EXPORT_RETRIES_SQL = `
+  ALTER TABLE erp_exports ADD COLUMN retry_at timestamptz;
+`;
