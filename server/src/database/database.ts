@@ -7,7 +7,8 @@ import {defineSyncedModels, type SyncedModels} from './models/syncedModels.ts';
 import {defineSyncStateModels, type SyncStateModels} from './models/syncStateModels.ts';
 import {defineVerifactuModels, type VerifactuModels} from './models/verifactuModels.ts';
 
-const POOL_SIZE = 10;
+/** ERP runs can hold up to 8 of these connections for minutes. */
+const POOL_SIZE = 15;
 /** One writer holds the company's version lock and the next waits for it. */
 const WRITERS_PER_COMPANY = 2;
 

@@ -1,5 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {CONTRACT_ERPS} from '../../../dev/erp/contractErps.ts';
+import {startFakeRestErp} from '../../../dev/erp/fakeRestErp.ts';
 import {createLinkedCompany} from '../../../dev/erp/linkedCompany.ts';
 import {addCustomer, confirmSale, payInvoice} from '../../../dev/testing/deviceActions.ts';
 import {TestDevice} from '../../../dev/testing/testDevice.ts';
@@ -48,6 +49,21 @@ describe.each(CONTRACT_ERPS)('with $name, after a push of a partly paid invoice 
 
     expect(await company.getStatus()).toMatchObject({errors: [], lastRun: {failure: null, importedCount: 0}});
   });
+});
+
+test('five unresponsive ERPs do not delay another company', async () => {
+  const [unresponsiveErp, erp] = [await startFakeRestErp(), await startFakeRestErp()];
+  unresponsiveErp.server.interceptRequest = () => new Promise(() => {});
+  await Promise.all(Array.from({length: 5}, () => createLinkedCompany(server, unresponsiveErp)));
+
+  const company = await createLinkedCompany(server, erp);
+  await waitUntilIdle(company);
+  const failedRunCount = await server.context.database.erpConnections.count({
+    where: {'lastRun.failure.code': 'erpUnreachable'},
+  });
+  await Promise.all([unresponsiveErp.server.close(), erp.server.close()]);
+
+  expect(failedRunCount).toBe(0);
 });
 
 test('queues nothing for a standalone company', async () => {

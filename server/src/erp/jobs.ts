@@ -13,8 +13,8 @@ const SWEEP_QUEUE = 'erp-sweep';
 const SWEEP_CRON = '* * * * *';
 const BUSY_DELAY_SECONDS = 5;
 
-/** Each run keeps one database connection for its lock. */
-const CONCURRENT_RUN_COUNT = 3;
+/** A run mostly waits for its ERP. Each keeps one database connection for its lock, which POOL_SIZE allows for. */
+const CONCURRENT_RUN_COUNT = 8;
 
 const DUE_COMPANIES_SQL = `
   SELECT company_id AS "companyId"

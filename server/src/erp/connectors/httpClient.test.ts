@@ -67,6 +67,7 @@ test.each([
   [429, 'erpUnreachable'],
   [500, 'erpRefused'],
   [503, 'erpUnreachable'],
+  [521, 'erpUnreachable'],
 ])('reports status %i as %s', async (status, code) => {
   server.interceptRequest = () => ({status});
 
@@ -77,4 +78,17 @@ test('refuses an HTML page with status 200', async () => {
   server.interceptRequest = () => ({status: 200, body: '<html></html>'});
 
   await expect(sendRequest()).rejects.toMatchObject({code: 'erpInvalidResponse'});
+});
+
+test('sends nothing after maxRunDurationMs', async () => {
+  await expect(sendRequest({maxRunDurationMs: 0})).rejects.toMatchObject({code: 'erpRunLimitExceeded'});
+});
+
+test('sends nothing once the responses add up to maxRunBytes', async () => {
+  const client = createHttpClient({baseUrl: server.url, apiKey: 'key', allowedHosts: ['127.0.0.1'], maxRunBytes: 30});
+  const request = {method: 'GET', path: '/items', headers: {}};
+  await client.sendRequest(request);
+  await client.sendRequest(request);
+
+  await expect(client.sendRequest(request)).rejects.toMatchObject({code: 'erpRunLimitExceeded'});
 });

@@ -6,8 +6,11 @@ import {createInvalidResponseError, createRefusalError, createUnauthorizedError}
 const DEFAULT_TIMEOUT_MS = 60_000;
 const IDLE_SOCKET_TIMEOUT_MS = 2000;
 const MAX_RESPONSE_BYTES = 32 * 1024 * 1024;
+const MAX_RUN_BYTES = 512 * 1024 * 1024;
+const MAX_RUN_DURATION_MS = 60 * 60_000;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
-const TRANSIENT_STATUSES = [408, 429, 502, 503, 504];
+/** Cloudflare answers with 520 and above for a site that it cannot reach. */
+const TRANSIENT_STATUSES = [408, 429, 502, 503, 504, 520, 521, 522, 523, 524, 525, 526, 530];
 
 interface HttpRequest {
   method: 'GET' | 'POST' | 'PUT';
@@ -31,6 +34,9 @@ interface HttpClientOptions {
   /** Each is `host` or `host:port`, and may resolve to a private address. */
   allowedHosts: readonly string[];
   timeoutMs?: number;
+  /** A client serves one run. These limit the memory and the worker time that all its requests can take. */
+  maxRunBytes?: number;
+  maxRunDurationMs?: number;
 }
 
 /** A tenant chooses `baseUrl`, so the client checks each resolved address, uses no proxy and follows no redirect. */
@@ -39,7 +45,11 @@ export function createHttpClient({
   apiKey,
   allowedHosts,
   timeoutMs = DEFAULT_TIMEOUT_MS,
+  maxRunBytes = MAX_RUN_BYTES,
+  maxRunDurationMs = MAX_RUN_DURATION_MS,
 }: HttpClientOptions): HttpClient {
+  const startTime = performance.now();
+  let receivedBytes = 0;
   const url = URL.parse(baseUrl);
   const agentOptions = {
     allowPrivateIPAddress: allowedHosts.some(host => host === url?.host || host === url?.hostname),
@@ -56,10 +66,28 @@ export function createHttpClient({
     maxRedirects: 0,
     maxContentLength: MAX_RESPONSE_BYTES,
     validateStatus: null,
+    transformResponse: [countBytes, axios.defaults.transformResponse!].flat(),
   });
+
+  /** `responseText` is undefined if the response was cut short. */
+  function countBytes(responseText?: string): string | undefined {
+    receivedBytes += Buffer.byteLength(responseText ?? '');
+    return responseText;
+  }
+
+  function assertWithinRunLimits(): void {
+    const durationMs = Math.round(performance.now() - startTime);
+    if (receivedBytes >= maxRunBytes || durationMs >= maxRunDurationMs) {
+      throw new DomainError(
+        'erpRunLimitExceeded',
+        `A run must stay under ${maxRunBytes} bytes and ${maxRunDurationMs} ms, got ${receivedBytes} and ${durationMs}`,
+      );
+    }
+  }
 
   return {
     async sendRequest(request) {
+      assertWithinRunLimits();
       const {method, path, headers, query, body} = request;
       const response = await client
         .request({method, url: path, headers, params: query, data: body, signal: AbortSignal.timeout(timeoutMs)})
