@@ -28,7 +28,7 @@ export class RestClient {
 
   /** Reads on until a page is empty, because an API may return fewer records than `pageSize` asks for. */
   async listRecords(path: string, {changedSince, isPreview}: ReadQuery): Promise<unknown[]> {
-    const {pagingStyle, changedSinceParameter, nextCursorPath} = this.mapping;
+    const {pagingStyle, pageSize, changedSinceParameter, nextCursorPath} = this.mapping;
     const filter = changedSince && changedSinceParameter ? {[changedSinceParameter]: changedSince.toISOString()} : {};
     let records: unknown[] = [];
     let cursor: string | null = null;
@@ -44,7 +44,12 @@ export class RestClient {
       previousPageText = pageText;
       records = records.concat(page);
       assertWithinReadLimits(path, records.length, pageIndex);
-      cursor = readText(getPathValue(body, nextCursorPath));
+      const nextCursor = getPathValue(body, nextCursorPath);
+      // With a wrong nextCursorPath, the first page would pass for the whole list and the other rows would be deleted.
+      if (pagingStyle === 'cursor' && nextCursor === undefined && pageIndex === 0 && page.length === pageSize) {
+        throw createInvalidResponseError(path, `have nextCursorPath ${nextCursorPath} after a full first page`);
+      }
+      cursor = readText(nextCursor);
       if (isPreview || page.length === 0 || pagingStyle === 'none' || (pagingStyle === 'cursor' && cursor === null)) {
         return records;
       }

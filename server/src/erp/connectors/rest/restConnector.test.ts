@@ -164,3 +164,9 @@ test('a field path cannot reach a prototype', () => {
 
   expect([JSON.stringify(record), {}.isPolluted]).toEqual(['{"__proto__":{"isPolluted":"1"}}', undefined]);
 });
+
+test('does not take a full first page without the cursor field for the whole list', async () => {
+  const driver = createDriver({pagingStyle: 'cursor', pageSize: 3}, () => ({data: PRICE_LISTS, next: 'abc'}));
+
+  await expect(driver.connector.readPriceLists(FULL_READ)).rejects.toMatchObject({code: 'erpInvalidResponse'});
+});
