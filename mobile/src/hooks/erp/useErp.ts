@@ -15,10 +15,19 @@ import {useSyncNow} from '../sync/useSyncQueue.ts';
 
 const RUNNING_POLL_INTERVAL_MS = 1500;
 const IDLE_POLL_INTERVAL_MS = 30_000;
+const BACKGROUND_POLL_INTERVAL_MS = 300_000;
+const STATUS_QUERY_KEY = ['erpStatus'];
 
 export function useErpStatus(): UseQueryResult<ErpStatus> {
-  return useServerQuery(['erpStatus'], ({api}) => fetchErpStatus(api), {
+  return useServerQuery(STATUS_QUERY_KEY, ({api}) => fetchErpStatus(api), {
     refetchInterval: query => (query.state.data?.isRunning ? RUNNING_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS),
+  });
+}
+
+/** For a screen that stays mounted all day. */
+export function useBackgroundErpStatus(): UseQueryResult<ErpStatus> {
+  return useServerQuery(STATUS_QUERY_KEY, ({api}) => fetchErpStatus(api), {
+    refetchInterval: BACKGROUND_POLL_INTERVAL_MS,
   });
 }
 

@@ -21,7 +21,7 @@ beforeEach(async () => {
   backend.routes['GET /erp/connection'] = () => status;
 });
 
-function renderStatus(changes = {}) {
+function renderStatus(changes = {}, screenName = 'ErpConnection') {
   status = {
     settings: SETTINGS,
     isRunning: false,
@@ -31,7 +31,7 @@ function renderStatus(changes = {}) {
     errors: [],
     ...changes,
   };
-  return renderApp(device, {screen: 'ErpConnection'});
+  return renderApp(device, {screen: screenName});
 }
 
 function changeStatusOn(route, changes) {
@@ -53,6 +53,17 @@ test('shows the connection and its last run', async () => {
 
   expect(await screen.findByText('Connected')).toBeOnTheScreen();
   expect(screen.getByLabelText('Records sent: 4')).toBeOnTheScreen();
+});
+
+test.each([
+  [{lastRun: {...LAST_RUN, failure: {code: 'erpUnauthorized', details: {}}}}, /refused the API key/],
+  [{errors: [EXPORT_ERROR]}, /Periodo cerrado/],
+])('Today leads an admin to the problem in %j', async (changes, expectedText) => {
+  await renderStatus(changes, 'Today');
+
+  await pressButton('See why');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('explains why the last run failed', async () => {

@@ -5,6 +5,7 @@ import {useWorkspace} from '../../hooks/core/index.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
 import type {TodayOverview} from '../../services/today/todayOverview.ts';
 import {UnsavedDocumentNotice} from '../editor/UnsavedDocumentNotice.tsx';
+import {ErpWarning} from '../erp/ErpWarning.tsx';
 import {SyncBanner} from '../sync/SyncBanner.tsx';
 import {RecordWarnings} from '../verifactu/RecordWarnings.tsx';
 import {FirstSteps} from './FirstSteps.tsx';
@@ -13,12 +14,14 @@ import {FirstSteps} from './FirstSteps.tsx';
 export function TodayNotices({overview}: {overview: TodayOverview}): ReactNode {
   const {t} = useTranslation('today');
   const navigation = useAppNavigation();
-  const isAdmin = useWorkspace().user.role === 'admin';
+  const {user, company} = useWorkspace();
+  const isAdmin = user.role === 'admin';
   const {openAlertCount, hasDocuments, stops} = overview;
   return (
     <>
       <SyncBanner />
       <RecordWarnings />
+      {isAdmin && company.mode === 'erp' && <ErpWarning />}
       <UnsavedDocumentNotice />
       {isAdmin && openAlertCount > 0 && (
         <Notice
