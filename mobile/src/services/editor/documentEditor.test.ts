@@ -29,6 +29,16 @@ describe('prices', () => {
     ]);
   });
 
+  test('follow a change of customer for a product added during it', async () => {
+    const [item] = await loadCatalogItems(device.context, editor.state.content, [beer]);
+    const customerChange = editor.setCustomer((await addCustomer(device)).id);
+
+    editor.setProductQty(item, '1');
+    await customerChange;
+
+    expect(editor.state.content.lines).toMatchObject([{unitPrice: '1', priceSource: 'basePrice'}]);
+  });
+
   test('are those of today in a reopened draft', async () => {
     await editor.addByBarcode('CAF1');
     await editor.saveDraft();

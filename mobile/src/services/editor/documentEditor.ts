@@ -96,7 +96,12 @@ export class DocumentEditor {
   }
 
   async setCustomer(customerId: string | null): Promise<void> {
+    const {lines} = this.state.content;
     const data = await loadEditorData(this.context, {...this.state.content, customerId});
+    if (this.state.content.lines !== lines) {
+      // `data` lacks a product that was added during the read, which would keep the previous customer's price.
+      return this.setCustomer(customerId);
+    }
     const content = replaceCustomer(this.state.content, customerId);
     this.applyEdit(priceContent(content, content.lines, data));
   }
