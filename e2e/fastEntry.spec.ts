@@ -63,6 +63,25 @@ test('takes consecutive codes from a keyboard-mode scanner on a phone', async ({
   ]);
 });
 
+test('takes a keyboard-mode scan without a tap in the sale after a scanned one', async ({
+  page,
+  openEditorOffline,
+  confirmAndSync,
+  app,
+}) => {
+  await openEditorOffline();
+  await page.getByRole('searchbox').pressSequentially('8410000000016\n');
+  await app.getByLabel('Total: €12.10').waitFor();
+  await confirmAndSync('12.10');
+
+  await openEditorOffline();
+  await app.getButton('Repeat last order').waitFor();
+  await page.keyboard.type('8410000000016\n8410000000016\n');
+  await app.getByLabel('Total: €24.20').waitFor();
+
+  expect((await confirmAndSync('24.20')).lines).toMatchObject([{sku: 'CAF1', qty: '2'}]);
+});
+
 test('sells 2 boxes + 6 as base units at their tier price', async ({app, openEditorOffline, confirmAndSync}) => {
   await openEditorOffline();
 

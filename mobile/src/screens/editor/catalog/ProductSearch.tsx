@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {SearchField, useSnackbar} from '../../../components/index.ts';
 import {useEditor} from '../../../hooks/editor/useEditor.ts';
+import {useKeyboardScanner} from '../../../hooks/editor/useKeyboardScanner.ts';
 import {useOpenDialog} from '../dialogs/dialogRequest.ts';
 
 /** EAN, UPC and ITF codes. */
@@ -20,13 +21,18 @@ export function ProductSearch({value, onChange, onScan}: ProductSearchProps): Re
   const editor = useEditor();
   const openDialog = useOpenDialog();
   const {showMessage, showError} = useSnackbar();
+  const {wasScannerUsed, recordScan} = useKeyboardScanner();
 
   async function submitText(text: string): Promise<void> {
     // Cleared at once, because a scanner may already be typing the next code.
     onChange('');
+    const isScan = NUMERIC_BARCODE_PATTERN.test(text);
+    if (isScan) {
+      recordScan();
+    }
     if (await editor.addByBarcode(text)) {
       onScan();
-    } else if (NUMERIC_BARCODE_PATTERN.test(text)) {
+    } else if (isScan) {
       showMessage(t('scanner.unknownBarcode', {barcode: text}));
     } else {
       onChange(text);
@@ -42,6 +48,7 @@ export function ProductSearch({value, onChange, onScan}: ProductSearchProps): Re
   return (
     <SearchField
       label={t('catalog.search')}
+      autoFocus={wasScannerUsed}
       value={value}
       onChange={onChange}
       onSubmit={text => submitText(text).catch(showError)}
