@@ -1,7 +1,8 @@
-import {decodeReceipt} from '../dev/testing/decodeReceipt.ts';
 import {addCustomer, addProduct, confirmSale} from '../dev/testing/deviceActions.ts';
 import {readPageQrCodes, readPageTexts} from '../dev/testing/readPdf.ts';
+import {captureOutput, printReceipt} from './support/deviceOutput.ts';
 import {expect, test} from './support/fixtures.ts';
+import {pairPrinter} from './support/screenSteps.ts';
 
 let invoice, serverQrPayload;
 
@@ -27,44 +28,42 @@ test.beforeEach(async ({app, device, queryDatabase}) => {
   await app.goOffline();
 });
 
-async function pairPrinter(app) {
-  await app.openScreen('PrinterSettings');
-  await app.getButton('Search for printers').click();
-  await app.getButton(/^MTP-II/).click();
-  await app.getText('Paired').waitFor();
+async function openInvoiceWithPrinter(app) {
+  await pairPrinter(app);
   await app.openScreen('DocumentDetail', {documentId: invoice.id});
 }
 
-/** Presses a button and returns the entry that it adds to the device's `printJobs` or `sharedFiles`. */
-async function captureOutput(app, buttonName, outputName) {
-  const listOutputs = async () => (await app.getDeviceState())[outputName];
-  const previousCount = (await listOutputs()).length;
-  await app.getButton(buttonName).click();
-  await expect.poll(listOutputs).toHaveLength(previousCount + 1);
-  return (await listOutputs()).at(-1);
-}
-
 test('R16: an offline receipt has the exact text and the QR of the server’s record', async ({app}) => {
-  await pairPrinter(app);
+  await openInvoiceWithPrinter(app);
   await app.setLanguage('es');
 
-  const {text, qrCodes} = decodeReceipt((await captureOutput(app, 'Imprimir', 'printJobs')).bytes);
+  const {text, qrCodes} = await printReceipt(app, 'Imprimir');
 
   expect(text).toMatch(/Cafetería Muñoz.*Total 32,67 €/);
   expect(qrCodes).toMatchObject([{payload: serverQrPayload}]);
 });
 
 test('a failed print leaves the original to be printed', async ({app}) => {
-  await pairPrinter(app);
+  await openInvoiceWithPrinter(app);
   await app.setDeviceState({printerProblem: 'printerUnreachable'});
   await app.getButton('Print').click();
   await app.getButton('Cancel').click();
 
   await app.setDeviceState({printerProblem: null});
-  const {text} = decodeReceipt((await captureOutput(app, 'Print', 'printJobs')).bytes);
+  const {text} = await printReceipt(app);
 
   expect(text).toContain('Total €32.67');
   expect(text).not.toContain('DUPLICATE');
+});
+
+test('a reprinted receipt is a duplicate with the QR of the server’s record', async ({app}) => {
+  await openInvoiceWithPrinter(app);
+  await printReceipt(app);
+
+  const {text, qrCodes} = await printReceipt(app);
+
+  expect(text).toMatch(/DUPLICATE.*Total €32\.67/);
+  expect(qrCodes).toMatchObject([{payload: serverQrPayload}]);
 });
 
 test('the PDF that is shared offline has the QR of the server’s record', async ({app}) => {
