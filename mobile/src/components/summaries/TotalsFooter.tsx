@@ -5,9 +5,8 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {MAX_TEXT_SCALE} from '../../constants/fonts.ts';
 import {SPACING} from '../../constants/spacing.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
-import {MaxTextScaleContext} from '../basics/Text.tsx';
+import {MaxTextScaleContext, Text} from '../basics/Text.tsx';
 import {ButtonRow} from '../layout/ButtonRow.tsx';
-import {Columns} from '../layout/Columns.tsx';
 import {DetailRow} from '../rows/DetailRow.tsx';
 import {useColors} from '../theme/useColors.ts';
 import {useLayout} from '../theme/useLayout.ts';
@@ -26,8 +25,6 @@ export function TotalsFooter({totals, territory, children}: TotalsFooterProps): 
   const {isLargeText} = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const taxName = t(`taxNames.${TERRITORY_TAXES[territory].taxName}`);
-  // Side by side, they leave more of a phone's height to the lines.
-  const SubtotalLayout = isLargeText ? Fragment : Columns;
   return (
     <MaxTextScaleContext value={MAX_TEXT_SCALE.pinned}>
       <View style={[styles.footer, {backgroundColor: colors.surface}]}>
@@ -65,13 +62,13 @@ export function TotalsFooter({totals, territory, children}: TotalsFooterProps): 
           </ScrollView>
         )}
         <View style={styles.rows}>
-          <SubtotalLayout>
-            <DetailRow label={t('totals.net')} value={formatAmount(totals.netTotal)} />
-            <DetailRow label={taxName} value={formatAmount(totals.vatTotal)} />
-          </SubtotalLayout>
-          {!isZero(totals.surchargeTotal) && (
-            <DetailRow label={t('totals.surcharge')} value={formatAmount(totals.surchargeTotal)} />
-          )}
+          <View style={styles.subtotals}>
+            <Subtotal label={t('totals.net')} value={formatAmount(totals.netTotal)} />
+            <Subtotal label={taxName} value={formatAmount(totals.vatTotal)} />
+            {!isZero(totals.surchargeTotal) && (
+              <Subtotal label={t('totals.surcharge')} value={formatAmount(totals.surchargeTotal)} />
+            )}
+          </View>
           <DetailRow label={t('totals.total')} value={formatAmount(totals.grossTotal)} isTotal />
         </View>
         {children ? (
@@ -93,10 +90,36 @@ export function TotalsFooter({totals, territory, children}: TotalsFooterProps): 
   );
 }
 
+/** Subtotals share a row, which leaves more height to the lines. With large text each has its own. */
+function Subtotal({label, value}: {label: string; value: string}): ReactNode {
+  const {isLargeText} = useLayout();
+  return isLargeText ? (
+    <View style={styles.fullRow}>
+      <DetailRow label={label} value={value} />
+    </View>
+  ) : (
+    <View style={styles.subtotal}>
+      <Text color="secondaryText">{label}</Text>
+      <Text aria-label={`${label}: ${value}`} variant="medium">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   footer: {maxHeight: '100%'},
   breakdown: {flexGrow: 0, maxHeight: 160},
   rows: {gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
+  subtotals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.lg,
+    rowGap: 2,
+  },
+  subtotal: {flexDirection: 'row', gap: SPACING.sm},
+  fullRow: {width: '100%'},
   buttonArea: {flexGrow: 0},
   buttonAreaContent: {flexGrow: 1},
   buttons: {flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm},
