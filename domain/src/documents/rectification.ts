@@ -1,5 +1,5 @@
 import {isZero, negateQuantity} from '../decimal.ts';
-import {createId} from '../ids.ts';
+import {createId, deriveId} from '../ids.ts';
 import type {
   DocumentContent,
   DocumentWithState,
@@ -60,14 +60,20 @@ export function isCorrectionReason(reason: RectificationReason | null): boolean 
   return reason === 'priceChange' || reason === 'wrongData';
 }
 
+/** The ID is derived, so a rectification leads to at most one corrected invoice. */
+export function getCorrectedInvoiceId(rectificationId: string): string {
+  return deriveId('correctedInvoice', rectificationId);
+}
+
 /** Returns a new invoice with the lines, the prices and the supply date of `rectification`, for the user to correct. */
 export function createCorrectedInvoice(rectification: DocumentWithState): DocumentContent {
   if (!canIssueCorrectedInvoice(rectification)) {
     throw createUnavailableSourceError(rectification, 'a corrected invoice');
   }
-  const {customerId, operationDate, date, lines} = rectification.document;
+  const {id, customerId, operationDate, date, lines} = rectification.document;
   return {
     ...createEmptyContent('invoice', customerId),
+    id: getCorrectedInvoiceId(id),
     deliveryDate: operationDate ?? date,
     lines: lines.map(({lineNet: _lineNet, ...line}) => ({
       ...line,

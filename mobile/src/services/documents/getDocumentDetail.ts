@@ -6,6 +6,7 @@ import {
   canReturnGoods,
   canUseAsSource,
   getCancellationId,
+  getCorrectedInvoiceId,
   isInvoiceCancellable,
   listConversionTargets,
   type Cancellation,
@@ -57,11 +58,34 @@ export async function getDocumentDetail(context: ServiceContext, documentId: str
     rectifications: await listRectifications(context.database.repositories, documentId),
     authorName: author?.name ?? null,
     awaitsMonthlyInvoice,
-    actions: getAllowedActions(await rows.getById('users', context.userId), {document, state}, awaitsMonthlyInvoice),
+    actions: {
+      ...getAllowedActions(await rows.getById('users', context.userId), {document, state}, awaitsMonthlyInvoice),
+      canIssueCorrection: await canIssueCorrection(context, {document, state}),
+    },
   };
 }
 
-function getAllowedActions(user: User, source: DocumentWithState, awaitsMonthlyInvoice: boolean): AllowedActions {
+/** The goods returned to the author's warehouse, and only the author's device knows if the correction was issued. */
+async function canIssueCorrection(
+  {api, database, userId}: ServiceContext,
+  source: DocumentWithState,
+): Promise<boolean> {
+  const {document} = source;
+  if (
+    document.userId !== userId ||
+    document.installationId !== api.installationId ||
+    !canIssueCorrectedInvoice(source)
+  ) {
+    return false;
+  }
+  return (await database.repositories.rows.findById('documents', getCorrectedInvoiceId(document.id))) === null;
+}
+
+function getAllowedActions(
+  user: User,
+  source: DocumentWithState,
+  awaitsMonthlyInvoice: boolean,
+): Omit<AllowedActions, 'canIssueCorrection'> {
   const {document, state} = source;
   const canUse = canUseAsSource(user, document);
   // A seller who invoiced it offline would race the admin's monthly invoicing.
@@ -73,8 +97,6 @@ function getAllowedActions(user: User, source: DocumentWithState, awaitsMonthlyI
     canRectify: canUse && canRectifyInvoice(source),
     canReturn: canUse && canReturnGoods(source),
     canReplace: canUse && canReplaceInvoice(source),
-    // The goods returned to the warehouse of the rectification's author.
-    canIssueCorrection: document.userId === user.id && canIssueCorrectedInvoice(source),
     canCancel: isCancellable && canCancelDocument(user, document),
   };
 }
