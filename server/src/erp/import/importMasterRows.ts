@@ -1,4 +1,5 @@
-import {deriveId, indexById, MASTER_ROW_SCHEMAS, type SyncedRows} from '@trajin/domain';
+import {deriveId, indexById, MASTER_ROW_SCHEMAS, splitIntoChunks, type SyncedRows} from '@trajin/domain';
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {isDeepStrictEqual} from 'node:util';
 import type {ErpLink} from '../../database/models/erpModels.ts';
 import {findRows, saveRows} from '../../database/syncedRows.ts';
@@ -7,6 +8,8 @@ import type {RunScope} from '../context.ts';
 import {findLinks, saveLinks} from '../links.ts';
 import {writeInChunks, type ImportResult} from './importStep.ts';
 import {validateValues, type Values} from './validateValues.ts';
+
+const ROWS_PER_TICK = 2000;
 
 type ImportedTable = 'priceLists' | 'customers' | 'products';
 type ImportedRow = SyncedRows[ImportedTable] & Values;
@@ -36,7 +39,7 @@ export async function importMasterRows(run: RunScope, masterImport: MasterImport
   const {table, read} = masterImport;
   const problems = [...read.problems];
   const valuesByExternalId = new Map<string, Values>();
-  for (const row of read.rows) {
+  await visitRows(read.rows, row => {
     const {values, failure} = validateValues(MASTER_ROW_SCHEMAS[table].entries, {deleted: false, ...row});
     if (values) {
       valuesByExternalId.set(row.externalId, values);
@@ -44,7 +47,7 @@ export async function importMasterRows(run: RunScope, masterImport: MasterImport
     if (failure) {
       problems.push({...failure, externalId: row.externalId, label: row.name || row.externalId});
     }
-  }
+  });
 
   const storedRows = indexById<ImportedRow>(await findRows(run, table));
   const stagedRows = stageRows(
@@ -59,9 +62,22 @@ export async function importMasterRows(run: RunScope, masterImport: MasterImport
   const deletions = read.isComplete && stagedRows.length > 0 ? stageDeletions(storedRows, stagedRows, problems) : [];
 
   const changesRow = (row: StagedRow): boolean => mergeRow(masterImport, row, storedRows.get(row.id)) !== null;
-  const changedRows = stagedRows.filter(row => changesRow(row) || !isDeepStrictEqual(row.values, row.previousValues));
+  const changedRows: StagedRow[] = [];
+  await visitRows(stagedRows, row => {
+    if (changesRow(row) || !isDeepStrictEqual(row.values, row.previousValues)) {
+      changedRows.push(row);
+    }
+  });
   await saveStagedRows(run, masterImport, [...changedRows, ...deletions.filter(changesRow)]);
   return read.isComplete ? {problems} : {problems, readExternalIds};
+}
+
+/** Yields between chunks, so that a large catalogue does not delay the requests of other companies. */
+async function visitRows<Row>(rows: readonly Row[], visitRow: (row: Row) => void): Promise<void> {
+  for (const chunk of splitIntoChunks(rows, ROWS_PER_TICK)) {
+    chunk.forEach(visitRow);
+    await yieldToEventLoop();
+  }
 }
 
 function stageRows(
