@@ -132,6 +132,14 @@ describe('conflicts', () => {
     expect(store.findRow('customers', customer.id).name).toBe('Bar Segundo');
   });
 
+  test('queues the edit once if it is applied twice', async () => {
+    const {loser, item} = await createConflict();
+
+    await Promise.all([reapplyConflict(loser.context, item.id), reapplyConflict(loser.context, item.id)]);
+
+    expect(await loser.repositories.syncItems.getCounts()).toMatchObject({pendingCount: 1});
+  });
+
   test('forgets a dismissed conflict', async () => {
     const {loser, item} = await createConflict();
 

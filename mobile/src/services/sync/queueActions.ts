@@ -1,4 +1,4 @@
-import {DomainError, isMasterChange, parseChange, type MasterChange, type MasterTable} from '@trajin/domain';
+import {isMasterChange, parseChange, type MasterChange, type MasterTable} from '@trajin/domain';
 import type {Repositories} from '../../database/repositories/index.ts';
 import {runWrite} from '../runWrite.ts';
 import {saveMasterRows} from '../saveMasterRows.ts';
@@ -15,12 +15,11 @@ export function retryItem(context: ServiceContext, itemId: string): Promise<void
 /** Saves the edit that lost a conflict as a new edit of the server's row. */
 export function reapplyConflict(context: ServiceContext, itemId: string): Promise<void> {
   return runWrite(context, async write => {
-    const {entity, payload} = await takeConflict(write.repositories, itemId);
-    await saveMasterRows<MasterTable>(
-      write,
-      entity,
-      payload.edits.map(edit => edit.row),
-    );
+    const change = await takeConflict(write.repositories, itemId);
+    if (change) {
+      const rows = change.payload.edits.map(edit => edit.row);
+      await saveMasterRows<MasterTable>(write, change.entity, rows);
+    }
   });
 }
 
@@ -31,11 +30,12 @@ export function dismissConflict(context: ServiceContext, itemId: string): Promis
   });
 }
 
-async function takeConflict({syncItems}: Repositories, itemId: string): Promise<MasterChange> {
+/** Returns null if the conflict is already resolved, as it is for the second tap of a double tap. */
+async function takeConflict({syncItems}: Repositories, itemId: string): Promise<MasterChange | null> {
   const item = await syncItems.findItem(itemId);
   const change = item?.status === 'conflict' && parseChange(item);
   if (!change || !isMasterChange(change)) {
-    throw new DomainError('notFound', `status of item ${itemId} must be conflict, got ${item?.status}`);
+    return null;
   }
   await syncItems.deleteItem(itemId);
   return change;
