@@ -11,6 +11,9 @@ import {calculateDocumentAmounts} from './totals.ts';
 /** Throws a DomainError with `code` unless each property of `expected` has the same JSON text in `actual`. */
 export function assertFieldsMatch<Row extends object>(code: string, actual: Row, expected: Partial<Row>): void {
   for (const field of Object.keys(expected) as (keyof Row & string)[]) {
+    if (actual[field] === expected[field]) {
+      continue;
+    }
     const expectedText = JSON.stringify(expected[field]);
     const actualText = JSON.stringify(actual[field]);
     if (actualText !== expectedText) {
