@@ -1,4 +1,5 @@
 import type {CompanyScope} from '../../database/companyScope.ts';
+import {addSeconds} from '../../time.ts';
 import type {AeatRequestError} from '../aeat/soap.ts';
 import {DEFAULT_WAIT_SECONDS} from '../aeat/submissionResponse.ts';
 import type {IssuerState} from '../../database/models/verifactuModels.ts';
@@ -10,10 +11,6 @@ const FIRST_RETRY_SECONDS = 60;
 const LEASE_SECONDS = 10 * 60;
 const ELAPSED = new Date(0);
 const NO_FAILURE = {retryAt: ELAPSED, failureCount: 0, failureReason: null, failureMessage: null};
-
-export function addSeconds(instant: Date, seconds: number): Date {
-  return new Date(instant.getTime() + seconds * 1000);
-}
 
 export async function getIssuerState(
   {database, companyId, transaction}: CompanyScope,

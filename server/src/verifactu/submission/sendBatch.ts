@@ -1,12 +1,13 @@
 import type {StoredInvoiceRecord} from '@trajin/domain';
 import {runCompanyTransaction} from '../../database/companyScope.ts';
 import {saveRows} from '../../database/syncedRows.ts';
+import {addSeconds} from '../../time.ts';
 import {AeatRequestError} from '../aeat/soap.ts';
 import {buildSubmissionRequest} from '../aeat/submissionRequest.ts';
 import {parseSubmissionResponse, type SubmissionResponse} from '../aeat/submissionResponse.ts';
 import type {VerifactuContext} from '../context.ts';
 import type {IssuerState} from '../../database/models/verifactuModels.ts';
-import {addSeconds, applyFailure, applyResponse, MAX_BATCH_SIZE, MAX_RETRY_SECONDS} from './issuerState.ts';
+import {applyFailure, applyResponse, MAX_BATCH_SIZE, MAX_RETRY_SECONDS} from './issuerState.ts';
 import type {PendingEntry} from './pendingRecords.ts';
 import {getStoredOutcome, selectOwnDuplicates} from './resolveDuplicates.ts';
 import type {Sender} from './sender.ts';
