@@ -26,16 +26,4 @@ export class RecordReviewRepository extends Repository {
       .limit(invoiceLimit);
     return this.executor.selectFrom('invoiceRecords').selectAll().where('invoiceId', 'in', flaggedInvoiceIds).execute();
   }
-
-  /** Returns the chain's latest two records, newest first. */
-  listChainTail(installationId: string, issuerTaxId: string): Promise<StoredInvoiceRecord[]> {
-    return this.executor
-      .selectFrom('invoiceRecords')
-      .selectAll()
-      .where('installationId', '=', installationId)
-      .where('issuerTaxId', '=', issuerTaxId)
-      .orderBy('chainIndex', 'desc')
-      .limit(2)
-      .execute();
-  }
 }

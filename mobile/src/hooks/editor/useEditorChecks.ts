@@ -1,10 +1,11 @@
 import type {UseMutationResult} from '@tanstack/react-query';
-import {getCreditExcess, listChainWarnings, type ChainWarning, type CreditPosition} from '@trajin/domain';
+import {getCreditExcess, type ChainWarning, type CreditPosition} from '@trajin/domain';
 import {saveRecipient, type RecipientInput} from '../../services/editor/saveRecipient.ts';
 import {useLocalQuery, useServiceMutation, useWorkspace} from '../core/index.ts';
+import {useChainWarnings} from '../verifactu/useRecords.ts';
 import {useEditorState} from './useEditor.ts';
 
-/** Lets the warning go soon after the user corrects the clock. */
+/** Clears the warning soon after the user corrects the clock. */
 const CLOCK_CHECK_INTERVAL_MS = 10_000;
 
 /** Null for a walk-in sale, and while it loads. */
@@ -25,15 +26,13 @@ export function useCreditExcess(): string | null {
   );
 }
 
-export function useChainWarnings(): ChainWarning[] {
-  const {company, installation} = useWorkspace();
+export function useInvoiceChainWarnings(): ChainWarning[] {
+  const {company} = useWorkspace();
   const isInvoice = useEditorState(state => state.content.type === 'invoice');
-  const {data: warnings} = useLocalQuery(
-    ['chainWarnings', installation.id, company.taxId],
-    async ({records}, {clock}) =>
-      listChainWarnings(await records.listLatestRecords(installation.id, company.taxId, 2), clock.getCurrentTime()),
-    {enabled: isInvoice && company.verifactu, refetchInterval: CLOCK_CHECK_INTERVAL_MS},
-  );
+  const {data: warnings} = useChainWarnings({
+    enabled: isInvoice && company.verifactu,
+    refetchInterval: CLOCK_CHECK_INTERVAL_MS,
+  });
   return warnings ?? [];
 }
 

@@ -20,10 +20,16 @@ export function useInvoicesToCorrect(): UseQueryResult<InvoiceToCorrect[]> {
   return useLocalQuery(['invoicesToCorrect', user.role], repositories => listInvoicesToCorrect(repositories, user));
 }
 
-export function useChainWarnings(): UseQueryResult<ChainWarning[]> {
+export function useChainWarnings(options?: {
+  enabled: boolean;
+  refetchInterval: number;
+}): UseQueryResult<ChainWarning[]> {
   const {installation, company} = useWorkspace();
-  return useLocalQuery(['chainWarnings', installation.id, company.taxId], async ({recordReview}, {clock}) =>
-    listChainWarnings(await recordReview.listChainTail(installation.id, company.taxId), clock.getCurrentTime()),
+  return useLocalQuery(
+    ['chainWarnings', installation.id, company.taxId],
+    async ({records}, {clock}) =>
+      listChainWarnings(await records.listLatestRecords(installation.id, company.taxId, 2), clock.getCurrentTime()),
+    options,
   );
 }
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components/index.ts';
 import {useWorkspace} from '../../../hooks/core/index.ts';
 import {useEditorState} from '../../../hooks/editor/useEditor.ts';
-import {useChainWarnings} from '../../../hooks/editor/useEditorChecks.ts';
+import {useInvoiceChainWarnings} from '../../../hooks/editor/useEditorChecks.ts';
 import {translateErrorCode} from '../../../i18n/translateError.ts';
 import {useOpenDialog} from '../dialogs/dialogRequest.ts';
 
@@ -13,7 +13,7 @@ export function DocumentNotices(): ReactNode {
   const {t} = useTranslation(['editor', 'customers']);
   const {environment} = useWorkspace().installation;
   const openDialog = useOpenDialog();
-  const chainWarnings = useChainWarnings();
+  const chainWarnings = useInvoiceChainWarnings();
   const kind = useEditorState(({content}) => ({type: content.type, invoiceType: content.invoiceType}));
   const customer = useEditorState(state => state.data.customer);
   const hasAutosaveFailed = useEditorState(state => state.hasAutosaveFailed);
