@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Dialog} from '../dialogs/Dialog.tsx';
 import {Notice} from '../feedback/Notice.tsx';
 import type {FormBodyProps} from './FormBody.tsx';
-import {useConfirmDiscard} from './useDiscardGuard.ts';
+import {useGuardedDismissal} from './useDiscardGuard.ts';
 
 export interface FormDialogProps extends FormBodyProps {
   title: string;
@@ -20,13 +20,7 @@ export function FormDialog({
   children,
 }: FormDialogProps): ReactNode {
   const {t} = useTranslation();
-  const confirmDiscard = useConfirmDiscard();
-
-  async function requestDismissal(): Promise<void> {
-    if (!form.hasUnsavedChanges || (await confirmDiscard())) {
-      onDismiss();
-    }
-  }
+  const requestDismissal = useGuardedDismissal(form.hasUnsavedChanges, onDismiss);
 
   return (
     <Dialog

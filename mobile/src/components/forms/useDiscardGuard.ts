@@ -25,3 +25,13 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): void {
     }
   });
 }
+
+/** Wraps a dialog's `onDismiss` so that it requires confirmation while `hasUnsavedChanges` is true. */
+export function useGuardedDismissal(hasUnsavedChanges: boolean, onDismiss: () => void): () => Promise<void> {
+  const confirmDiscard = useConfirmDiscard();
+  return async () => {
+    if (!hasUnsavedChanges || (await confirmDiscard())) {
+      onDismiss();
+    }
+  };
+}

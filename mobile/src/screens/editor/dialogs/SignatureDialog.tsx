@@ -2,7 +2,7 @@ import {nameSchema} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as v from 'valibot';
-import {useConfirmDiscard} from '../../../components/forms/useDiscardGuard.ts';
+import {useGuardedDismissal} from '../../../components/forms/useDiscardGuard.ts';
 import {
   Button,
   ButtonRow,
@@ -24,7 +24,6 @@ const signingSchema = v.object({signerName: v.nullable(nameSchema), path: v.stri
 export function SignatureDialog({onDismiss}: DismissProps): ReactNode {
   const {t} = useTranslation(['editor', 'common']);
   const editor = useEditor();
-  const confirmDiscard = useConfirmDiscard();
   const isKeyboardVisible = useIsKeyboardVisible();
   const {signature} = editor.state.content;
   const form = useForm({
@@ -36,12 +35,7 @@ export function SignatureDialog({onDismiss}: DismissProps): ReactNode {
       onDismiss();
     },
   });
-
-  async function requestDismissal(): Promise<void> {
-    if (!form.hasUnsavedChanges || (await confirmDiscard())) {
-      onDismiss();
-    }
-  }
+  const requestDismissal = useGuardedDismissal(form.hasUnsavedChanges, onDismiss);
 
   // The pad is outside the scrolling content, which would take over its vertical strokes.
   return (
