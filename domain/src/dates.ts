@@ -1,6 +1,8 @@
 // The only module that imports moment-timezone, which is exact on Hermes because it does not use Intl.
 import moment from 'moment-timezone';
 
+export const MS_PER_DAY = 86_400_000;
+
 const DATE_FORMAT = 'YYYY-MM-DD';
 
 /** Returns the calendar date (`YYYY-MM-DD`) of `instant` in `timeZone`. */

@@ -1,10 +1,10 @@
 // Bodies of the certificate and submission status routes.
 import * as v from 'valibot';
+import {MS_PER_DAY} from '../dates.ts';
 import {counterSchema, instantSchema} from '../schemas/fields.ts';
 
 export const MAX_CERTIFICATE_BYTES = 96 * 1024;
 const EXPIRY_WARNING_DAYS = 30;
-const MS_PER_DAY = 86_400_000;
 
 export const certificateUploadSchema = v.object({
   /** The `.p12` or `.pfx` file in base64. */

@@ -1,13 +1,14 @@
-import {XLSX_MIME_TYPE} from '@trajin/domain';
+import {convertToExcelSerial, EXCEL_AMOUNT_FORMAT, EXCEL_DATE_FORMAT, XLSX_MIME_TYPE} from '@trajin/domain';
 import type {CellObject} from 'xlsx';
 import type {FileContent} from '../../platform/types.ts';
 
 const DEFAULT_COLUMN_WIDTH = 16;
-const MS_PER_DAY = 86_400_000;
-/** Excel's serial number of 1970-01-01. */
-const UNIX_EPOCH_SERIAL = 25_569;
-/** `m/d/yy` is Excel's built-in format 14, which follows the reader's regional settings. */
-const NUMBER_FORMATS = {number: 'General', amount: '#,##0.00', unitPrice: '#,##0.00##', date: 'm/d/yy'};
+const NUMBER_FORMATS = {
+  number: 'General',
+  amount: EXCEL_AMOUNT_FORMAT,
+  unitPrice: '#,##0.00##',
+  date: EXCEL_DATE_FORMAT,
+};
 
 type CellType = 'text' | keyof typeof NUMBER_FORMATS;
 
@@ -40,7 +41,7 @@ function createCell(type: CellType, value: string | null): CellObject | null {
     // A spreadsheet never evaluates a text cell, even one that starts with `=`.
     return {t: 's', v: value};
   }
-  const number = type === 'date' ? Date.parse(value) / MS_PER_DAY + UNIX_EPOCH_SERIAL : Number(value);
+  const number = type === 'date' ? convertToExcelSerial(value) : Number(value);
   return {t: 'n', v: number, z: NUMBER_FORMATS[type]};
 }
 

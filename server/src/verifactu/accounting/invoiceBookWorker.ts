@@ -1,6 +1,9 @@
 import {parentPort, workerData} from 'node:worker_threads';
 import {
   compareDecimals,
+  convertToExcelSerial,
+  EXCEL_AMOUNT_FORMAT,
+  EXCEL_DATE_FORMAT,
   getDeclaredExemptionCode,
   sumAmounts,
   TERRITORY_TAXES,
@@ -14,11 +17,6 @@ import {INVOICE_BOOK_TEXTS} from './invoiceBookTexts.ts';
 
 const COLUMN_WIDTH = 20;
 const NAME_COLUMN_WIDTH = 40;
-/** Excel's built-in format 14, which follows the reader's regional settings. */
-const SHORT_DATE_FORMAT = 'm/d/yy';
-const MS_PER_DAY = 86_400_000;
-/** Excel's serial number of 1970-01-01. */
-const UNIX_EPOCH_SERIAL = 25_569;
 
 /** A string becomes a text cell, which a spreadsheet never evaluates. */
 type Cell = string | number | XLSX.CellObject | null;
@@ -33,7 +31,7 @@ const book: InvoiceBook = workerData;
 const texts = INVOICE_BOOK_TEXTS[book.language];
 
 function createDateCell(date: string | null): Cell {
-  return date === null ? null : {t: 'n', v: Date.parse(date) / MS_PER_DAY + UNIX_EPOCH_SERIAL, z: SHORT_DATE_FORMAT};
+  return date === null ? null : {t: 'n', v: convertToExcelSerial(date), z: EXCEL_DATE_FORMAT};
 }
 
 function createTaxCells({invoice, group}: BookEntry): Cell[] {
@@ -47,7 +45,7 @@ function createAmountCells(entries: BookEntry[]): Cell[] {
   const amounts = (['netAmount', 'vatAmount', 'surchargeAmount'] as const).map(field =>
     sumAmounts(entries.map(({group}) => group[field])),
   );
-  return [...amounts, sumAmounts(amounts)].map(amount => ({t: 'n', v: Number(amount), z: '#,##0.00'}));
+  return [...amounts, sumAmounts(amounts)].map(amount => ({t: 'n', v: Number(amount), z: EXCEL_AMOUNT_FORMAT}));
 }
 
 function createInvoiceRow(entry: BookEntry): Cell[] {
