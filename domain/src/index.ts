@@ -9,6 +9,7 @@ export * from './limits.ts';
 export * from './oauthClient.ts';
 export * from './spreadsheets.ts';
 export * from './taxId.ts';
+export * from './text.ts';
 export * from './catalog/index.ts';
 export * from './documents/index.ts';
 export * from './editing/index.ts';

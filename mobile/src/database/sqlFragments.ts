@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import {splitIntoWords} from '@trajin/domain';
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
 
 const MAX_COMMON_PREFIX_LENGTH = 3;
@@ -12,9 +13,12 @@ export function toSqlList(values: readonly string[]): RawBuilder<string> {
 
 /** Selects the rowids that matchSearchText accepts. Returns null if `searchText` has no word. */
 export function selectSearchMatches(table: SearchedTable, searchText: string): RawBuilder<unknown> | null {
-  const words = searchText.normalize('NFC').match(/[\p{L}\p{N}]+/gu);
+  const words = splitIntoWords(searchText);
+  if (words.length === 0) {
+    return null;
+  }
   const index = sql.table(`${table}Search`);
-  return words && sql`SELECT rowid FROM ${index} WHERE ${index} MATCH ${words.map(word => `"${word}"*`).join(' ')}`;
+  return sql`SELECT rowid FROM ${index} WHERE ${index} MATCH ${words.map(word => `"${word}"*`).join(' ')}`;
 }
 
 /**

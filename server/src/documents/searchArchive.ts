@@ -3,6 +3,7 @@ import {
   ARCHIVE_PAGE_SIZE,
   getLocalDate,
   HISTORY_DAYS,
+  splitIntoWords,
   type ArchiveQuery,
   type DocumentSummary,
 } from '@trajin/domain';
@@ -11,7 +12,7 @@ import {selectRows, type CompanyScope} from '../database/companyScope.ts';
 /** Returns a page of the documents that are too old for a first pull at `now`, newest first. */
 export function searchArchive(scope: CompanyScope, query: ArchiveQuery, now: Date): Promise<DocumentSummary[]> {
   const {searchText = '', type, status, customerId, startDate, endDate, offset} = query;
-  const words = searchText.normalize('NFC').match(/[\p{L}\p{N}]+/gu) ?? [];
+  const words = splitIntoWords(searchText);
   const prefixQuery = words.map(word => `${word}:*`).join(' & ');
   const conditions = [
     'documents.date < $historyStartDate',

@@ -1,0 +1,4 @@
+/** Returns the runs of letters and digits in `text`, which are safe inside a full-text query. */
+export function splitIntoWords(text: string): string[] {
+  return text.normalize('NFC').match(/[\p{L}\p{N}]+/gu) ?? [];
+}
