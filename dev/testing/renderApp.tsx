@@ -1,4 +1,4 @@
-import {act, render, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, render, screen, userEvent, waitFor} from '@testing-library/react-native';
 import type {ReactElement} from 'react';
 import {Dimensions} from 'react-native';
 import {App} from '../../mobile/App.tsx';
@@ -66,4 +66,15 @@ export async function renderComponent(element: ReactElement): Promise<void> {
 /** Waits for the button, then presses it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', {name}));
+}
+
+/** Waits for the field, then replaces its text. */
+export async function fillField(label: string | RegExp, text: string): Promise<void> {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function fillFields(textsByLabel: Record<string, string>): Promise<void> {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await fillField(label, text);
+  }
 }

@@ -2,7 +2,7 @@ import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {addCustomer, payInvoice} from '../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
 import {collectInvoice, issueInvoice} from '../../../../dev/testing/paymentActions.ts';
-import {renderApp} from '../../../../dev/testing/renderApp.tsx';
+import {pressButton, renderApp} from '../../../../dev/testing/renderApp.tsx';
 
 let company;
 let customer;
@@ -15,10 +15,6 @@ beforeEach(async () => {
   cashPayment = await collectInvoice(company.device, invoice, {amount: '10.00'});
   await collectInvoice(company.device, invoice, {amount: '5.00', method: 'card'});
 });
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 describe('PaymentList', () => {
   test('totals the payments', async () => {

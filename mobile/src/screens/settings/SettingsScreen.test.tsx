@@ -2,10 +2,8 @@ import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {DomainError} from '@trajin/domain';
 import {addCustomer, addProduct, confirmSale, saveRow} from '../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
-import {renderApp} from '../../../../dev/testing/renderApp.tsx';
+import {pressButton, renderApp} from '../../../../dev/testing/renderApp.tsx';
 import {getWorkspace} from '../../services/workspace.ts';
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', {name}));
 
 async function deleteAccount() {
   await pressButton('Delete account');

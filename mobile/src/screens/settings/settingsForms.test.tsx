@@ -1,8 +1,8 @@
-import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {buildConfig} from '@trajin/domain';
 import {buildInvoice, buildInvoiceRecord} from '../../../../dev/testing/builders.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
-import {renderApp} from '../../../../dev/testing/renderApp.tsx';
+import {fillField, renderApp} from '../../../../dev/testing/renderApp.tsx';
 
 let device, store;
 
@@ -11,7 +11,6 @@ beforeEach(async () => {
 });
 
 const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, {name}));
-const fillField = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const getServerConfig = () => buildConfig(store.listRows('configEntries'));
 
 async function saveAndSync(app) {

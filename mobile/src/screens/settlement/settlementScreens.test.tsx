@@ -3,7 +3,7 @@ import {addProduct, addVanStock, getVanStock} from '../../../../dev/testing/devi
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
 import {collectInvoice, issueInvoice} from '../../../../dev/testing/paymentActions.ts';
 import {buildDayClosingInput} from '../../../../dev/testing/paymentBuilders.ts';
-import {renderApp} from '../../../../dev/testing/renderApp.tsx';
+import {pressButton, renderApp} from '../../../../dev/testing/renderApp.tsx';
 import {closeDay} from '../../services/settlement/closeDay.ts';
 
 let device;
@@ -12,10 +12,6 @@ let addMember;
 beforeEach(async () => {
   ({device, addMember} = await createFakeCompany());
 });
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function submitClosing() {
   await pressButton('Close the day');

@@ -1,7 +1,7 @@
 import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {createId, DomainError} from '@trajin/domain';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
-import {renderApp} from '../../../../dev/testing/renderApp.tsx';
+import {pressButton, renderApp} from '../../../../dev/testing/renderApp.tsx';
 
 const INVITATION = {
   id: createId(),
@@ -21,7 +21,6 @@ beforeEach(async () => {
 });
 
 const renderTeam = () => renderApp(company.device, {screen: 'Team'});
-const pressButton = async name => userEvent.press(await screen.findByRole('button', {name}));
 
 async function addSeller() {
   await company.addMember('seller', 'Luis Prueba');

@@ -1,18 +1,14 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createId, DomainError} from '@trajin/domain';
 import {TEST_TIME} from '../../../../dev/testing/builders.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
-import {renderApp} from '../../../../dev/testing/renderApp.tsx';
+import {pressButton, renderApp} from '../../../../dev/testing/renderApp.tsx';
 
 async function renderAccounting(routes, deviceState) {
   const {device, backend} = await createFakeCompany();
   device.currentTime = TEST_TIME;
   Object.assign(backend.routes, routes);
   await renderApp(device, {screen: 'Accounting', deviceState});
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 test('saves the book of the chosen period if the device cannot share it', async () => {

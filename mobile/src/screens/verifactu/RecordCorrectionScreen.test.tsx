@@ -1,7 +1,7 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {addCustomer, addProduct, confirmSale} from '../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
-import {renderApp} from '../../../../dev/testing/renderApp.tsx';
+import {pressButton, renderApp} from '../../../../dev/testing/renderApp.tsx';
 
 const PENDING_MESSAGE = /The record is on its way to AEAT/;
 
@@ -22,10 +22,6 @@ async function renderCorrection(responseCode, options) {
   const {device, invoiceId} = await createRejectedInvoice(responseCode, options);
   await renderApp(device, {screen: 'RecordCorrection', params: {invoiceId}});
   return {listRecords: () => device.repositories.records.listByInvoice(invoiceId)};
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 test("explains the rejection in a seller's words, beside AEAT's own", async () => {

@@ -1,21 +1,13 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
 import {addCustomer, setConfig} from '../../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../../dev/testing/fakeCompany.ts';
-import {renderApp} from '../../../../../dev/testing/renderApp.tsx';
+import {fillField, pressButton, renderApp} from '../../../../../dev/testing/renderApp.tsx';
 
 let company;
 
 beforeEach(async () => {
   company = await createFakeCompany();
 });
-
-async function fillField(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function startCustomer(deviceState) {
   await renderApp(company.device, {screen: 'CustomerForm', deviceState});

@@ -1,7 +1,7 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
 import {setConfig} from '../../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../../dev/testing/fakeCompany.ts';
-import {pressButton, renderApp, setViewport} from '../../../../../dev/testing/renderApp.tsx';
+import {fillField, pressButton, renderApp, setViewport} from '../../../../../dev/testing/renderApp.tsx';
 import {addSalesCatalog} from '../../../../../dev/testing/salesCatalog.ts';
 
 async function openLineAsSeller(productName, config = {}) {
@@ -14,10 +14,6 @@ async function openLineAsSeller(productName, config = {}) {
     params: {type: 'order', customerId: customer.id},
   });
   await pressButton(new RegExp(`^${productName}`));
-}
-
-async function fillField(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 test('shows the base quantity of 2 boxes + 6', async () => {

@@ -1,7 +1,7 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
 import {DEFAULT_REST_MAPPING, DomainError} from '@trajin/domain';
 import {createFakeCompany} from '../../../../../dev/testing/fakeCompany.ts';
-import {pressButton, renderApp} from '../../../../../dev/testing/renderApp.tsx';
+import {fillFields, pressButton, renderApp} from '../../../../../dev/testing/renderApp.tsx';
 
 const REST_SETTINGS = {type: 'rest', url: 'https://erp.example.com/api', mapping: DEFAULT_REST_MAPPING};
 
@@ -25,12 +25,6 @@ async function renderSettings(settings) {
     errors: [],
   });
   await renderApp(device, {screen: 'ErpSettings'});
-}
-
-async function fillFields(textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await fireEvent.changeText(await screen.findByLabelText(label), text);
-  }
 }
 
 async function saveForm() {

@@ -1,8 +1,8 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
 import {addCustomer} from '../../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../../dev/testing/fakeCompany.ts';
 import {addCashCredit, collectInvoice, issueInvoice} from '../../../../../dev/testing/paymentActions.ts';
-import {renderApp} from '../../../../../dev/testing/renderApp.tsx';
+import {fillField, renderApp} from '../../../../../dev/testing/renderApp.tsx';
 
 let device;
 let customer;
@@ -16,10 +16,6 @@ async function renderEntry(invoice) {
   const params = invoice ? {customerId: invoice.customerId, invoiceId: invoice.id} : {customerId: customer.id};
   await renderApp(device, {screen: 'PaymentEntry', params});
   await screen.findByLabelText('Amount');
-}
-
-function fillField(label, text) {
-  return fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 async function submitAndReadPayment() {

@@ -1,16 +1,10 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {addProduct, setConfig} from '../../../../../dev/testing/deviceActions.ts';
 import {switchToErpMode} from '../../../../../dev/testing/erpMode.ts';
 import {createFakeCompany} from '../../../../../dev/testing/fakeCompany.ts';
-import {pressButton, renderApp} from '../../../../../dev/testing/renderApp.tsx';
+import {fillFields, pressButton, renderApp} from '../../../../../dev/testing/renderApp.tsx';
 
 const REQUIRED_TEXTS = {Name: 'Leche entera', SKU: 'LEC1', 'Base price': '0,895'};
-
-async function fillFields(textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await fireEvent.changeText(await screen.findByLabelText(label), text);
-  }
-}
 
 async function saveAndRead(device) {
   await pressButton('Save');
