@@ -1,11 +1,11 @@
 import type {SalesDocument} from '@trajin/domain';
 import {addProduct, confirmSale} from '../testing/deviceActions.ts';
-import {TestDevice} from '../testing/testDevice.ts';
+import {signInDevice} from '../testing/signInDevice.ts';
 import type {TestMember, TestServer} from '../testing/testServer.ts';
 import type {AccessCase} from './accessCase.ts';
 
 async function pushOldInvoice(admin: TestMember, server: TestServer): Promise<SalesDocument> {
-  const device = await new TestDevice({serverUrl: server.url}).signIn(await server.issueTokens(admin.account.id));
+  const device = await signInDevice(server, admin.account.id);
   device.currentTime = new Date('2026-03-02T10:00:00Z');
   const invoice = await confirmSale(device, {customer: null, product: await addProduct(device)});
   await device.syncNow();

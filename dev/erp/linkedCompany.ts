@@ -6,7 +6,8 @@ import {saveConnection} from '../../server/src/erp/connection.ts';
 import {getErpStatus} from '../../server/src/erp/getErpStatus.ts';
 import {requestRun} from '../../server/src/erp/runRequests.ts';
 import {runErpSync} from '../../server/src/erp/runErpSync.ts';
-import {TestDevice} from '../testing/testDevice.ts';
+import {signInDevice} from '../testing/signInDevice.ts';
+import type {TestDevice} from '../testing/testDevice.ts';
 import type {TestMember, TestServer} from '../testing/testServer.ts';
 import type {FakeErp} from './fakeErp.ts';
 
@@ -34,6 +35,6 @@ export async function createLinkedCompany(server: TestServer, {settings, apiKey}
     runFullSync: () => requestRun(context, companyId).then(() => runErpSync(context, companyId)),
     getStatus: () => getErpStatus(context, companyId),
     findRows: (table, where) => findRows({database: context.database, companyId}, table, where),
-    openDevice: async () => new TestDevice({serverUrl: server.url}).signIn(await server.issueTokens(admin.account.id)),
+    openDevice: () => signInDevice(server, admin.account.id),
   };
 }

@@ -1,10 +1,9 @@
 import {execFile, type ExecFileOptions} from 'node:child_process';
-import {once} from 'node:events';
 import {chown, mkdtemp, rm} from 'node:fs/promises';
-import {createServer, type AddressInfo} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
+import {findFreePort} from '../testing/findFreePort.ts';
 
 const NOBODY_ID = 65_534;
 
@@ -25,18 +24,10 @@ export async function runPostgresTool(name: string, args: string[], options: Exe
   return stdout;
 }
 
-async function findFreePort(): Promise<number> {
-  const server = createServer();
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const {port} = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
-
 /** Starts a PostgreSQL cluster in a temporary directory, which a test can stop without affecting any other. */
 export async function startPrivateCluster(): Promise<PrivateCluster> {
   const directory = await mkdtemp(join(tmpdir(), 'trajin-postgres-'));
-  const port = await findFreePort();
+  const port = await findFreePort('127.0.0.1');
   const options: ExecFileOptions = {cwd: directory};
   // PostgreSQL refuses to run as root.
   if (process.getuid?.() === 0) {

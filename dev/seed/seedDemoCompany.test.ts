@@ -1,7 +1,7 @@
 import {getLocalDate, validateTaxId} from '@trajin/domain';
 import {ALL_ROWS} from '../../mobile/src/database/tables.ts';
 import {getTodayOverview} from '../../mobile/src/services/today/todayOverview.ts';
-import {TestDevice} from '../testing/testDevice.ts';
+import {signInDevice} from '../testing/signInDevice.ts';
 import {startTestServer} from '../testing/testServer.ts';
 import {seedDemoCompany} from './seedDemoCompany.ts';
 
@@ -14,7 +14,7 @@ beforeAll(async () => {
   server = await startTestServer();
   const logins = await seedDemoCompany(server);
   for (const role of ['admin', 'seller']) {
-    devices[role] = await new TestDevice({serverUrl: server.url}).signIn(await server.issueTokens(logins[role].id));
+    devices[role] = await signInDevice(server, logins[role].id);
   }
 }, SEED_TIMEOUT_MS);
 

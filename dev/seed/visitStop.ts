@@ -13,9 +13,9 @@ import {confirmDocument} from '../../mobile/src/services/documents/confirmDocume
 import {attachPrices, indexByProductId} from '../../mobile/src/services/editor/catalogItems.ts';
 import {recordPayment} from '../../mobile/src/services/payments/recordPayment.ts';
 import {logVisit} from '../../mobile/src/services/routes/logVisit.ts';
+import {convertDocument} from '../testing/deviceActions.ts';
 import {collectInvoice} from '../testing/paymentActions.ts';
 import {buildPaymentInput} from '../testing/paymentBuilders.ts';
-import {convertDocument} from '../testing/routeActions.ts';
 import type {TestDevice} from '../testing/testDevice.ts';
 import type {DemoCustomer} from './customers.ts';
 import type {DemoProduct} from './products.ts';

@@ -1,5 +1,6 @@
 // Arranges data through the app's own use cases, as a user of the device would.
 import {
+  convertDocuments,
   createEmptyContent,
   createId,
   createProductLine,
@@ -123,4 +124,15 @@ export async function getVanStock(device: TestDevice, product: Product): Promise
   const {salesWarehouseId} = await device.getWorkspace();
   const quantities = await device.repositories.stock.getQuantities(salesWarehouseId!, [product.id]);
   return quantities.get(product.id) ?? '0';
+}
+
+export async function convertDocument(
+  device: TestDevice,
+  source: {id: string},
+  type: DocumentType,
+): Promise<SalesDocument> {
+  return confirmDocument(
+    device.context,
+    convertDocuments([await device.repositories.documents.getById(source.id)], type),
+  );
 }

@@ -1,13 +1,4 @@
-import {
-  convertDocuments,
-  createId,
-  WEEKDAYS,
-  type Customer,
-  type DocumentType,
-  type Product,
-  type Route,
-  type SalesDocument,
-} from '@trajin/domain';
+import {createId, WEEKDAYS, type Customer, type Product, type Route, type SalesDocument} from '@trajin/domain';
 import {confirmDocument} from '../../mobile/src/services/documents/confirmDocument.ts';
 import {saveRoute} from '../../mobile/src/services/routes/saveRoute.ts';
 import {addCustomer, buildSaleContent} from './deviceActions.ts';
@@ -47,15 +38,4 @@ export async function takeOrder(
 ): Promise<SalesDocument> {
   const content = await buildSaleContent(device, {type: 'order', customer, product});
   return confirmDocument(device.context, {...content, deliveryDate});
-}
-
-export async function convertDocument(
-  device: TestDevice,
-  source: {id: string},
-  type: DocumentType,
-): Promise<SalesDocument> {
-  return confirmDocument(
-    device.context,
-    convertDocuments([await device.repositories.documents.getById(source.id)], type),
-  );
 }

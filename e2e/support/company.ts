@@ -1,6 +1,7 @@
 import type {CompanySetup, Role} from '@trajin/domain';
 import {addTestMember, createTestCompany, type TestAccount} from '../../dev/server/testAccounts.ts';
-import {TestDevice} from '../../dev/testing/testDevice.ts';
+import {signInDevice} from '../../dev/testing/signInDevice.ts';
+import type {TestDevice} from '../../dev/testing/testDevice.ts';
 import type {TestServer} from '../../dev/testing/testServer.ts';
 
 export interface ServerCompany {
@@ -27,5 +28,5 @@ export async function createServerCompany(server: TestServer, setup: Partial<Com
 
 /** Signs `account` in on a new device that runs in Node and has no screens. */
 export async function openNodeDevice(server: TestServer, account: TestAccount): Promise<TestDevice> {
-  return new TestDevice({serverUrl: server.url}).signIn(await server.issueTokens(account.id));
+  return signInDevice(server, account.id);
 }

@@ -12,7 +12,7 @@ import {
   saveRow,
 } from '../../testing/deviceActions.ts';
 import {createFakeCompany} from '../../testing/fakeCompany.ts';
-import {TestDevice} from '../../testing/testDevice.ts';
+import {signInDevice} from '../../testing/signInDevice.ts';
 import {startTestServer} from '../../testing/testServer.ts';
 import {findRows} from '../../../server/src/database/syncedRows.ts';
 
@@ -31,7 +31,7 @@ async function connectToFakeBackend() {
 
 async function connectToServer() {
   const {account, companyId} = await server.createCompany();
-  const addDevice = async () => new TestDevice({serverUrl: server.url}).signIn(await server.issueTokens(account.id));
+  const addDevice = () => signInDevice(server, account.id);
   return {
     device: await addDevice(),
     addDevice,

@@ -5,7 +5,7 @@ import {
   confirmSale,
   payInvoice,
 } from '../../../dev/testing/deviceActions.ts';
-import {TestDevice} from '../../../dev/testing/testDevice.ts';
+import {signInDevice} from '../../../dev/testing/signInDevice.ts';
 import {startTestServer} from '../../../dev/testing/testServer.ts';
 import {searchArchive} from '../../../mobile/src/api/documentsApi.ts';
 import {confirmDocument} from '../../../mobile/src/services/documents/confirmDocument.ts';
@@ -17,8 +17,8 @@ const ORDER = 'A2P-2026-000001';
 
 let server, admin, device, cafe, invoice;
 
-async function openDevice() {
-  return new TestDevice({serverUrl: server.url}).signIn(await server.issueTokens(admin.account.id));
+function openDevice() {
+  return signInDevice(server, admin.account.id);
 }
 
 beforeAll(async () => {

@@ -3,7 +3,7 @@ import {CONTRACT_ERPS} from '../../../dev/erp/contractErps.ts';
 import {startFakeRestErp} from '../../../dev/erp/fakeRestErp.ts';
 import {createLinkedCompany} from '../../../dev/erp/linkedCompany.ts';
 import {addCustomer, confirmSale, payInvoice} from '../../../dev/testing/deviceActions.ts';
-import {TestDevice} from '../../../dev/testing/testDevice.ts';
+import {signInDevice} from '../../../dev/testing/signInDevice.ts';
 import {startTestServer} from '../../../dev/testing/testServer.ts';
 
 let server;
@@ -68,7 +68,7 @@ test('five unresponsive ERPs do not delay another company', async () => {
 
 test('queues nothing for a standalone company', async () => {
   const {companyId, account} = await server.createCompany();
-  const device = await new TestDevice({serverUrl: server.url}).signIn(await server.issueTokens(account.id));
+  const device = await signInDevice(server, account.id);
   await addCustomer(device);
 
   await device.syncNow();

@@ -1,7 +1,7 @@
 import {read, utils} from 'xlsx';
-import {addProduct, confirmSale, payInvoice} from '../../../../dev/testing/deviceActions.ts';
+import {addProduct, confirmSale, convertDocument, payInvoice} from '../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
-import {addStopCustomers, convertDocument} from '../../../../dev/testing/routeActions.ts';
+import {addStopCustomers} from '../../../../dev/testing/routeActions.ts';
 import {cancelOrder} from '../documents/cancelOrder.ts';
 import {confirmReturn} from '../documents/confirmReturn.ts';
 import {createSpreadsheetFile} from '../spreadsheets/spreadsheetFile.ts';

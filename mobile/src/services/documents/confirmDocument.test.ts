@@ -1,13 +1,15 @@
-import {convertDocuments} from '@trajin/domain';
-import {addCustomer, addProduct, buildSaleContent, confirmSale} from '../../../../dev/testing/deviceActions.ts';
+import {
+  addCustomer,
+  addProduct,
+  buildSaleContent,
+  confirmSale,
+  convertDocument,
+} from '../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
 import {confirmDocument} from './confirmDocument.ts';
 
-async function invoiceDocument(device, source) {
-  return confirmDocument(
-    device.context,
-    convertDocuments([await device.repositories.documents.getById(source.id)], 'invoice'),
-  );
+function invoiceDocument(device, source) {
+  return convertDocument(device, source, 'invoice');
 }
 
 /** A seller's delivery note that both the seller's and the admin's device hold. */

@@ -1,9 +1,10 @@
-import {convertDocuments, createRectification} from '@trajin/domain';
+import {createRectification} from '@trajin/domain';
 import {
   addProduct,
   addVanStock,
   buildSaleContent,
   confirmSale,
+  convertDocument,
   getVanStock,
   payInvoice,
   setConfig,
@@ -23,11 +24,8 @@ function sellCoffee(qty, type = 'invoice') {
   return confirmSale(device, {type, customer, product: coffee, qty});
 }
 
-async function invoiceDocument(source) {
-  return confirmDocument(
-    device.context,
-    convertDocuments([await device.repositories.documents.getById(source.id)], 'invoice'),
-  );
+function invoiceDocument(source) {
+  return convertDocument(device, source, 'invoice');
 }
 
 describe('with negative stock off', () => {

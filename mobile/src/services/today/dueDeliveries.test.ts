@@ -1,7 +1,7 @@
 import {TEST_TIME} from '../../../../dev/testing/builders.ts';
-import {addProduct} from '../../../../dev/testing/deviceActions.ts';
+import {addProduct, convertDocument} from '../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
-import {addRoute, addStopCustomers, convertDocument, takeOrder} from '../../../../dev/testing/routeActions.ts';
+import {addRoute, addStopCustomers, takeOrder} from '../../../../dev/testing/routeActions.ts';
 import {ALL_ROWS} from '../../database/tables.ts';
 import {listDueDeliveries} from './dueDeliveries.ts';
 

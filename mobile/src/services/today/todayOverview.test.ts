@@ -1,7 +1,7 @@
 import {TEST_TIME} from '../../../../dev/testing/builders.ts';
-import {addProduct, confirmSale, payInvoice} from '../../../../dev/testing/deviceActions.ts';
+import {addProduct, confirmSale, convertDocument, payInvoice} from '../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
-import {addRoute, addStopCustomers, convertDocument, takeOrder} from '../../../../dev/testing/routeActions.ts';
+import {addRoute, addStopCustomers, takeOrder} from '../../../../dev/testing/routeActions.ts';
 import {deleteCustomer} from '../customers/saveCustomer.ts';
 import {cancelOrder} from '../documents/cancelOrder.ts';
 import {reversePayment} from '../payments/reversePayment.ts';

@@ -2,7 +2,7 @@ import {setTimeout} from 'node:timers/promises';
 import {createAlert, createId, decodeRowSet} from '@trajin/domain';
 import {buildCustomer, buildProduct} from '../../../../dev/testing/builders.ts';
 import {addCustomer, addProduct, confirmSale, payInvoice} from '../../../../dev/testing/deviceActions.ts';
-import {TestDevice} from '../../../../dev/testing/testDevice.ts';
+import {signInDevice} from '../../../../dev/testing/signInDevice.ts';
 import {startTestServer} from '../../../../dev/testing/testServer.ts';
 import {runCompanyTransaction} from '../../database/companyScope.ts';
 import {saveRows} from '../../database/syncedRows.ts';
@@ -82,7 +82,7 @@ test('does not miss a transaction that commits after a later one has started', a
 
 test('sends an old invoice in a first pull only while it is open', async () => {
   const admin = await server.createCompany();
-  const device = await new TestDevice({serverUrl: server.url}).signIn(await server.issueTokens(admin.account.id));
+  const device = await signInDevice(server, admin.account.id);
   device.currentTime = new Date('2025-01-10T10:00:00Z');
   const sale = {customer: await addCustomer(device), product: await addProduct(device)};
   await payInvoice(device, await confirmSale(device, sale));
@@ -98,7 +98,7 @@ describe('an interrupted first pull', () => {
   /** The first page holds an open invoice that is older than the history. The invoice is then paid. */
   async function payInvoiceAfterFirstPage() {
     const admin = await server.createCompany();
-    const device = await new TestDevice({serverUrl: server.url}).signIn(await server.issueTokens(admin.account.id));
+    const device = await signInDevice(server, admin.account.id);
     device.currentTime = new Date('2025-01-10T10:00:00Z');
     const invoice = await confirmSale(device, {customer: await addCustomer(device), product: await addProduct(device)});
     await device.syncNow();

@@ -1,7 +1,7 @@
 import {addCustomer, addProduct} from '../../../../dev/testing/deviceActions.ts';
 import {addCashCredit} from '../../../../dev/testing/paymentActions.ts';
 import {buildDayClosingInput} from '../../../../dev/testing/paymentBuilders.ts';
-import {TestDevice} from '../../../../dev/testing/testDevice.ts';
+import {signInDevice} from '../../../../dev/testing/signInDevice.ts';
 import {startTestServer} from '../../../../dev/testing/testServer.ts';
 import {closeDay} from '../../../../mobile/src/services/settlement/closeDay.ts';
 import {findRows} from '../../database/syncedRows.ts';
@@ -22,8 +22,8 @@ beforeEach(async () => {
   secondDevice = await openDevice();
 });
 
-async function openDevice() {
-  return new TestDevice({serverUrl: server.url}).signIn(await server.issueTokens(admin.account.id));
+function openDevice() {
+  return signInDevice(server, admin.account.id);
 }
 
 async function closeDayAndSync(device) {
