@@ -2,7 +2,7 @@ import type {ImportKind} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow, ErrorNotice, ProgressBar, StatusCard, Text, useSnackbar} from '../../components/index.ts';
-import {useSaveImportTemplate} from '../../hooks/useImports.ts';
+import {useSaveImportTemplate} from '../../hooks/imports/useImports.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 
 export interface ImportKindCardProps {

@@ -16,7 +16,7 @@ import {
   useLayout,
   useSnackbar,
 } from '../../components/index.ts';
-import {useApplyImport, usePreviewImport} from '../../hooks/useImports.ts';
+import {useApplyImport, usePreviewImport} from '../../hooks/imports/useImports.ts';
 import type {ScreenProps} from '../../navigation/types.ts';
 import {ImportColumns} from './ImportColumns.tsx';
 import {ImportFormatFields} from './ImportFormatFields.tsx';

@@ -12,7 +12,7 @@ import {
   Text,
 } from '../../components/index.ts';
 import {useIsOffline, useSession} from '../../hooks/core/index.ts';
-import {useImportRuns, useUploadImportFile} from '../../hooks/useImports.ts';
+import {useImportRuns, useUploadImportFile} from '../../hooks/imports/useImports.ts';
 import {translateError} from '../../i18n/translateError.ts';
 import type {ScreenProps} from '../../navigation/types.ts';
 import {ImportKindCard} from './ImportKindCard.tsx';

@@ -1,4 +1,4 @@
-import type {UploadedFile} from '../../hooks/useImports.ts';
+import type {UploadedFile} from '../../hooks/imports/useImports.ts';
 import type {ScreenTable} from '../../navigation/types.ts';
 import {ImportReviewScreen} from './ImportReviewScreen.tsx';
 import {ImportScreen} from './ImportScreen.tsx';

@@ -15,8 +15,8 @@ import {
   fetchImportRuns,
   fetchImportTemplate,
   postImportFile,
-} from '../api/importApi.ts';
-import {usePlatform, useServerMutation, useServerQuery, useServiceContext, useServiceMutation} from './core/index.ts';
+} from '../../api/importApi.ts';
+import {usePlatform, useServerMutation, useServerQuery, useServiceContext, useServiceMutation} from '../core/index.ts';
 
 const PROGRESS_INTERVAL_MS = 1000;
 
