@@ -25,7 +25,7 @@ export {SegmentedChoice} from './fields/SegmentedChoice.tsx';
 export {SelectField} from './fields/SelectField.tsx';
 export {Stepper} from './fields/Stepper.tsx';
 export {NumberField, TextField} from './fields/TextField.tsx';
-export {FormBody} from './forms/FormBody.tsx';
+export {FormBody, FormFooter} from './forms/FormBody.tsx';
 export {FormDialog} from './forms/FormDialog.tsx';
 export {parseAmount, parseDecimal, parseNumber, parseText} from './forms/parseText.ts';
 export {useDiscardGuard} from './forms/useDiscardGuard.ts';

@@ -7,29 +7,38 @@ import {ScrollBody} from '../layout/ScrollBody.tsx';
 import {useDiscardGuard} from './useDiscardGuard.ts';
 import type {FormStatus} from './useForm.ts';
 
-export interface FormBodyProps extends PropsWithChildren {
+interface FormFooterProps {
   form: FormStatus;
   /** The default is "Save". */
   submitLabel?: string;
   isSubmitDisabled?: boolean;
 }
 
-/** Scrolling fields above the form's error and its pinned submit button. */
-export function FormLayout({form, submitLabel, isSubmitDisabled, children}: FormBodyProps): ReactNode {
+export type FormBodyProps = PropsWithChildren<FormFooterProps>;
+
+/** The form's error and its pinned submit button. */
+export function FormFooter({form, submitLabel, isSubmitDisabled}: FormFooterProps): ReactNode {
   const {t} = useTranslation();
+  return (
+    <Footer>
+      {form.errorMessage ? <Notice tone="error" message={form.errorMessage} /> : null}
+      <Button
+        variant="confirm"
+        label={submitLabel ?? t('actions.save')}
+        disabled={isSubmitDisabled}
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+      />
+    </Footer>
+  );
+}
+
+/** Scrolling fields above a FormFooter. */
+export function FormLayout({children, ...footerProps}: FormBodyProps): ReactNode {
   return (
     <>
       <ScrollBody isNarrow>{children}</ScrollBody>
-      <Footer>
-        {form.errorMessage ? <Notice tone="error" message={form.errorMessage} /> : null}
-        <Button
-          variant="confirm"
-          label={submitLabel ?? t('actions.save')}
-          disabled={isSubmitDisabled}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      </Footer>
+      <FormFooter {...footerProps} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {addCustomer} from '../../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../../dev/testing/fakeCompany.ts';
 import {pressButton, renderApp, setViewport} from '../../../../../dev/testing/renderApp.tsx';
 import {addRoute, addStopCustomers} from '../../../../../dev/testing/routeActions.ts';
@@ -74,6 +75,19 @@ test('removes a stop', async () => {
   await pressButton('Remove stop');
 
   expect((await saveForm()).stopNames).toEqual(['Mesón Norte', 'Café Sur']);
+});
+
+test('a long route renders only the stops in view', async () => {
+  const customers = [];
+  for (let position = 1; position <= 100; position++) {
+    customers.push(await addCustomer(device, {name: `Bar ${position}`}));
+  }
+  route = await addRoute(device, customers, {userId: null});
+
+  await openForm();
+
+  expect(await screen.findByText('Bar 1')).toBeVisible();
+  expect(screen.queryByText('Bar 100')).toBeNull();
 });
 
 test('a rotation keeps the typed name', async () => {

@@ -1,10 +1,10 @@
 import {createId, routeInputSchema, type Customer} from '@trajin/domain';
-import {useState, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
   Columns,
-  FormBody,
+  FormFooter,
   QueryState,
   Screen,
   Section,
@@ -12,6 +12,7 @@ import {
   TextField,
   TwoPane,
   useConfirm,
+  useDiscardGuard,
   useForm,
   useLayout,
   useSnackbar,
@@ -91,35 +92,48 @@ function RouteForm({initialRoute, isNew = false}: {initialRoute: InitialRoute; i
   }
 
   const isDeleting = deleteMutation.isPending || deleteMutation.isSuccess;
+  useDiscardGuard(form.hasUnsavedChanges && !isDeleting);
+  // Typing in a field must not render every marker again.
+  const stopMap = useMemo(() => <StopMap customers={form.values.customers} />, [form.values.customers]);
+
   const fields = (
-    <FormBody
-      form={{...form, hasUnsavedChanges: form.hasUnsavedChanges && !isDeleting}}
-      isSubmitDisabled={isReadOnly || isDeleting}>
-      <Section>
-        <Columns minColumnWidth={200}>
-          <TextField label={t('form.name')} {...form.bindField('name')} />
-          <SelectField<string | null>
-            label={t('form.user')}
-            options={[...userOptions, {value: null, label: t('unassigned')}]}
-            {...form.bindField('userId')}
-          />
-        </Columns>
-        <WeekdayField label={t('form.weekdays')} hint={t('form.weekdaysHint')} {...form.bindField('weekdays')} />
-      </Section>
-      <StopsField value={form.values.customers} onChange={value => form.setValues({customers: value})} />
-      {!isNew && (
-        <Section>
-          <Button
-            variant="danger"
-            icon="trash-can-outline"
-            label={t('form.delete')}
-            disabled={isReadOnly}
-            isLoading={isDeleting}
-            onPress={confirmDeletion}
-          />
-        </Section>
-      )}
-    </FormBody>
+    <Section>
+      <Columns minColumnWidth={200}>
+        <TextField label={t('form.name')} {...form.bindField('name')} />
+        <SelectField<string | null>
+          label={t('form.user')}
+          options={[...userOptions, {value: null, label: t('unassigned')}]}
+          {...form.bindField('userId')}
+        />
+      </Columns>
+      <WeekdayField label={t('form.weekdays')} hint={t('form.weekdaysHint')} {...form.bindField('weekdays')} />
+    </Section>
   );
-  return <TwoPane leftRatio={0.5} left={fields} right={isTwoPane && <StopMap customers={form.values.customers} />} />;
+  const deleteButton = !isNew && (
+    <Button
+      variant="danger"
+      icon="trash-can-outline"
+      label={t('form.delete')}
+      disabled={isReadOnly}
+      isLoading={isDeleting}
+      onPress={confirmDeletion}
+    />
+  );
+  return (
+    <TwoPane
+      leftRatio={0.5}
+      left={
+        <>
+          <StopsField
+            value={form.values.customers}
+            onChange={value => form.setValues({customers: value})}
+            header={fields}
+            footer={deleteButton}
+          />
+          <FormFooter form={form} isSubmitDisabled={isReadOnly || isDeleting} />
+        </>
+      }
+      right={isTwoPane && stopMap}
+    />
+  );
 }

@@ -1,8 +1,8 @@
 import {getDisplayName, LIMITS, moveStop, type Customer} from '@trajin/domain';
-import {useState, type ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CustomerPicker} from '../../../components/catalog/index.ts';
-import {Button, IconButton, ListRow, Notice, Section, SectionHeading, Text} from '../../../components/index.ts';
+import {IconButton, ListRow, Notice, PagedList, Section, SectionHeading, Text} from '../../../components/index.ts';
 import {getStreet} from '../../../components/map/customerLocation.ts';
 import {StopNumber} from '../StopNumber.tsx';
 import {StopDialog} from './StopDialog.tsx';
@@ -11,9 +11,13 @@ interface StopsFieldProps {
   /** In visiting order. */
   value: Customer[];
   onChange(customers: Customer[]): void;
+  /** `header` and `footer` scroll with the stops. */
+  header: ReactNode;
+  footer: ReactNode;
 }
 
-export function StopsField({value: customers, onChange}: StopsFieldProps): ReactNode {
+/** Fills its parent with a virtualized list, because a route can have hundreds of stops. */
+export function StopsField({value: customers, onChange, header, footer}: StopsFieldProps): ReactNode {
   const {t} = useTranslation('routes');
   const [isPicking, setIsPicking] = useState(false);
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
@@ -25,11 +29,10 @@ export function StopsField({value: customers, onChange}: StopsFieldProps): React
     );
   }
 
-  function renderStop(customer: Customer, index: number): ReactNode {
+  function renderStop(customer: Customer, index: number): ReactElement {
     const name = getDisplayName(customer);
     return (
       <ListRow
-        key={customer.id}
         leading={<StopNumber position={index + 1} />}
         title={name}
         details={[getStreet(customer)]}
@@ -56,17 +59,35 @@ export function StopsField({value: customers, onChange}: StopsFieldProps): React
 
   return (
     <>
-      <SectionHeading icon="map-marker-multiple-outline" title={t('stops.title', {stopCount: customers.length})} />
-      {customers.map(renderStop)}
-      <Section>
-        {customers.length > LIMITS.stopsPerRoute && (
-          <Notice tone="error" message={t('stops.limit', {limit: LIMITS.stopsPerRoute})} />
-        )}
-        <Text variant="caption" color="secondaryText">
-          {customers.length > 0 ? t('stops.hint') : t('stops.emptyHint')}
-        </Text>
-        <Button variant="outlined" icon="plus" label={t('stops.add')} onPress={() => setIsPicking(true)} />
-      </Section>
+      <PagedList
+        query={{rows: customers}}
+        getKey={customer => customer.id}
+        renderRow={renderStop}
+        empty={{icon: 'map-marker-plus-outline', title: t('noStops'), message: t('stops.emptyHint')}}
+        header={
+          <>
+            {header}
+            <SectionHeading
+              icon="map-marker-multiple-outline"
+              title={t('stops.title', {stopCount: customers.length})}
+              action={{icon: 'plus', label: t('stops.add'), onPress: () => setIsPicking(true)}}
+            />
+          </>
+        }
+        footer={
+          <Section>
+            {customers.length > 0 && (
+              <Text variant="caption" color="secondaryText">
+                {t('stops.hint')}
+              </Text>
+            )}
+            {footer}
+          </Section>
+        }
+      />
+      {customers.length > LIMITS.stopsPerRoute && (
+        <Notice isBanner tone="error" message={t('stops.limit', {limit: LIMITS.stopsPerRoute})} />
+      )}
       {isPicking && (
         <CustomerPicker selectedIds={customerIds} onSelect={toggleStop} onDismiss={() => setIsPicking(false)} />
       )}
