@@ -1,8 +1,14 @@
 import {createContext, useContext, type ReactNode} from 'react';
-import {Text as NativeText, StyleSheet, type TextProps as NativeTextProps} from 'react-native';
+import {Text as NativeText, StyleSheet, useWindowDimensions, type TextProps as NativeTextProps} from 'react-native';
 import type {ColorName} from '../../constants/colors.ts';
 import {TEXT_VARIANTS, type TextVariant} from '../../constants/fonts.ts';
 import {useColors} from '../theme/useColors.ts';
+import {getFittingScale} from './fittingScale.ts';
+
+/** WCAG requires this scale, so up to it a long word may break. */
+const GUARANTEED_SCALE = 2;
+/** What the padding and icons of a row take from the window's width. */
+const ROW_INSET = 90;
 
 /** The largest text scale inside an area that does not scroll. */
 export const MaxTextScaleContext = createContext<number | undefined>(undefined);
@@ -13,15 +19,22 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({variant = 'body', color = 'text', align, style, ...textProps}: TextProps): ReactNode {
+/** Follows the system text size, but stops growing where its longest word would break. */
+export function Text({variant = 'body', color = 'text', align, style, children, ...textProps}: TextProps): ReactNode {
   const colors = useColors();
-  const maxTextScale = useContext(MaxTextScaleContext);
+  const areaScale = useContext(MaxTextScaleContext);
+  const {width, fontScale} = useWindowDimensions();
+  const fittingScale =
+    fontScale > GUARANTEED_SCALE && typeof children === 'string'
+      ? Math.max(GUARANTEED_SCALE, getFittingScale(children, variant, width - ROW_INSET))
+      : undefined;
   return (
     <NativeText
-      maxFontSizeMultiplier={maxTextScale}
+      maxFontSizeMultiplier={areaScale ?? fittingScale}
       style={[styles.text, TEXT_VARIANTS[variant], {color: colors[color], textAlign: align}, style]}
-      {...textProps}
-    />
+      {...textProps}>
+      {children}
+    </NativeText>
   );
 }
 
