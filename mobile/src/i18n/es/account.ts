@@ -24,7 +24,7 @@ export const account = {
     territoryHint: 'El País Vasco (TicketBAI) y Navarra tienen normas de facturación propias, que Trajín no cubre.',
     mode: 'Modo de trabajo',
     modeHints: {
-      standalone: 'Llevas clientes, productos, tarifas y existencias en Trajín.',
+      standalone: 'Llevas clientes, productos, tarifas y stock en Trajín.',
       erp: 'Los datos llegan de tu ERP y tus ventas vuelven a él.',
     },
     invoicingHeading: 'Facturación',

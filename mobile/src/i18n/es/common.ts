@@ -69,7 +69,7 @@ export const common = {
     exempt: 'Exento: {{base, amount}}',
   },
   readOnlyBanner: 'Solo lectura: tu sesión ha caducado.',
-  onlineOnly: 'Estás sin conexión. Esta función la necesita.',
+  onlineOnly: 'Estás sin conexión. Conéctate para usar esta función.',
   crash: {
     title: 'Algo ha fallado',
     message: 'Tus documentos, borradores y cambios sin sincronizar siguen guardados en este dispositivo.',
@@ -85,7 +85,7 @@ export const common = {
     label: 'Menú',
     sections: {
       PaymentList: 'Cobros',
-      Stock: 'Existencias',
+      Stock: 'Stock',
       PriceLists: 'Tarifas',
       RouteList: 'Rutas',
       SettlementList: 'Liquidaciones',

@@ -96,8 +96,8 @@ export const imports = {
     validFrom: 'Válido desde',
     validTo: 'Válido hasta',
     buyQty: 'Por cada',
-    freeQty: 'Unidades gratis',
-    qty: 'Existencias',
+    freeQty: 'Unidades sin cargo',
+    qty: 'Stock',
     warehouse: 'Almacén o furgoneta',
   },
   rowErrors: {

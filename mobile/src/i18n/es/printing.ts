@@ -78,7 +78,7 @@ export const printing = {
     countedCash: 'Efectivo contado',
     cashDifference: 'Descuadre de caja',
     stockCount: 'Recuento de furgoneta',
-    expected: 'Previsto',
+    expected: 'Teórico',
     counted: 'Contado',
     difference: 'Diferencia',
     countSummary: 'Contado {{countedQty, quantity}} de {{expectedQty, quantity}}',

@@ -1,5 +1,5 @@
 export const stock = {
-  title: 'Existencias',
+  title: 'Stock',
   product: 'Producto',
   figures: {vanQty: 'Furgoneta', warehouseQty: 'Almacén', reservedQty: 'Reservado'},
   filter: {label: 'Mostrar', all: 'Todos los productos', inVan: 'En la furgoneta'},
@@ -13,8 +13,8 @@ export const stock = {
   adjust: 'Ajustar',
   viewDocument: 'Ver {{number}}',
   uncounted: {
-    product: 'No hay existencias registradas. No las necesitas para vender.',
-    list: 'No hace falta llevar las existencias. Para empezar, pulsa Ajustar y elige «Dejar en» con lo que tengas ahora.',
+    product: 'No hay stock registrado. No lo necesitas para vender.',
+    list: 'No hace falta llevar el stock. Para empezar, pulsa Ajustar y elige «Dejar en» con lo que tengas ahora.',
   },
   emptyWarehouse: {
     message: 'La carga sale del almacén, que aún no ha recibido mercancía.',

@@ -60,7 +60,7 @@ export const team = {
     statuses: {open: 'Por revisar', resolved: 'Resueltos'},
     badges: {open: 'Por revisar', resolved: 'Resuelto'},
     empty: {open: 'Nada que revisar', resolved: 'No hay avisos resueltos'},
-    emptyHint: 'Cuando algo no cuadra después de sincronizar, como unas existencias negativas, aparece aquí.',
+    emptyHint: 'Cuando algo no cuadra después de sincronizar, como un stock negativo, aparece aquí.',
     adviceHeading: 'Qué hacer',
     resolve: 'Marcar como resuelto',
     resolvedMessage: 'Aviso resuelto',
@@ -74,10 +74,10 @@ export const team = {
     },
     kinds: {
       negativeStock: {
-        title: 'Existencias negativas',
+        title: 'Stock negativo',
         summary: '{{productName}} está a {{qty, quantity}} en {{warehouseName}}.',
         advice:
-          'Ha salido más de lo que constaba. Registra la carga que falta, o cuenta el producto y ajusta sus existencias.',
+          'Ha salido más de lo que constaba. Registra la carga que falta, o cuenta el producto y ajusta su stock.',
       },
       negativeCredit: {
         title: 'Saldo usado dos veces',
@@ -129,7 +129,7 @@ export const team = {
         title: 'Operación retenida',
         summary: '{{entityName}}: no ha superado las comprobaciones del servidor.',
         advice:
-          'Está guardada, pero solo su dispositivo la cuenta en saldos y existencias. Una factura retenida no figura en el libro de facturas ni se envía a la AEAT.',
+          'Está guardada, pero solo su dispositivo la cuenta en saldos y stock. Una factura retenida no figura en el libro de facturas ni se envía a la AEAT.',
       },
       brokenChain: {
         title: 'Cadena VERI*FACTU rota',
