@@ -2,7 +2,7 @@ import {getLocalDate} from '@trajin/domain';
 import {read, utils} from 'xlsx';
 import {decodeReceipt} from '../dev/testing/decodeReceipt.ts';
 import {addCustomer, addProduct, payInvoice} from '../dev/testing/deviceActions.ts';
-import {addRoute, takeOrder} from '../dev/testing/routeActions.ts';
+import {addRoute, confirmOrder} from '../dev/testing/routeActions.ts';
 import {addSalesCatalog, confirmProducts} from '../dev/testing/salesCatalog.ts';
 import {VIEWPORTS} from '../dev/testing/viewports.ts';
 import type {BrowserApp} from './support/browserApp.ts';
@@ -85,7 +85,12 @@ test('a due order that is delivered in part offline stays due for the amount tha
   queryDatabase,
 }) => {
   const product = await addProduct(device, {unit: 'kg'});
-  const order = await takeOrder(device, await addCustomer(device), product, getLocalDate(new Date(), 'Europe/Madrid'));
+  const order = await confirmOrder(
+    device,
+    await addCustomer(device),
+    product,
+    getLocalDate(new Date(), 'Europe/Madrid'),
+  );
   await device.syncNow();
   await app.syncNow();
   await app.goOffline();

@@ -40,7 +40,7 @@ test('an admin cancels a rejected invoice, and AEAT gets the cancellation', asyn
   await app.getButton('Cancel invoice').click();
   await app.getButton('Yes, cancel it').click();
 
-  await expect.poll(() => server.aeat.listHeldInvoices(company.id)).toMatchObject([{isCancelled: true}]);
+  await expect.poll(() => server.aeat.listStoredInvoices(company.id)).toMatchObject([{isCancelled: true}]);
 });
 
 test('an admin uploads a certificate, corrects its password and is warned of its expiry', async ({app}) => {

@@ -3,7 +3,7 @@ import {readdir, readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import type {InvoiceRecord, RecordOptions, SalesDocument} from '@trajin/domain';
 import {validateXML, type XMLFileInfo} from 'xmllint-wasm';
-import {queryHeldRecords} from '../../server/src/verifactu/aeat/recordQuery.ts';
+import {queryStoredRecords} from '../../server/src/verifactu/aeat/recordQuery.ts';
 import {buildSubmissionRequest, type OutgoingRecord} from '../../server/src/verifactu/aeat/submissionRequest.ts';
 import {buildInvoiceRecord, TEST_TIME} from '../testing/builders.ts';
 import {createHolderCertificate} from './certificates.ts';
@@ -59,7 +59,7 @@ async function collectMessages(fakeAeat: FakeAeat): Promise<XMLFileInfo[]> {
     return buildOutgoingRecord(invoice, previousRecord);
   }
 
-  function takeExchanges(name: string): void {
+  function collectExchanges(name: string): void {
     fakeAeat.exchanges.splice(0).forEach(({requestXml, responseXml}, index) => {
       messages.push({fileName: `${name}-${index}-request.xml`, contents: requestXml});
       messages.push({fileName: `${name}-${index}-response.xml`, contents: responseXml});
@@ -68,7 +68,7 @@ async function collectMessages(fakeAeat: FakeAeat): Promise<XMLFileInfo[]> {
 
   async function submitEntries(name: string, entries: OutgoingRecord[], isIncident = false): Promise<void> {
     await client.postEnvelope(buildSubmissionRequest({entries, producer: SAMPLE_PRODUCER, isIncident}), certificate);
-    takeExchanges(name);
+    collectExchanges(name);
   }
 
   for (const [name, invoice] of Object.entries(invoices)) {
@@ -84,9 +84,9 @@ async function collectMessages(fakeAeat: FakeAeat): Promise<XMLFileInfo[]> {
   );
 
   fakeAeat.behavior.queryPageSize = 10;
-  await queryHeldRecords(client, certificate, {issuer, issueDate: date, period: '2027-01'});
-  await queryHeldRecords(client, certificate, {issuer, issueDate: date, period: '2026-12'});
-  takeExchanges('query');
+  await queryStoredRecords(client, certificate, {issuer, issueDate: date, period: '2027-01'});
+  await queryStoredRecords(client, certificate, {issuer, issueDate: date, period: '2026-12'});
+  collectExchanges('query');
   return messages;
 }
 

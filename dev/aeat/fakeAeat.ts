@@ -10,7 +10,7 @@ import type {ClientCertificate} from '../../server/src/verifactu/certificates/cl
 import type {AeatSettings} from '../../server/src/verifactu/context.ts';
 import {AUTHORITY_CERTIFICATE, createHolderCertificate, createServerCertificate} from './certificates.ts';
 import {buildFault, SoapFault} from './messages.ts';
-import {Registry, type HeldInvoice} from './registry.ts';
+import {Registry, type StoredInvoice} from './registry.ts';
 import {createDefaultBehavior, handleRequest, type ServiceBehavior} from './service.ts';
 
 const HOST = '127.0.0.1';
@@ -41,7 +41,7 @@ export interface FakeAeat {
   disruptions: Disruption[];
   /** The latest requests that were processed, oldest first. */
   exchanges: {requestXml: string; responseXml: string}[];
-  listHeldInvoices(companyId: string): HeldInvoice[];
+  listStoredInvoices(companyId: string): StoredInvoice[];
   /** Restores the default behavior and forgets disruptions and exchanges. Held invoices stay. */
   reset(): void;
   close(): Promise<void>;
@@ -119,7 +119,7 @@ export async function startFakeAeat({clock}: {clock: Clock}): Promise<FakeAeat> 
     behavior: createDefaultBehavior(),
     disruptions: [],
     exchanges: [],
-    listHeldInvoices: companyId => [...(registries.get(companyId)?.invoices.values() ?? [])],
+    listStoredInvoices: companyId => [...(registries.get(companyId)?.invoices.values() ?? [])],
     reset() {
       Object.assign(fake, {behavior: createDefaultBehavior(), disruptions: [], exchanges: []});
     },

@@ -9,7 +9,7 @@ import {
 import {findWarning} from './warnings.ts';
 
 /** AEAT keeps only the latest record of each invoice. */
-export interface HeldInvoice {
+export interface StoredInvoice {
   key: InvoiceKey;
   /** `YYYY-MM` of the operation date, or of the issue date if there is none. */
   period: string;
@@ -23,7 +23,7 @@ export interface RecordResult {
   record: Registration | Cancellation;
   status: 'Correcto' | 'AceptadoConErrores' | 'Incorrecto';
   error: RecordError | null;
-  duplicate?: HeldInvoice;
+  duplicate?: StoredInvoice;
 }
 
 export function getInvoiceKey(record: Registration | Cancellation): InvoiceKey {
@@ -33,7 +33,7 @@ export function getInvoiceKey(record: Registration | Cancellation): InvoiceKey {
 
 /** What AEAT holds for one company. */
 export class Registry {
-  readonly invoices = new Map<string, HeldInvoice>();
+  readonly invoices = new Map<string, StoredInvoice>();
   /** When the wait time of the latest response ends. */
   waitUntil = new Date(0);
   private readonly startedChains = new Set<string>();
@@ -75,14 +75,17 @@ export class Registry {
   }
 }
 
-function findStateError(record: Registration | Cancellation, heldInvoice: HeldInvoice | undefined): RecordError | null {
+function findStateError(
+  record: Registration | Cancellation,
+  heldInvoice: StoredInvoice | undefined,
+): RecordError | null {
   const isCancellation = !('TipoFactura' in record);
-  const expectsHeldInvoice = isCancellation
+  const expectsStoredInvoice = isCancellation
     ? record.SinRegistroPrevio !== 'S'
     : record.Subsanacion === 'S' && record.RechazoPrevio !== 'X';
   return findFirstError([
-    [3000, !expectsHeldInvoice && heldInvoice !== undefined, 'Ya hay un registro con ese número y esa fecha.'],
-    [3002, expectsHeldInvoice && heldInvoice === undefined, 'No hay ningún registro de esa factura.'],
+    [3000, !expectsStoredInvoice && heldInvoice !== undefined, 'Ya hay un registro con ese número y esa fecha.'],
+    [3002, expectsStoredInvoice && heldInvoice === undefined, 'No hay ningún registro de esa factura.'],
     [3001, isCancellation && heldInvoice?.isCancelled === true, 'La factura ya está anulada.'],
   ]);
 }

@@ -1,6 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import {buildResponse, type Header, type Query} from './messages.ts';
-import type {HeldInvoice, RecordResult} from './registry.ts';
+import type {StoredInvoice, RecordResult} from './registry.ts';
 import type {RecordError} from './validations.ts';
 
 export function buildSubmissionResponse(header: Header, results: RecordResult[], waitSeconds: number): string {
@@ -30,7 +30,7 @@ export function buildSubmissionResponse(header: Header, results: RecordResult[],
 
 export function buildQueryResponse(
   {Cabecera, FiltroConsulta: filter}: Query,
-  invoices: HeldInvoice[],
+  invoices: StoredInvoice[],
   pageSize: number,
 ): string {
   const {Ejercicio, Periodo} = filter.PeriodoImputacion;
@@ -61,7 +61,7 @@ export function buildQueryResponse(
   });
 }
 
-function getState({isCancelled, warning}: HeldInvoice): 'accepted' | 'warning' | 'cancelled' {
+function getState({isCancelled, warning}: StoredInvoice): 'accepted' | 'warning' | 'cancelled' {
   if (isCancelled) {
     return 'cancelled';
   }

@@ -56,12 +56,12 @@ function loseWriteResponses(client: HttpClient): HttpClient {
   };
 }
 
-async function retryUntilAnswered<Result>(sendRecord: () => Promise<Result>): Promise<Result> {
+async function retryOnLostResponse<Result>(sendRecord: () => Promise<Result>): Promise<Result> {
   try {
     return await sendRecord();
   } catch (error) {
     if (error instanceof LostResponseError) {
-      return retryUntilAnswered(sendRecord);
+      return retryOnLostResponse(sendRecord);
     }
     throw error;
   }
@@ -88,7 +88,7 @@ export class ConnectorDriver {
     const customer = buildCustomer({id, code: id.slice(-8), name: `Cliente ${id.slice(-8)}`, ...fields});
     this.externalIds.set(
       id,
-      await retryUntilAnswered(() => this.connector.exportCustomer(convertCustomer(customer, this.externalIds))),
+      await retryOnLostResponse(() => this.connector.exportCustomer(convertCustomer(customer, this.externalIds))),
     );
     return customer;
   }
@@ -99,7 +99,7 @@ export class ConnectorDriver {
     postTransaction({document}, sources).updatedDocuments.forEach(entry =>
       this.documents.set(entry.document.id, entry),
     );
-    const receipt = await retryUntilAnswered(() =>
+    const receipt = await retryOnLostResponse(() =>
       this.connector.exportDocument(convertDocument(document, this.documents, this.externalIds)),
     );
     this.externalIds.set(document.id, receipt.externalId);
@@ -107,7 +107,7 @@ export class ConnectorDriver {
   }
 
   async exportPayment(payment: Payment, reversedPayment: Payment | null = null): Promise<Payment> {
-    await retryUntilAnswered(() =>
+    await retryOnLostResponse(() =>
       this.connector.exportPayment(convertPayment(payment, reversedPayment, 'Bar Ejemplo', this.externalIds)),
     );
     return payment;
@@ -127,7 +127,7 @@ export class ConnectorDriver {
       documentExternalId: this.externalIds.get(document.id)!,
       document: convertDocument(document, this.documents, this.externalIds),
     };
-    return retryUntilAnswered(() => this.connector.exportCancellation(cancellation));
+    return retryOnLostResponse(() => this.connector.exportCancellation(cancellation));
   }
 
   getSource({id}: {id: string}): DocumentWithState {

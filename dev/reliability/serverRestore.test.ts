@@ -50,15 +50,15 @@ async function importRow(table, row) {
 
 async function restoreAndSignIn(...devices) {
   await restoreCompany(server, companyId, backup);
-  for (const survivor of devices) {
-    await setup.signIn(survivor, survivor.context.userId);
+  for (const existingDevice of devices) {
+    await setup.signIn(existingDevice, existingDevice.context.userId);
   }
 }
 
 async function listNumbersAtAeat() {
   await submitCompanyRecords(server.context, companyId);
   return server.aeat
-    .listHeldInvoices(companyId)
+    .listStoredInvoices(companyId)
     .map(({key}) => key.NumSerieFactura)
     .sort();
 }

@@ -8,7 +8,7 @@ import {createTestLogins} from '../server/testLogins.ts';
 import {TestDevice} from '../testing/testDevice.ts';
 import {buildDemoDistricts} from './customers.ts';
 import {buildDemoPrices, buildDemoProducts, type DemoProduct} from './products.ts';
-import {HISTORY_DAY_COUNT, workRoutes} from './workRoutes.ts';
+import {HISTORY_DAY_COUNT, seedRouteHistory} from './seedRouteHistory.ts';
 
 /** Each user has two routes, which together cover the week, so Today has stops on any day. */
 const ALTERNATING_WEEKDAYS = [
@@ -75,7 +75,7 @@ async function fillCompany(devices: TestDevice[], now: Date): Promise<void> {
 
   for (const device of devices) {
     await device.syncNow();
-    await workRoutes(
+    await seedRouteHistory(
       device,
       routes.filter(route => route.userId === device.context.userId),
       products,

@@ -52,14 +52,14 @@ export async function createTestAccount(
   return {id, email, name, password: TEST_PASSWORD};
 }
 
-/** Returns the ID of the founder's company. */
+/** Returns the ID of the creator's company. */
 export async function createTestCompany(
   context: ServerContext,
-  founder: TestAccount,
+  creator: TestAccount,
   setup?: Partial<CompanySetup>,
 ): Promise<string> {
-  await createCompany(context, founder.id, {...TEST_COMPANY_SETUP, ...setup});
-  return (await findMembership(context.database, founder.id))!.companyId;
+  await createCompany(context, creator.id, {...TEST_COMPANY_SETUP, ...setup});
+  return (await findMembership(context.database, creator.id))!.companyId;
 }
 
 /** By default the member is a seller with a new van. */

@@ -8,11 +8,11 @@ import {TestDevice, type TestDeviceOptions} from './testDevice.ts';
 export interface FakeCompany {
   backend: FakeBackend;
   store: FakeCompanyStore;
-  /** The founder, who is an admin. */
+  /** The creator, who is an admin. */
   account: FakeAccount;
-  /** The founder's device, signed in and synced. */
+  /** The creator's device, signed in and synced. */
   device: TestDevice;
-  /** Signs the founder in on another device. */
+  /** Signs the creator in on another device. */
   addDevice(options?: TestDeviceOptions): Promise<TestDevice>;
   /** Adds a user with a van and returns that user's device. */
   addMember(role: Role, name?: string): Promise<TestDevice>;

@@ -30,7 +30,7 @@ export function addRoute(
   });
 }
 
-export async function takeOrder(
+export async function confirmOrder(
   device: TestDevice,
   customer: Customer,
   product: Product,

@@ -62,7 +62,7 @@ export class FakeAccounts {
     return {account: {id, name, email}, environment: 'test', membership};
   }
 
-  createCompany(founder: FakeAccount, setup: CompanySetup): FakeCompanyStore {
+  createCompany(creator: FakeAccount, setup: CompanySetup): FakeCompanyStore {
     const store = new FakeCompanyStore();
     const now = new Date().toISOString();
     const {timeZone} = TERRITORY_TAXES[setup.territory];
@@ -86,7 +86,7 @@ export class FakeAccounts {
       updatedAt: now,
       deleted: false,
     });
-    this.addMember(store, founder, 'admin');
+    this.addMember(store, creator, 'admin');
     return store;
   }
 

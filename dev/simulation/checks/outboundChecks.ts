@@ -52,7 +52,7 @@ export function checkAeat({server, companyId}: World, {invoiceRecords}: ServerRo
     [],
   );
 
-  const heldNumbers = server.aeat.listHeldInvoices(companyId).map(({key}) => key.NumSerieFactura);
+  const heldNumbers = server.aeat.listStoredInvoices(companyId).map(({key}) => key.NumSerieFactura);
   const acceptedRecords = invoiceRecords.filter(({submitStatus}) => submitStatus !== 'rejected');
   assertEqual(
     'Invoices at AEAT',

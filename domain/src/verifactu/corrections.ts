@@ -75,12 +75,12 @@ function getCorrectionFlags(
   history: readonly StoredInvoiceRecord[],
 ): Pick<InvoiceRecord, 'kind' | 'isUnknownToAeat' | 'followsRejection'> {
   // A pending record counts as held, because the server sends it first.
-  const lastHeldIndex = history.findLastIndex(record => record.submitStatus !== 'rejected');
+  const lastRegisteredIndex = history.findLastIndex(record => record.submitStatus !== 'rejected');
   const lastNotFoundIndex = history.findLastIndex(record => record.responseCode === RESPONSE_CODES.notFound);
   const currentRecord = findCurrentRecord(history);
   return {
     kind,
-    isUnknownToAeat: lastHeldIndex === -1 || lastNotFoundIndex > lastHeldIndex,
+    isUnknownToAeat: lastRegisteredIndex === -1 || lastNotFoundIndex > lastRegisteredIndex,
     followsRejection: currentRecord?.kind === kind && currentRecord.submitStatus === 'rejected',
   };
 }

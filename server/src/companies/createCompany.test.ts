@@ -18,13 +18,13 @@ function postCompany(setup = {}) {
   return sendRequest('post', `${server.url}/companies`, headers, {...TEST_COMPANY_SETUP, ...setup});
 }
 
-test('makes the founder an admin', async () => {
+test('makes the creator an admin', async () => {
   const {body} = await postCompany({name: 'Aguas del Sur'});
 
   expect(body.membership).toMatchObject({company: {name: 'Aguas del Sur'}, user: {role: 'admin', active: true}});
 });
 
-test("creates the central warehouse and the founder's van", async () => {
+test("creates the central warehouse and the creator's van", async () => {
   const {company, user} = (await postCompany({language: 'en'})).body.membership;
 
   const scope = {database: server.context.database, companyId: company.id};

@@ -23,7 +23,7 @@ export function createCompany({database, clock}: ServerContext, accountId: strin
   });
 }
 
-async function saveInitialRows(scope: WriteScope, founder: AccountRow, setup: CompanySetup): Promise<void> {
+async function saveInitialRows(scope: WriteScope, creator: AccountRow, setup: CompanySetup): Promise<void> {
   const createdAt = scope.now.toISOString();
   const editColumns = {updatedAt: createdAt, deleted: false} as const;
   const createWarehouse = (kind: Warehouse['kind']): Warehouse => ({
@@ -41,6 +41,6 @@ async function saveInitialRows(scope: WriteScope, founder: AccountRow, setup: Co
   ]);
   await saveRows(scope, 'warehouses', [createWarehouse('central'), van]);
   await saveRows(scope, 'users', [
-    {id: founder.id, email: founder.email, name: founder.name, role: 'admin', vanWarehouseId: van.id, active: true},
+    {id: creator.id, email: creator.email, name: creator.name, role: 'admin', vanWarehouseId: van.id, active: true},
   ]);
 }

@@ -75,15 +75,15 @@ describe.each(SYNC_ENTITIES)('%s', entity => {
 
   test("an item with another company's rows neither changes nor returns them", async () => {
     const {companyId, user, installation} = fixture.admin;
-    const outsider = otherFixture.admin;
+    const otherCompanyAdmin = otherFixture.admin;
     const item = replaceId(
-      replaceId(buildItem(fixture, entity), user.id, outsider.user.id),
+      replaceId(buildItem(fixture, entity), user.id, otherCompanyAdmin.user.id),
       installation.id,
-      outsider.installation.id,
+      otherCompanyAdmin.installation.id,
     );
     const storedRows = await backUpCompany(server, companyId);
 
-    const {serverRows = []} = await pushItem(outsider, item);
+    const {serverRows = []} = await pushItem(otherCompanyAdmin, item);
 
     expect(serverRows).toEqual([]);
     expect(await backUpCompany(server, companyId)).toEqual(storedRows);

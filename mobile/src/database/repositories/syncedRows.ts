@@ -73,9 +73,13 @@ export class SyncedRowRepository extends Repository {
   async upsertServerRows({table, columns, rows}: RowSet): Promise<void> {
     const tableInfo = await sql<{name: string}>`SELECT name FROM pragma_table_info(${table})`.execute(this.executor);
     const isKnown = columns.map(column => tableInfo.rows.some(({name}) => name === column));
-    const keepKnown = <Value>(values: Value[]): Value[] => values.filter((_value, index) => isKnown[index]);
+    const filterKnownColumns = <Value>(values: Value[]): Value[] => values.filter((_value, index) => isKnown[index]);
     if (isKnown.includes(true)) {
-      const rowSet = {table, columns: keepKnown(columns), rows: isKnown.includes(false) ? rows.map(keepKnown) : rows};
+      const rowSet = {
+        table,
+        columns: filterKnownColumns(columns),
+        rows: isKnown.includes(false) ? rows.map(filterKnownColumns) : rows,
+      };
       await insertRowSet(this.executor, rowSet, UPDATED_COLUMNS[table] ?? 'all');
     }
   }

@@ -5,7 +5,7 @@ import {addCustomer, addProduct, confirmSale} from '../../../../dev/testing/devi
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
 import {addCashCredit, issueInvoice} from '../../../../dev/testing/paymentActions.ts';
 import {renderApp} from '../../../../dev/testing/renderApp.tsx';
-import {takeOrder} from '../../../../dev/testing/routeActions.ts';
+import {confirmOrder} from '../../../../dev/testing/routeActions.ts';
 import {deleteCustomer} from '../../services/customers/saveCustomer.ts';
 import {recordTransaction} from '../../services/recordTransaction.ts';
 import {runWrite} from '../../services/runWrite.ts';
@@ -46,7 +46,7 @@ test('a monthly customer leads with the delivery note', async () => {
 
 test('delivers a due order from the pinned actions', async () => {
   const customer = await addCustomer(device);
-  const order = await takeOrder(device, customer, await addProduct(device), '2027-01-08');
+  const order = await confirmOrder(device, customer, await addProduct(device), '2027-01-08');
   await renderDetail(customer);
 
   await userEvent.press(await screen.findByRole('button', {name: 'Deliver order'}));
@@ -56,7 +56,7 @@ test('delivers a due order from the pinned actions', async () => {
 
 test('does not lead with an order for a later day', async () => {
   const customer = await addCustomer(device);
-  await takeOrder(device, customer, await addProduct(device), '2027-01-09');
+  await confirmOrder(device, customer, await addProduct(device), '2027-01-09');
 
   await renderDetail(customer);
 

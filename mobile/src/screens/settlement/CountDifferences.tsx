@@ -17,15 +17,15 @@ export function CountDifferences({counts, action}: {counts: StockCount[]; action
     );
   }
 
-  const isShort = (count: StockCount): boolean => isNegative(getCountDifference(count));
+  const hasShortage = (count: StockCount): boolean => isNegative(getCountDifference(count));
   const columns: TableColumn<StockCount>[] = [
     {title: t('count.columns.product'), getText: count => count.description},
     {title: t('count.columns.expected'), getText: count => formatQuantity(count.expectedQty)},
     {title: t('count.columns.counted'), getText: count => formatQuantity(count.countedQty)},
     {
       title: t('count.columns.difference'),
-      getText: count => (isShort(count) ? '' : '+') + formatQuantity(getCountDifference(count)),
-      getColor: count => (isShort(count) ? 'error' : undefined),
+      getText: count => (hasShortage(count) ? '' : '+') + formatQuantity(getCountDifference(count)),
+      getColor: count => (hasShortage(count) ? 'error' : undefined),
     },
   ];
   return (

@@ -5,7 +5,7 @@ import {addProduct, confirmSale} from '../../../../dev/testing/deviceActions.ts'
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
 import {issueInvoice} from '../../../../dev/testing/paymentActions.ts';
 import {pressButton, renderApp} from '../../../../dev/testing/renderApp.tsx';
-import {addRoute, addStopCustomers, takeOrder} from '../../../../dev/testing/routeActions.ts';
+import {addRoute, addStopCustomers, confirmOrder} from '../../../../dev/testing/routeActions.ts';
 
 let device, store, addMember;
 
@@ -85,7 +85,7 @@ describe('without a route', () => {
 
   test('a late delivery says how late it is', async () => {
     const [customer] = await addStopCustomers(device);
-    await takeOrder(device, customer, await addProduct(device), '2027-01-09');
+    await confirmOrder(device, customer, await addProduct(device), '2027-01-09');
     device.currentTime = new Date('2027-01-11T09:00:00Z');
     await renderApp(device);
 
@@ -147,7 +147,7 @@ describe('with a route', () => {
   });
 
   test('a due delivery opens its order', async () => {
-    await takeOrder(device, customers[1], await addProduct(device), '2027-01-08');
+    await confirmOrder(device, customers[1], await addProduct(device), '2027-01-08');
     await renderApp(device);
 
     await userEvent.press(await screen.findByRole('radio', {name: 'Deliveries due (1)'}));

@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 const reopenEditor = () => openEditor(device.context, {draftId: editor.state.content.id});
-const listUsual = () => listUsualItems(device.context, editor.state.content);
+const listEditorUsualItems = () => listUsualItems(device.context, editor.state.content);
 
 describe('prices', () => {
   test('follow a change of customer', async () => {
@@ -72,7 +72,7 @@ describe('the last order', () => {
   test("is repeated at today's prices", async () => {
     await confirmProducts(device, 'invoice', customer, [[beer, '48']]);
 
-    editor.repeatPurchases((await listUsual()).lastOrderItems);
+    editor.repeatPurchases((await listEditorUsualItems()).lastOrderItems);
 
     expect(editor.state.content.lines).toMatchObject([{qty: '48', unitPrice: '0.8'}]);
   });
@@ -84,7 +84,7 @@ describe('the last order', () => {
     ]);
     await editor.addByBarcode('CAF1');
 
-    editor.repeatPurchases((await listUsual()).lastOrderItems);
+    editor.repeatPurchases((await listEditorUsualItems()).lastOrderItems);
 
     expect(editor.state.content.lines.map(line => line.qty)).toEqual(['1', '48']);
   });
@@ -96,7 +96,10 @@ describe('the last order', () => {
     ]);
     await saveRow(device, 'products', {...beer, active: false});
 
-    expect(await listUsual()).toMatchObject({lastOrderItems: [{product: {sku: 'CAF1'}}], discontinuedCount: 1});
+    expect(await listEditorUsualItems()).toMatchObject({
+      lastOrderItems: [{product: {sku: 'CAF1'}}],
+      discontinuedCount: 1,
+    });
   });
 
   test('is the whole order after a partial delivery', async () => {
@@ -105,7 +108,7 @@ describe('the last order', () => {
     delivery.saveLine({...delivery.state.content.lines[0], qty: '4'});
     await delivery.confirmDocument();
 
-    expect((await listUsual()).lastOrderItems).toMatchObject([{lastPurchase: {qty: '10'}}]);
+    expect((await listEditorUsualItems()).lastOrderItems).toMatchObject([{lastPurchase: {qty: '10'}}]);
   });
 });
 

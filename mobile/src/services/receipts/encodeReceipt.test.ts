@@ -101,8 +101,8 @@ describe('a signature', () => {
 
   /** Returns the lengths of the runs of columns that hold any ink. */
   function measureStrokes({data, width, height}) {
-    const hasInk = x => Array.from({length: height}, (_value, y) => data[(y * width + x) * 4]).includes(0);
-    const profile = Array.from({length: width}, (_value, x) => (hasInk(x) ? '#' : ' ')).join('');
+    const hasBlackPixel = x => Array.from({length: height}, (_value, y) => data[(y * width + x) * 4]).includes(0);
+    const profile = Array.from({length: width}, (_value, x) => (hasBlackPixel(x) ? '#' : ' ')).join('');
     return profile.match(/#+/g).map(run => run.length);
   }
 

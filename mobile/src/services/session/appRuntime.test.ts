@@ -113,10 +113,10 @@ describe('after a sign-out with unsynced items', () => {
 
   test("another company's user gets a separate database", async () => {
     const {device, backend, customer} = await signOutSeller();
-    const otherFounder = backend.accounts.createAccount();
-    backend.accounts.createCompany(otherFounder, TEST_COMPANY_SETUP);
+    const otherCreator = backend.accounts.createAccount();
+    backend.accounts.createCompany(otherCreator, TEST_COMPANY_SETUP);
 
-    await device.signIn(otherFounder.tokens);
+    await device.signIn(otherCreator.tokens);
 
     expect(await device.repositories.rows.findById('customers', customer.id)).toBeNull();
   });

@@ -52,12 +52,12 @@ async function saveResults(repositories: Repositories, items: SyncItem[], result
   await repositories.pendingEffects.setCommitVersions(sentResults);
   for (const result of results.filter(candidate => candidate.status === 'conflict')) {
     const change = items.find(item => item.id === result.id) as MasterChange;
-    await adoptServerRows(repositories, change, result.serverRows);
+    await replaceWithServerRows(repositories, change, result.serverRows);
   }
 }
 
 /** The server's rows replace the edit that lost. A row that the server refused to create is hidden. */
-async function adoptServerRows(
+async function replaceWithServerRows(
   {rows}: Repositories,
   {entity, payload}: MasterChange,
   serverRows: {id: string}[],

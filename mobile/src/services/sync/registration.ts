@@ -6,7 +6,7 @@ import type {SyncContext} from './syncContext.ts';
 /** Registers this database's installation, or its first one. The server answers with a new one if it was revoked. */
 export async function registerInstallation(context: SyncContext): Promise<void> {
   const registration = await context.database.repositories.localState.getValue('registration');
-  await register(context, {
+  await requestRegistration(context, {
     id: registration?.installation.id ?? createId(),
     assigned: registration?.installation ?? null,
   });
@@ -14,10 +14,10 @@ export async function registerInstallation(context: SyncContext): Promise<void> 
 
 /** Gives a cloned device its own sub-series and chain. Its queued items keep the installation that created them. */
 export function registerNewInstallation(context: SyncContext): Promise<void> {
-  return register(context, {id: createId(), assigned: null});
+  return requestRegistration(context, {id: createId(), assigned: null});
 }
 
-async function register(
+async function requestRegistration(
   {api, database, deviceName}: SyncContext,
   request: Omit<InstallationRequest, 'deviceName'>,
 ): Promise<void> {

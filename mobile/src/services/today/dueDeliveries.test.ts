@@ -1,7 +1,7 @@
 import {TEST_TIME} from '../../../../dev/testing/builders.ts';
 import {addProduct, convertDocument} from '../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
-import {addRoute, addStopCustomers, takeOrder} from '../../../../dev/testing/routeActions.ts';
+import {addRoute, addStopCustomers, confirmOrder} from '../../../../dev/testing/routeActions.ts';
 import {ALL_ROWS} from '../../database/tables.ts';
 import {listDueDeliveries} from './dueDeliveries.ts';
 
@@ -27,13 +27,13 @@ test.each([
   ['2027-01-11', 1],
   ['2027-01-12', 1],
 ])('on %s, an order for 2027-01-11 gives %i due deliveries', async (date, expectedCount) => {
-  await takeOrder(device, customer, product, '2027-01-11');
+  await confirmOrder(device, customer, product, '2027-01-11');
 
   expect(await countDeliveries(authorId, date)).toBe(expectedCount);
 });
 
 test('an order without a delivery date is due from the next day', async () => {
-  await takeOrder(device, customer, product, null);
+  await confirmOrder(device, customer, product, null);
 
   expect(await countDeliveries(authorId, '2027-01-08')).toBe(0);
   expect(await countDeliveries(authorId, '2027-01-09')).toBe(1);
@@ -43,7 +43,7 @@ describe('an order that is due', () => {
   let order;
 
   beforeEach(async () => {
-    order = await takeOrder(device, customer, product, '2027-01-08');
+    order = await confirmOrder(device, customer, product, '2027-01-08');
   });
 
   test('leaves the list once it is delivered', async () => {

@@ -1,7 +1,7 @@
 import {TEST_TIME} from '../../../../dev/testing/builders.ts';
 import {addProduct, confirmSale, convertDocument, payInvoice} from '../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
-import {addRoute, addStopCustomers, takeOrder} from '../../../../dev/testing/routeActions.ts';
+import {addRoute, addStopCustomers, confirmOrder} from '../../../../dev/testing/routeActions.ts';
 import {deleteCustomer} from '../customers/saveCustomer.ts';
 import {cancelOrder} from '../documents/cancelOrder.ts';
 import {reversePayment} from '../payments/reversePayment.ts';
@@ -146,7 +146,7 @@ describe('a stop', () => {
   });
 
   test('is flagged while one of its orders is due', async () => {
-    await takeOrder(device, customer, product, '2027-01-08');
+    await confirmOrder(device, customer, product, '2027-01-08');
 
     expect((await getOverview()).stops.map(stop => stop.hasDueDelivery)).toEqual([true, false, false]);
   });

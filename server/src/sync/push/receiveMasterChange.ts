@@ -33,7 +33,7 @@ export function receiveMasterChange(context: MasterContext, change: MasterChange
   const edits: MasterEdit[] = change.payload.edits;
   const storedRows = edits.map(({row}) => workingSet.findRow(table, row.id));
 
-  keepRefusedRowsAsTombstones(context, change);
+  storeRefusedRowsAsTombstones(context, change);
   edits.forEach((edit, index) => {
     const storedRow = storedRows[index];
     assertCanWriteRow(context, table, edit.row, storedRow);
@@ -71,7 +71,7 @@ function assertNoConflict(
  * A device with a stale role or config may already have sold with a customer or product that it can no longer create.
  * The hidden row lets the server accept that sale.
  */
-function keepRefusedRowsAsTombstones(context: ItemContext, {entity, payload}: MasterChange): void {
+function storeRefusedRowsAsTombstones(context: ItemContext, {entity, payload}: MasterChange): void {
   if ((entity !== 'customers' && entity !== 'products') || canCreateRow(context, entity)) {
     return;
   }

@@ -82,8 +82,9 @@ test('lists cancelled invoices and replacements on a sheet of their own', () => 
 
 test('totals each tax ID of the company by itself', async () => {
   const otherIssuer = await createTestIssuer(server);
-  const issueUnder = taxId => otherIssuer.issueInvoice({}, {company: {...otherIssuer.member.company, taxId}});
-  await otherIssuer.pushTransactions([issueUnder('X1234567L'), issueUnder('L1111111G')]);
+  const issueInvoiceWithTaxId = taxId =>
+    otherIssuer.issueInvoice({}, {company: {...otherIssuer.member.company, taxId}});
+  await otherIssuer.pushTransactions([issueInvoiceWithTaxId('X1234567L'), issueInvoiceWithTaxId('L1111111G')]);
 
   const {Resumen} = await fetchSheets('startDate=2027-01-01&endDate=2027-03-31', otherIssuer.member);
 

@@ -28,18 +28,18 @@ interface RecordQuery {
   period: string;
 }
 
-export interface HeldRecord {
+export interface AeatStoredRecord {
   recordId: string | undefined;
   hash: string | undefined;
 }
 
 /** Returns the latest record that AEAT holds for each invoice that matches `query`. Throws AeatRequestError. */
-export async function queryHeldRecords(
+export async function queryStoredRecords(
   client: AeatClient,
   certificate: ClientCertificate,
   query: RecordQuery,
-): Promise<HeldRecord[]> {
-  const heldRecords: HeldRecord[] = [];
+): Promise<AeatStoredRecord[]> {
+  const heldRecords: AeatStoredRecord[] = [];
   let pageKey: XmlContent | undefined;
   do {
     const xml = await client.postEnvelope(buildQueryRequest(query, pageKey), certificate);

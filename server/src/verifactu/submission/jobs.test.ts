@@ -91,7 +91,7 @@ test('alerts the admin of a wrong link, and sends the record unaltered', async (
   await waitUntilSubmitted();
 
   expect(await issuer.listOpenAlerts()).toMatchObject([{kind: 'brokenChain', details: {number: 'A1-2027-000002'}}]);
-  expect(server.aeat.listHeldInvoices(issuer.member.companyId)[1].record.Encadenamiento).toMatchObject({
+  expect(server.aeat.listStoredInvoices(issuer.member.companyId)[1].record.Encadenamiento).toMatchObject({
     RegistroAnterior: {Huella: 'F'.repeat(64)},
   });
 });

@@ -136,6 +136,6 @@ test("does not let the cancellation of a repeated number cancel the other tablet
 
   await issuer.submitRecords();
 
-  expect(server.aeat.listHeldInvoices(issuer.member.companyId)).toMatchObject([{isCancelled: false}]);
+  expect(server.aeat.listStoredInvoices(issuer.member.companyId)).toMatchObject([{isCancelled: false}]);
   expect(await issuer.listStatuses()).toEqual(['accepted', 'rejected', 'rejected']);
 });

@@ -1,7 +1,7 @@
 import {RESPONSE_CODES} from '@trajin/domain';
 import {selectRows} from '../../database/companyScope.ts';
 import {findRows} from '../../database/syncedRows.ts';
-import {queryHeldRecords, type HeldRecord} from '../aeat/recordQuery.ts';
+import {queryStoredRecords, type AeatStoredRecord} from '../aeat/recordQuery.ts';
 import {AeatRequestError} from '../aeat/soap.ts';
 import type {RecordOutcome, ResponseLine} from '../aeat/submissionResponse.ts';
 import type {VerifactuContext} from '../context.ts';
@@ -10,12 +10,12 @@ import type {Sender} from './sender.ts';
 
 const ACCEPTED: RecordOutcome = {submitStatus: 'accepted', responseCode: null, responseMessage: null};
 
-interface AnsweredEntry extends PendingEntry {
+interface EntryWithResponse extends PendingEntry {
   line: ResponseLine;
 }
 
 /** Returns the state that AEAT's answer implies if it is about an earlier delivery of this same record. */
-export function getStoredOutcome({record, line: {outcome, duplicate}}: AnsweredEntry): RecordOutcome | null {
+export function getStoredOutcome({record, line: {outcome, duplicate}}: EntryWithResponse): RecordOutcome | null {
   if (record.kind === 'cancellation') {
     return duplicate?.isCancelled || outcome.responseCode === RESPONSE_CODES.alreadyCancelled ? ACCEPTED : null;
   }
@@ -29,8 +29,8 @@ export function getStoredOutcome({record, line: {outcome, duplicate}}: AnsweredE
 export async function selectOwnDuplicates(
   context: VerifactuContext,
   sender: Sender,
-  duplicates: AnsweredEntry[],
-): Promise<AnsweredEntry[]> {
+  duplicates: EntryWithResponse[],
+): Promise<EntryWithResponse[]> {
   try {
     return await selectByQuery(context, sender, duplicates);
   } catch (error) {
@@ -45,13 +45,13 @@ export async function selectOwnDuplicates(
 async function selectByQuery(
   {aeat, database}: VerifactuContext,
   {companyId, certificate}: Sender,
-  duplicates: AnsweredEntry[],
-): Promise<AnsweredEntry[]> {
-  const heldRecords: HeldRecord[] = [];
+  duplicates: EntryWithResponse[],
+): Promise<EntryWithResponse[]> {
+  const heldRecords: AeatStoredRecord[] = [];
   const entriesByQuery = Map.groupBy(duplicates, entry => `${getPeriod(entry)}/${entry.record.issueDate}`);
   for (const [entry] of entriesByQuery.values()) {
     const query = {issuer: entry.invoice.issuer, issueDate: entry.record.issueDate, period: getPeriod(entry)};
-    heldRecords.push(...(await queryHeldRecords(aeat.client, certificate, query)));
+    heldRecords.push(...(await queryStoredRecords(aeat.client, certificate, query)));
   }
 
   // AEAT returns the latest record of an invoice, which can be a correction of the one that was sent again.
@@ -72,8 +72,8 @@ function getPeriod({record, invoice}: PendingEntry): string {
 async function selectByAttempts(
   {database}: VerifactuContext,
   {companyId}: Sender,
-  duplicates: AnsweredEntry[],
-): Promise<AnsweredEntry[]> {
+  duplicates: EntryWithResponse[],
+): Promise<EntryWithResponse[]> {
   const rows = await selectRows<{number: string}>(
     {database, companyId},
     'SELECT number FROM documents WHERE company_id = $companyId AND number = ANY($numbers) GROUP BY number HAVING count(*) > 1',

@@ -80,7 +80,7 @@ test("does not reactivate an invoice with an amendment that crossed another devi
 
   await issuer.submitRecords();
 
-  expect(server.aeat.listHeldInvoices(issuer.member.companyId)).toMatchObject([{isCancelled: true}]);
+  expect(server.aeat.listStoredInvoices(issuer.member.companyId)).toMatchObject([{isCancelled: true}]);
 });
 
 test('sends the records of each tax ID in a request of their own', async () => {

@@ -17,7 +17,7 @@ export function LocationField({address, value, onChange, hint, ...fieldProps}: L
   const geocoding = useGeocodeAddress();
   const [isMapOpen, setIsMapOpen] = useState(false);
 
-  function takeFromAddress(addressText: string): void {
+  function geocodeAddress(addressText: string): void {
     geocoding.mutate(addressText, {onSuccess: ({lat, lng}) => onChange({lat, lng}), onError: () => setIsMapOpen(true)});
   }
 
@@ -43,7 +43,7 @@ export function LocationField({address, value, onChange, hint, ...fieldProps}: L
           icon="map-search-outline"
           label={t('location.fromAddress')}
           isLoading={geocoding.isPending}
-          onPress={() => takeFromAddress(address)}
+          onPress={() => geocodeAddress(address)}
         />
       )}
       {isMapOpen && (

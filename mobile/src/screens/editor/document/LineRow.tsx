@@ -54,7 +54,7 @@ function LineRowContent({lineId}: {lineId: string}): ReactNode {
   const {line, stockQty, maximumQty, isOrder, hasExcessFreeGoods} = row;
   const isEditable = canEditLines && !isEarnedLine(line);
   const isOffer = OFFER_SOURCES.includes(line.priceSource);
-  const isShort = !allowNegativeStock && !isOrder && stockQty !== null && compareDecimals(line.qty, stockQty) > 0;
+  const hasShortage = !allowNegativeStock && !isOrder && stockQty !== null && compareDecimals(line.qty, stockQty) > 0;
   const priceSource = t(`priceSources.${line.priceSource}`);
   const packs = formatPacks(line);
   return (
@@ -90,7 +90,7 @@ function LineRowContent({lineId}: {lineId: string}): ReactNode {
           />
         </View>
         {isOffer && <StatusBadge tone="success" label={priceSource} />}
-        {isShort && <StatusBadge tone="error" label={t('line.short')} />}
+        {hasShortage && <StatusBadge tone="error" label={t('line.short')} />}
       </View>
       {hasExcessFreeGoods && <FreeGoodsWarning />}
     </ListRow>

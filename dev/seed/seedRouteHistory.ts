@@ -33,7 +33,7 @@ export interface DemoRoute {
 }
 
 /** Records the past weeks of the device's user, without weekends, and the first stops of today. */
-export async function workRoutes(
+export async function seedRouteHistory(
   device: TestDevice,
   routes: readonly DemoRoute[],
   products: readonly DemoProduct[],
