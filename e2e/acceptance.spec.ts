@@ -106,7 +106,7 @@ test.describe('in a new company with Bar Ejemplo and P1', () => {
         {type: 'invoice', number: expect.stringMatching(FIRST_INVOICE_NUMBER), gross_total: '36.30'},
       ]);
       await app.getTab('Customers').click();
-      // The server submits in a background job, and the device asks for the result with backoff.
+      // The server submits in a background job, and the device polls for the result with backoff.
       await expect(app.getText('AEAT: Accepted')).toBeVisible({timeout: 30_000});
     });
   });

@@ -8,7 +8,7 @@ import {expect, test as baseTest} from './support/fixtures.ts';
 
 interface PaymentFixtures {
   customer: Customer;
-  /** Brings what `device` has arranged to the app, takes the app offline and opens the customer. */
+  /** Syncs the rows of `device` to the app, takes the app offline and opens the customer. */
   openCustomerOffline(): Promise<void>;
   /** Reconnects, and checks the customer's balance on the screen and in the server's database. */
   expectSyncedBalance(expectedBalance: string): Promise<void>;

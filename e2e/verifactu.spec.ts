@@ -9,7 +9,7 @@ const TEN_DAYS_MS = 10 * 86_400_000;
 
 test.afterEach(({server}) => server.aeat.reset());
 
-/** Issues an invoice on `device` and waits until `app` has AEAT's answer. */
+/** Issues an invoice on `device` and waits until `app` has AEAT's response. */
 async function issueInvoice(device: TestDevice, app: BrowserApp) {
   const invoice = await confirmSale(device, {customer: await addCustomer(device), product: await addProduct(device)});
   await expect.poll(() => device.syncNow().then(() => device.syncStatus.pendingRecordCount)).toBe(0);

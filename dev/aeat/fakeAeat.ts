@@ -25,7 +25,7 @@ export const SAMPLE_PRODUCER = {
   signingPlace: 'Madrid, España',
 };
 
-/** What happens to one request instead of a prompt answer. With `drop` and `delay`, the records are stored first. */
+/** What happens to one request instead of an immediate response. With `drop` and `delay`, the records are stored first. */
 type Disruption =
   | {kind: 'drop'}
   | {kind: 'delay'; until: Promise<unknown>}
@@ -42,7 +42,7 @@ export interface FakeAeat {
   /** The latest requests that were processed, oldest first. */
   exchanges: {requestXml: string; responseXml: string}[];
   listStoredInvoices(companyId: string): StoredInvoice[];
-  /** Restores the default behavior and forgets disruptions and exchanges. Held invoices stay. */
+  /** Restores the default behavior and clears disruptions and exchanges. Stored invoices are kept. */
   reset(): void;
   close(): Promise<void>;
 }

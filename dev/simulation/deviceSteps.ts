@@ -81,7 +81,7 @@ const refuseRefresh: Step = async (world, device) => {
   }
 };
 
-/** Erases the device. The journal forgets exactly the items that the server has not received. */
+/** Erases the device. Removes from the journal exactly the items that the server has not received. */
 const reinstallApp: Step = async (world, device) => {
   const {server, companyId, devices, journal} = world;
   if (world.dataLoss !== 'reinstalls' || !device.canWrite) {

@@ -73,7 +73,7 @@ async function drainAeatQueue({server, companyId}: World): Promise<void> {
   }
 }
 
-/** A clock that was set back can queue a payment before its invoice. The payment then goes out in the next run. */
+/** A clock that was set back can queue a payment before its invoice. The payment is then pushed in the next run. */
 async function drainErpQueue({server, companyId, erp}: World): Promise<void> {
   let hasExported = erp !== null;
   while (hasExported) {

@@ -10,7 +10,7 @@ interface ServerDocument extends Record<string, unknown> {
 
 interface EditorFixtures {
   catalog: SalesCatalog;
-  /** Brings what `device` arranged to the app, goes offline and opens the editor, by default on a new invoice. */
+  /** Syncs the rows of `device` to the app, goes offline and opens the editor, by default on a new invoice. */
   openEditorOffline(params?: EditorParams['DocumentEditor']): Promise<void>;
   /** Presses Confirm, reconnects, and checks that the app and the server both hold `grossTotal`. */
   confirmAndSync(grossTotal: string): Promise<ServerDocument>;

@@ -111,7 +111,7 @@ describe.each([
     expect(await listRows('alerts')).toMatchObject([{kind: 'negativeStock'}]);
   });
 
-  test('R4: continues the series after a restart although the server knows fewer invoices', async () => {
+  test('R4: continues the series after a restart although the server has stored fewer invoices', async () => {
     const {device, customer, product} = await setUpCatalog();
     for (let invoiceCount = 0; invoiceCount < 10; invoiceCount++) {
       await confirmSale(device, {customer, product});

@@ -1,7 +1,7 @@
 // The expected ledger, worked out from the journal in integer arithmetic. It calls no function of the product.
 import type {BusinessTransaction, DocumentLine, SalesDocument} from '@trajin/domain';
 
-/** The distinct rows of a journal. Two devices that cancel or reverse the same thing create one row. */
+/** The distinct rows of a journal. Two devices that cancel the same document or reverse the same payment create one row. */
 export type JournalRows = {
   [Key in 'document' | 'cancellation' | 'payment' | 'visit' | 'settlement' | 'record' as `${Key}s`]: NonNullable<
     BusinessTransaction[Key]

@@ -44,7 +44,7 @@ export function checkChains({invoiceRecords, documents}: ServerRows): void {
   }
 }
 
-/** Every record has AEAT's answer, and AEAT holds exactly the invoices that the server shows as accepted. */
+/** Every record has AEAT's response, and AEAT stores exactly the invoices that the server shows as accepted. */
 export function checkAeat({server, companyId}: World, {invoiceRecords}: ServerRows): void {
   assertEqual(
     'No pending record',

@@ -2,7 +2,7 @@ import type {SyncedRows, SyncedTable, Versioned} from '@trajin/domain';
 import type {Random} from '../random.ts';
 import type {SimulatedDevice} from '../simulatedDevice.ts';
 
-/** One thing that the user of `device` does, through the app's services. */
+/** One operation by the user of `device`, through the app's services. */
 export type Action = (device: SimulatedDevice, random: Random) => Promise<unknown>;
 
 export class NoCandidateError extends Error {}

@@ -36,7 +36,7 @@ export function pickAction({random, erp}: World, device: SimulatedDevice): Actio
   ]);
 }
 
-/** Runs and logs `action`. With `crashStatementCount`, the app dies after that many SQL statements and starts again. */
+/** Runs and logs `action`. With `crashStatementCount`, the app crashes after that many SQL statements and restarts. */
 export async function runAction(
   world: World,
   device: SimulatedDevice,

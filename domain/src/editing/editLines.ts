@@ -46,7 +46,7 @@ export function upsertLine(lines: readonly DraftLine[], line: DraftLine): DraftL
   return isStored ? lines.map(storedLine => (storedLine.id === line.id ? line : storedLine)) : [...lines, line];
 }
 
-/** Makes the product's lines add up to `totalQty` by changing the last one. At 0 it goes, unless it holds typed values. */
+/** Changes the product's last line so that its lines sum to `totalQty`. At 0 it is removed, unless it has typed values. */
 export function setProductQty(
   lines: readonly DraftLine[],
   pricedProduct: PricedProduct,

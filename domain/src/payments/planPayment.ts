@@ -40,7 +40,7 @@ export interface PaymentPlan {
   resultingBalance: string;
 }
 
-/** Works out where the money of `input` goes. It accepts an unfinished entry; listPaymentProblems checks the result. */
+/** Allocates the amount of `input`. It accepts an incomplete entry; listPaymentProblems checks the result. */
 export function planPayment(input: PaymentInput, account: PayerAccount): PaymentPlan {
   const selectedInvoices = account.openInvoices.filter(invoice => input.invoiceIds.includes(invoice.id));
   const creditAllocations = input.usesCredit ? allocateCredit(account, selectedInvoices) : [];

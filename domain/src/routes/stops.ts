@@ -7,7 +7,7 @@ export type StopStatus = StopEventKind | 'pending';
 
 const STATUS_PRECEDENCE: StopEventKind[] = ['order', 'delivery', 'collection', 'noOrder', 'closed'];
 
-/** The best result of the day wins, so a customer who was closed at first and bought later counts as a sale. */
+/** The best result of the day takes precedence, so a customer who was closed at first and bought later counts as a sale. */
 export function getStopStatus(eventKinds: readonly StopEventKind[]): StopStatus {
   return STATUS_PRECEDENCE.find(kind => eventKinds.includes(kind)) ?? 'pending';
 }

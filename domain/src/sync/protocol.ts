@@ -9,7 +9,7 @@ export const PROTOCOL_VERSION_HEADER = 'Trajin-Protocol-Version';
 export const INSTALLATION_HEADER = 'Trajin-Installation';
 
 export const pushRequestSchema = v.object({
-  /** The server's epoch as the device knows it. A restore from backup changes it. */
+  /** The server's epoch as stored on the device. A restore from backup changes it. */
   epoch: idSchema,
   items: v.pipe(v.array(syncItemSchema), v.minLength(1, 'required'), v.maxLength(LIMITS.itemsPerBatch, 'tooManyItems')),
 });

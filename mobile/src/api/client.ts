@@ -108,7 +108,7 @@ function isUnauthorized(error: unknown): boolean {
   return isAxiosError(error) && error.response?.status === 401;
 }
 
-/** A body of another shape, such as a captive portal's page, counts as no answer from the server. */
+/** A body of another shape, such as a captive portal's page, counts as no response from the server. */
 function parseResponse<Schema extends v.GenericSchema>(
   schema: Schema,
   body: unknown,

@@ -2,7 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import type {PositionResult} from '../platform/types.ts';
 import {usePlatform} from './core/index.ts';
 
-/** Asks for the device's position, and for permission if necessary. Returns null until the OS answers. */
+/** Requests the device's position, and permission if necessary. Returns null until the OS responds. */
 export function useUserPosition(): PositionResult | null {
   const {location} = usePlatform();
   const {data} = useQuery({

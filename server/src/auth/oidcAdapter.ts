@@ -17,7 +17,7 @@ const NO_STORAGE: Adapter = {
 export function createOidcAdapter(database: Database, model: string): Adapter {
   switch (model) {
     case 'Session':
-      // Tablets are shared, so the browser remembers nobody and every sign-in asks for a password.
+      // Tablets are shared, so the browser keeps no session and every sign-in requires a password.
       return NO_STORAGE;
     case 'Grant':
       return createGrantAdapter(database);

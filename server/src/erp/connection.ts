@@ -44,7 +44,7 @@ export async function saveConnection(context: ErpContext, companyId: string, inp
   await requestRun(context, companyId);
 }
 
-/** Forgets the key and the links. Imported data stays, and so does the export queue, for the next ERP. */
+/** Deletes the key and the links. Imported data stays, and so does the export queue, for the next ERP. */
 export function deleteConnection({database}: ErpContext, companyId: string): Promise<void> {
   return database.sequelize.transaction(async transaction => {
     const options = {where: {companyId}, transaction};

@@ -4,7 +4,7 @@ import type {ErpErrorRow, ErpExportRow} from '../database/models/erpModels.ts';
 import type {ErpContext} from './context.ts';
 import {queueErpSync} from './jobs.ts';
 
-/** Asks for a run that retries every failed export and reads everything. */
+/** Requests a run that retries every failed export and reads everything. */
 export async function requestRun({database, jobs}: ErpContext, companyId: string): Promise<void> {
   // The ERP may hold such a record without its reference, so only that record's own Retry sends it again.
   const lostRecords = await database.erpErrors.findAll({where: {companyId, code: 'erpReferenceLost'}, raw: true});

@@ -28,7 +28,7 @@ export function getErrorStatus({code}: DomainError): number {
   return STATUS_BY_CODE[code] ?? BROKEN_RULE_STATUS;
 }
 
-/** Returns what a client may know about `error`. The messages of other errors can quote the body or SQL. */
+/** Returns the part of `error` that is safe to send. The messages of other errors can quote the body or SQL. */
 export function convertToDomainError(error: HttpError): DomainError {
   if (error instanceof DomainError) {
     return error;

@@ -15,7 +15,7 @@ export interface StopEvent {
   salesTotal: string;
 }
 
-/** What the company and the user have done so far, as far as this device knows. */
+/** What the company and the user have done so far, according to the local database. */
 export interface UsageSummary {
   hasProducts: boolean;
   hasCustomers: boolean;

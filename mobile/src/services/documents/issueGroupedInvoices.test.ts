@@ -54,7 +54,7 @@ test('skips a customer who is invoiced per delivery', async () => {
   expect((await invoiceDecember([otherCustomer])).invoices).toEqual([]);
 });
 
-test('goes on, with no gap in the numbers, after a customer who cannot be invoiced', async () => {
+test('continues, with no gap in the numbers, after a customer who cannot be invoiced', async () => {
   const invalidCustomer = await addCustomer(device, {name: 'Bar Sin NIF', taxId: null, invoicingMode: 'monthly'});
   await deliverOn('2026-12-01', invalidCustomer);
   await deliverOn('2026-12-01');

@@ -23,7 +23,7 @@ export function reapplyConflict(context: ServiceContext, itemId: string): Promis
   });
 }
 
-/** Accepts the server's row and forgets the edit that lost. */
+/** Accepts the server's row and discards the conflicting edit. */
 export function dismissConflict(context: ServiceContext, itemId: string): Promise<void> {
   return runWrite(context, async ({repositories}) => {
     await takeConflict(repositories, itemId);

@@ -2,7 +2,7 @@ import {postRecords} from '../../api/syncApi.ts';
 import {RequestRefusedError} from '../../api/apiError.ts';
 import type {SyncContext} from './syncContext.ts';
 
-/** Asks the server for the status of this installation's pending records. Returns true if one is no longer pending. */
+/** Fetches the status of this installation's pending records. Returns true if one is no longer pending. */
 export async function submitPendingRecords({api, database}: SyncContext): Promise<boolean> {
   const records = await database.repositories.records.listPendingRecords(api.installationId!);
   if (records.length === 0) {

@@ -52,14 +52,14 @@ describe('an order that is due', () => {
     expect(await countDeliveries(authorId)).toBe(0);
   });
 
-  test('goes only to the user whose route stops at its customer', async () => {
+  test('is assigned only to the user whose route stops at its customer', async () => {
     await addRoute(device, [customer], {userId: seller.id});
 
     expect(await countDeliveries(seller.id)).toBe(1);
     expect(await countDeliveries(authorId)).toBe(0);
   });
 
-  test('goes to its author if no route stops at its customer', async () => {
+  test('is assigned to its author if no route stops at its customer', async () => {
     await addRoute(device, [otherCustomer]);
     await addRoute(device, [otherCustomer], {userId: seller.id});
 
@@ -67,7 +67,7 @@ describe('an order that is due', () => {
     expect(await countDeliveries(seller.id)).toBe(0);
   });
 
-  test('goes to a user without a route if no route stops at its customer', async () => {
+  test('is assigned to a user without a route if no route stops at its customer', async () => {
     expect(await countDeliveries(seller.id)).toBe(1);
   });
 

@@ -12,7 +12,7 @@ export interface IssuerKey {
 
 /** The timers of one issuer's submissions. A time in the past has no effect. */
 export interface IssuerState extends IssuerKey {
-  /** Set while a process sends a batch. It expires if that process dies. */
+  /** Set while a process sends a batch. It expires if that process crashes. */
   leasedUntil: Date;
   /** AEAT's latest `TiempoEsperaEnvio`, and when it ends. */
   waitSeconds: number;

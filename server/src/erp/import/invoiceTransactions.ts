@@ -63,7 +63,7 @@ export function createImportedInvoice(
 }
 
 /**
- * Returns what the ERP has received for the invoice beyond what Trajín knows. Comparing balances instead of copying
+ * Returns what the ERP has received for the invoice beyond what Trajín stores. Comparing balances instead of copying
  * payments means that an exported payment never counts twice, and that write-offs and credit notes count too.
  * The result is negative if the ERP took a payment back, but never takes back more than `importedAmount`.
  */

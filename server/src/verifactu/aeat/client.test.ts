@@ -42,7 +42,7 @@ test('sends nothing to a server whose certificate it does not trust', async () =
   expect(sealHost.exchanges).toEqual([]);
 });
 
-test('gives up on a response that takes longer than timeoutMs', async () => {
+test('aborts a request that takes longer than timeoutMs', async () => {
   sealHost.disruptions.push({kind: 'delay', until: new Promise(() => {})});
 
   await expect(createClient({timeoutMs: 100}).postEnvelope('<a/>', sealCertificate)).rejects.toMatchObject({

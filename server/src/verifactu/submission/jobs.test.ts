@@ -29,7 +29,7 @@ test('a push queues the submission of its records', async () => {
   expect(await issuer.listStatuses()).toEqual(['accepted', 'accepted']);
 });
 
-test('a record that arrives during the wait time goes out afterwards, with no further push', async () => {
+test('a record that arrives during the wait time is submitted afterwards, with no further push', async () => {
   server.aeat.behavior.waitSeconds = 2;
   await issuer.pushInvoices(1);
   await waitUntilSubmitted();

@@ -5,7 +5,7 @@ import type {InvoiceSummary, OutgoingRecord} from '../aeat/submissionRequest.ts'
 import type {IssuerState} from '../../database/models/verifactuModels.ts';
 import {getDueTime, getIssuerState} from './issuerState.ts';
 
-// A record goes only to the AEAT service of the environment in which its installation was registered.
+// A record is sent only to the AEAT service of the environment in which its installation was registered.
 const SENDABLE_RECORDS_SQL = `
   SELECT record.id, record.invoice_id, record.kind, record.installation_id, record.chain_index, record.issuer_tax_id,
     refusal.retry_at, refusal.message

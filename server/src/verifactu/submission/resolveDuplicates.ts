@@ -24,7 +24,7 @@ export function getStoredOutcome({record, line: {outcome, duplicate}}: EntryWith
 
 /**
  * Returns those of `duplicates` that AEAT already held, as after a lost response or a restore from backup. In the
- * others, a different invoice has taken the number. AEAT's error does not tell them apart, so this asks what it holds.
+ * others, a different invoice has taken the number. AEAT's error does not tell them apart, so this queries its records.
  */
 export async function selectOwnDuplicates(
   context: VerifactuContext,

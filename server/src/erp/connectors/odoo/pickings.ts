@@ -86,7 +86,7 @@ async function getLocations({client, warehouse}: OdooSession, kind: PickingKind)
   };
 }
 
-/** `button_validate` succeeds without validating when it wants to ask a question, so the state is read back. */
+/** `button_validate` succeeds without validating when it returns a wizard action, so the state is read back. */
 async function validatePicking(client: OdooClient, id: number): Promise<void> {
   await client.callMethod('stock.picking', 'button_validate', {
     ids: [id],
