@@ -91,6 +91,9 @@ test('keeps the search text through a rotation', async () => {
   expect(screen.getByLabelText('Search products')).toHaveDisplayValue('queso');
 });
 
+// React Native's Keyboard module retains its visibility between tests.
+afterEach(() => act(() => DeviceEventEmitter.emit('keyboardDidHide', {})));
+
 test('reduces the footer to the total while the keyboard is up', async () => {
   await (await arrangeCompany()).renderEditor();
   await pressButton('Increase Café molido');
@@ -98,7 +101,15 @@ test('reduces the footer to the total while the keyboard is up', async () => {
   await act(() => DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {screenY: 440, height: 300}}));
 
   expect(screen.getByRole('button', {name: 'Total: €12.10'})).toBeOnTheScreen();
+});
+
+test('restores the footer when the keyboard hides', async () => {
+  await (await arrangeCompany()).renderEditor();
+  await pressButton('Increase Café molido');
+  await act(() => DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {screenY: 440, height: 300}}));
+
   await act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+
   expect(screen.getByRole('button', {name: 'Confirm'})).toBeOnTheScreen();
 });
 

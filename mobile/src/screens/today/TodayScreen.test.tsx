@@ -162,10 +162,15 @@ describe('with a route', () => {
     expect(await screen.findByRole('button', {name: 'Stop 3: Café Sur'})).toBeVisible();
   });
 
-  test('a phone loads the map only on request', async () => {
+  test('a phone does not load the map at first', async () => {
     await renderApp(device);
     await screen.findByLabelText('Next stop: Mesón Norte');
+
     expect(screen.queryByLabelText('Simulated map', {includeHiddenElements: true})).toBeNull();
+  });
+
+  test('a phone loads the map on request', async () => {
+    await renderApp(device);
 
     await pressButton('Today’s map');
 
