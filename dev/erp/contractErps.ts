@@ -10,3 +10,8 @@ export const CONTRACT_ERPS: {name: string; startErp(): Promise<FakeErp>}[] = [
   {name: 'Odoo 19 over JSON-2', startErp: () => startFakeOdoo(19)},
   {name: 'Dolibarr', startErp: () => startFakeDolibarr()},
 ];
+
+/** Each ERP twice. With `losesResponses`, each write reaches the ERP, its response is lost, and the export restarts. */
+export const EXPORT_CASES = CONTRACT_ERPS.flatMap(erp =>
+  [false, true].map(losesResponses => ({...erp, losesResponses})),
+);
