@@ -53,10 +53,7 @@ export async function startFakeAeat({clock}: {clock: Clock}): Promise<FakeAeat> 
   const certificates = new Map<string, ClientCertificate>();
 
   function processRequest(requestXml: string, socket: TLSSocket): string {
-    const {OU: companyId, serialNumber: holderTaxId} = socket.getPeerCertificate().subject as unknown as Record<
-      string,
-      string
-    >;
+    const {OU: companyId, serialNumber: holderTaxId} = socket.getPeerCertificate().subject as Record<string, string>;
     const registry = getOrCreate(registries, companyId, () => new Registry());
     try {
       return handleRequest(requestXml, {behavior: fake.behavior, registry, holderTaxId, now: clock.getCurrentTime()});

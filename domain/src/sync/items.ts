@@ -46,13 +46,15 @@ export interface MasterEdit<Table extends MasterTable = MasterTable> {
 
 function createEditsSchema(table: MasterTable): v.GenericSchema {
   const editSchema = v.object({baseVersion: counterSchema, row: MASTER_ROW_SCHEMAS[table]});
-  return v.object({edits: v.pipe(v.array(editSchema), v.minLength(1, 'required'), v.maxLength(LIMITS.editsPerItem, 'tooManyItems'))});
+  return v.object({
+    edits: v.pipe(v.array(editSchema), v.minLength(1, 'required'), v.maxLength(LIMITS.editsPerItem, 'tooManyItems')),
+  });
 }
 
-export const PAYLOAD_SCHEMAS = {
+const PAYLOAD_SCHEMAS: Record<string, v.GenericSchema> = {
   ...Object.fromEntries(MASTER_TABLES.map(table => [table, createEditsSchema(table)])),
   ...TRANSACTION_SCHEMAS,
-} as Record<string, v.GenericSchema> as Record<SyncEntity, v.GenericSchema>;
+};
 
 /** One user action. The payload is validated apart from the envelope, so that a bad payload fails only its own item. */
 export const syncItemSchema = v.object({
@@ -70,7 +72,9 @@ export const syncItemSchema = v.object({
 });
 export type SyncItem = v.InferOutput<typeof syncItemSchema>;
 
-export type MasterChange = {[Table in MasterTable]: {entity: Table; payload: {edits: MasterEdit<Table>[]}}}[MasterTable];
+export type MasterChange = {
+  [Table in MasterTable]: {entity: Table; payload: {edits: MasterEdit<Table>[]}};
+}[MasterTable];
 
 export interface TransactionChange {
   entity: TransactionEntity;
