@@ -3,9 +3,9 @@ import {SimulatedDevice} from './simulatedDevice.ts';
 import type {Action} from './work/action.ts';
 import {moveVanStock} from './work/ledgerActions.ts';
 import {pickAction, runAction} from './work/runAction.ts';
-import type {World} from './world.ts';
+import type {Simulation} from './createSimulation.ts';
 
-export type Step = (world: World, device: SimulatedDevice) => Promise<void>;
+export type Step = (simulation: Simulation, device: SimulatedDevice) => Promise<void>;
 
 const NETWORK_FAULT_PROBABILITY = 0.15;
 const HOUR_MS = 3_600_000;
@@ -14,44 +14,45 @@ const sync: Action = device => device.syncNow();
 
 const signIn: Action = device => device.signInOrSync();
 
-export function setNetworkFaults({devices}: World, isEnabled: boolean): void {
+export function setNetworkFaults({devices}: Simulation, isEnabled: boolean): void {
   devices.forEach(device => (device.settings.network.faultProbability = isEnabled ? NETWORK_FAULT_PROBABILITY : 0));
 }
 
-function logFault({events}: World, device: SimulatedDevice, name: string): void {
+function logFault({events}: Simulation, device: SimulatedDevice, name: string): void {
   events.push({source: device.settings.name, name});
 }
 
-const doWork: Step = (world, device) => runAction(world, device, device.canWrite ? pickAction(world, device) : signIn);
+const runUserAction: Step = (simulation, device) =>
+  runAction(simulation, device, device.canWrite ? pickAction(simulation, device) : signIn);
 
-const syncDevice: Step = async (world, device) => {
-  await runAction(world, device, device.canWrite ? sync : signIn);
+const syncDevice: Step = async (simulation, device) => {
+  await runAction(simulation, device, device.canWrite ? sync : signIn);
   const {isReadOnly} = device.runtime.sessionStore.getState();
   assert(!isReadOnly || device.grantId === null, 'A device is read-only although the server did not end its sign-in');
 };
 
 /** Several devices push changes to the same stock levels, and pull, at the same time. */
-const syncConcurrently: Step = async world => {
+const syncConcurrently: Step = async simulation => {
   const devices: SimulatedDevice[] = [];
-  for (const device of world.devices.filter(({canWrite, grantId}) => canWrite && grantId !== null)) {
+  for (const device of simulation.devices.filter(({canWrite, grantId}) => canWrite && grantId !== null)) {
     // Timing would decide which of two edits of one row wins, and the seed would not replay.
     if ((await device.repositories.syncItems.listPendingRowIds()).size === 0) {
-      await runAction(world, device, moveVanStock);
-      logFault(world, device, 'concurrentSync');
+      await runAction(simulation, device, moveVanStock);
+      logFault(simulation, device, 'concurrentSync');
       devices.push(device);
     }
   }
-  setNetworkFaults(world, false);
+  setNetworkFaults(simulation, false);
   await Promise.all(devices.map(device => device.syncNow()));
   // After a second sync, what each device holds does not depend on the order of the pushes.
   await Promise.all(devices.map(device => device.syncNow()));
-  setNetworkFaults(world, true);
+  setNetworkFaults(simulation, true);
 };
 
-const crashApp: Step = async (world, device) => {
+const crashApp: Step = async (simulation, device) => {
   if (device.canWrite) {
-    const action = world.random.pickBoolean() ? sync : pickAction(world, device);
-    await runAction(world, device, action, world.random.pickInteger(0, 50));
+    const action = simulation.random.pickBoolean() ? sync : pickAction(simulation, device);
+    await runAction(simulation, device, action, simulation.random.pickInteger(0, 50));
   }
 };
 
@@ -61,33 +62,35 @@ const deliverDelayedRequests: Step = async ({devices}) => {
   }
 };
 
-const skewClock: Step = async (world, device) => {
-  logFault(world, device, 'clockSkew');
-  device.clockSkewMs = world.random.pickInteger(-72 * HOUR_MS, 72 * HOUR_MS);
+const skewClock: Step = async (simulation, device) => {
+  logFault(simulation, device, 'clockSkew');
+  device.clockSkewMs = simulation.random.pickInteger(-72 * HOUR_MS, 72 * HOUR_MS);
 };
 
-const expireAccessToken: Step = async (world, device) => {
+const expireAccessToken: Step = async (simulation, device) => {
   if (device.grantId !== null) {
-    logFault(world, device, 'expiredAccessToken');
-    await world.server.context.database.oidcPayloads.destroy({where: {grantId: device.grantId, model: 'AccessToken'}});
+    logFault(simulation, device, 'expiredAccessToken');
+    await simulation.server.context.database.oidcPayloads.destroy({
+      where: {grantId: device.grantId, model: 'AccessToken'},
+    });
   }
 };
 
-const refuseRefresh: Step = async (world, device) => {
+const refuseRefresh: Step = async (simulation, device) => {
   if (device.grantId !== null) {
-    logFault(world, device, 'refusedRefresh');
-    await world.server.context.database.grants.destroy({where: {id: device.grantId}});
+    logFault(simulation, device, 'refusedRefresh');
+    await simulation.server.context.database.grants.destroy({where: {id: device.grantId}});
     device.grantId = null;
   }
 };
 
 /** Erases the device. Removes from the journal exactly the items that the server has not received. */
-const reinstallApp: Step = async (world, device) => {
-  const {server, companyId, devices, journal} = world;
-  if (world.dataLoss !== 'reinstalls' || !device.canWrite) {
+const reinstallApp: Step = async (simulation, device) => {
+  const {server, companyId, devices, journal} = simulation;
+  if (simulation.dataLoss !== 'reinstalls' || !device.canWrite) {
     return;
   }
-  logFault(world, device, 'reinstall');
+  logFault(simulation, device, 'reinstall');
   await device.settings.network.deliverDelayedRequests();
   for (const {id} of await device.storage.selectRows<{id: string}>(
     "SELECT id FROM syncItems WHERE status = 'pending'",
@@ -101,7 +104,7 @@ const reinstallApp: Step = async (world, device) => {
 };
 
 export const DEVICE_STEPS: [Step, number][] = [
-  [doWork, 90],
+  [runUserAction, 90],
   [syncDevice, 20],
   [syncConcurrently, 1],
   [crashApp, 6],

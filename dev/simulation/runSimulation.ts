@@ -4,7 +4,7 @@ import type {TestServer} from '../testing/testServer.ts';
 import {checkInvariants} from './checks/checkInvariants.ts';
 import {DEVICE_STEPS, setNetworkFaults} from './deviceSteps.ts';
 import {SERVER_STEPS} from './serverSteps.ts';
-import {createWorld, setUpCompany, type SimulationEvent, type World} from './world.ts';
+import {createSimulation, setUpCompany, type SimulationEvent, type Simulation} from './createSimulation.ts';
 
 const STEP_COUNT = 120;
 const MAX_STEP_MS = 2 * 60_000;
@@ -25,47 +25,47 @@ export interface RunResult {
 export async function runSimulation(server: TestServer, seed: number): Promise<RunResult> {
   server.clock.setTime(START_TIME);
   server.aeat.reset();
-  const world = await createWorld(server, seed);
+  const simulation = await createSimulation(server, seed);
   let failure: string | null = null;
   try {
-    await setUpCompany(world);
-    await runSteps(world);
-    await drainQueues(world);
-    await checkInvariants(world);
+    await setUpCompany(simulation);
+    await runSteps(simulation);
+    await drainQueues(simulation);
+    await checkInvariants(simulation);
   } catch (error) {
     failure = (error as Error).stack ?? String(error);
   } finally {
-    await Promise.all(world.devices.map(device => device.runtime.dispose()));
-    await world.erp?.server.close();
+    await Promise.all(simulation.devices.map(device => device.runtime.dispose()));
+    await simulation.erp?.server.close();
   }
-  return {seed, failure, events: world.events, transactionCount: world.journal.size};
+  return {seed, failure, events: simulation.events, transactionCount: simulation.journal.size};
 }
 
-async function runSteps(world: World): Promise<void> {
-  const {server, random, devices} = world;
-  setNetworkFaults(world, true);
+async function runSteps(simulation: Simulation): Promise<void> {
+  const {server, random, devices} = simulation;
+  setNetworkFaults(simulation, true);
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
     server.clock.advanceTime(random.pickInteger(1000, MAX_STEP_MS));
     devices.forEach(device => device.updateClock());
     const runStep = random.pickWeighted([...DEVICE_STEPS, ...SERVER_STEPS]);
-    await runStep(world, random.pickItem(devices));
+    await runStep(simulation, random.pickItem(devices));
   }
-  setNetworkFaults(world, false);
+  setNetworkFaults(simulation, false);
 }
 
 /** The faults end. Users sign in where they must, and nobody presses Retry. */
-async function drainQueues(world: World): Promise<void> {
-  await syncDevices(world);
+async function drainQueues(simulation: Simulation): Promise<void> {
+  await syncDevices(simulation);
   // After a restore, an item can depend on a row that a later device resends.
-  for (let roundIndex = 0; world.backup && roundIndex < RESEND_ROUND_COUNT; roundIndex++) {
-    await syncDevices(world);
+  for (let roundIndex = 0; simulation.backup && roundIndex < RESEND_ROUND_COUNT; roundIndex++) {
+    await syncDevices(simulation);
   }
-  await drainAeatQueue(world);
-  await drainErpQueue(world);
-  await syncDevices(world);
+  await drainAeatQueue(simulation);
+  await drainErpQueue(simulation);
+  await syncDevices(simulation);
 }
 
-async function drainAeatQueue({server, companyId}: World): Promise<void> {
+async function drainAeatQueue({server, companyId}: Simulation): Promise<void> {
   let dueAt = await submitCompanyRecords(server.context, companyId);
   for (let submissionCount = 1; dueAt && submissionCount < MAX_SUBMISSION_COUNT; submissionCount++) {
     server.clock.setTime(dueAt);
@@ -74,14 +74,14 @@ async function drainAeatQueue({server, companyId}: World): Promise<void> {
 }
 
 /** A clock that was set back can queue a payment before its invoice. The payment is then pushed in the next run. */
-async function drainErpQueue({server, companyId, erp}: World): Promise<void> {
+async function drainErpQueue({server, companyId, erp}: Simulation): Promise<void> {
   let hasExported = erp !== null;
   while (hasExported) {
     hasExported = (await runErpSync(server.context, companyId))!.exportedCount > 0;
   }
 }
 
-async function syncDevices({devices}: World): Promise<void> {
+async function syncDevices({devices}: Simulation): Promise<void> {
   for (const device of devices) {
     await device.signInOrSync();
     await device.settings.network.deliverDelayedRequests();

@@ -6,31 +6,31 @@ import {buildCustomer, buildProduct} from '../testing/builders.ts';
 import {backUpCompany, restoreCompany} from './companyBackup.ts';
 import type {Step} from './deviceSteps.ts';
 import {pickCode} from './work/action.ts';
-import type {World} from './world.ts';
+import type {Simulation} from './createSimulation.ts';
 
 const AEAT_DISRUPTIONS = [{kind: 'drop'}, {kind: 'errorPage'}, {kind: 'fault', side: 'Server', code: 3501}] as const;
 
-function logEvent({events}: World, name: string): void {
+function logEvent({events}: Simulation, name: string): void {
   events.push({source: 'server', name});
 }
 
-const submitToAeat: Step = async world => {
-  const {server, companyId, random} = world;
+const submitToAeat: Step = async simulation => {
+  const {server, companyId, random} = simulation;
   const hasOutage = random.pickBoolean(0.4);
-  logEvent(world, hasOutage ? 'aeatOutage' : 'submitToAeat');
+  logEvent(simulation, hasOutage ? 'aeatOutage' : 'submitToAeat');
   server.aeat.disruptions = hasOutage ? [random.pickItem(AEAT_DISRUPTIONS)] : [];
   await submitCompanyRecords(server.context, companyId);
   server.aeat.disruptions = [];
 };
 
 /** In an outage the ERP stops answering in the middle of the run, before or after it stores a request. */
-const syncErp: Step = async world => {
-  const {server, companyId, random, erp} = world;
+const syncErp: Step = async simulation => {
+  const {server, companyId, random, erp} = simulation;
   if (!erp) {
     return;
   }
   const hasOutage = random.pickBoolean();
-  logEvent(world, hasOutage ? 'erpOutage' : 'syncErp');
+  logEvent(simulation, hasOutage ? 'erpOutage' : 'syncErp');
   let remainingRequestCount = hasOutage ? random.pickInteger(0, 12) : Infinity;
   const losesResponses = random.pickBoolean();
   erp.server.interceptRequest = async (_request, processRequest) => {
@@ -48,29 +48,29 @@ const syncErp: Step = async world => {
 };
 
 /** Creates rows that no device's queue can create again after a restore. */
-const importCatalog: Step = async world => {
-  if (!world.erp) {
-    logEvent(world, 'importCatalog');
-    await runCompanyTransaction(world.server.context, world.companyId, async scope => {
-      await saveRows(scope, 'customers', [buildCustomer({code: pickCode(world.random)})]);
-      await saveRows(scope, 'products', [buildProduct({sku: pickCode(world.random)})]);
+const importCatalog: Step = async simulation => {
+  if (!simulation.erp) {
+    logEvent(simulation, 'importCatalog');
+    await runCompanyTransaction(simulation.server.context, simulation.companyId, async scope => {
+      await saveRows(scope, 'customers', [buildCustomer({code: pickCode(simulation.random)})]);
+      await saveRows(scope, 'products', [buildProduct({sku: pickCode(simulation.random)})]);
     });
   }
 };
 
 /** Takes the run's one backup, or restores it. */
-const backUpOrRestore: Step = async world => {
-  const {server, companyId, backup} = world;
-  if (world.dataLoss !== 'serverRestores') {
+const backUpOrRestore: Step = async simulation => {
+  const {server, companyId, backup} = simulation;
+  if (simulation.dataLoss !== 'serverRestores') {
     return;
   }
   if (backup === null) {
-    logEvent(world, 'backUpServer');
-    world.backup = await backUpCompany(server, companyId);
-  } else if (world.random.pickBoolean(0.4)) {
-    logEvent(world, 'restoreServer');
+    logEvent(simulation, 'backUpServer');
+    simulation.backup = await backUpCompany(server, companyId);
+  } else if (simulation.random.pickBoolean(0.4)) {
+    logEvent(simulation, 'restoreServer');
     await restoreCompany(server, companyId, backup);
-    world.devices.forEach(device => (device.grantId = null));
+    simulation.devices.forEach(device => (device.grantId = null));
   }
 };
 

@@ -1,37 +1,37 @@
 import type {SyncedRows, SyncedTable} from '@trajin/domain';
-import type {World} from '../world.ts';
+import type {Simulation} from '../createSimulation.ts';
 import {assertEqual} from './assertEqual.ts';
 import {checkConvergence, checkQueueIsDrained, checkRepeatedResults} from './deviceChecks.ts';
 import {
   calculateBalances,
   calculateOpenAmounts,
   calculateStock,
-  createTally,
+  sumByKey,
   hasExpectedTotal,
   listJournalRows,
   parseCents,
   parseThousandths,
   type JournalRows,
-  type Tally,
+  type SumsByKey,
 } from './oracle.ts';
 import {checkAeat, checkChains, checkErp} from './outboundChecks.ts';
 import {readServerRows, type ServerRows} from './serverRows.ts';
 
 /** Throws an error that names the first broken invariant. */
-export async function checkInvariants(world: World): Promise<void> {
-  const expected = listJournalRows([...world.journal.values()]);
-  const stored = await readServerRows(world);
-  for (const device of world.devices) {
+export async function checkInvariants(simulation: Simulation): Promise<void> {
+  const expected = listJournalRows([...simulation.journal.values()]);
+  const stored = await readServerRows(simulation);
+  for (const device of simulation.devices) {
     await checkQueueIsDrained(device);
   }
   checkExactlyOnce(stored, expected);
   checkNumbers(stored);
   checkChains(stored);
   checkMoney(stored, expected);
-  await checkStock(world, stored, expected);
-  checkAeat(world, stored);
-  checkErp(world, stored);
-  for (const device of world.devices) {
+  await checkStock(simulation, stored, expected);
+  checkAeat(simulation, stored);
+  checkErp(simulation, stored);
+  for (const device of simulation.devices) {
     await checkConvergence(device, stored);
     checkRepeatedResults(device);
   }
@@ -70,11 +70,11 @@ function checkMoney(stored: ServerRows, expected: JournalRows): void {
   const invoices = stored.documentStates.filter(({type}) => type === 'invoice');
   assertEqual(
     'Open amounts',
-    createTally(invoices.map(({id, openTotal}) => [id, parseCents(openTotal)])),
+    sumByKey(invoices.map(({id, openTotal}) => [id, parseCents(openTotal)])),
     calculateOpenAmounts(expected),
   );
 
-  const balances = createTally([
+  const balances = sumByKey([
     ...invoices.flatMap<[string, bigint]>(({customerId, openTotal}) =>
       customerId ? [[customerId, parseCents(openTotal)]] : [],
     ),
@@ -83,16 +83,20 @@ function checkMoney(stored: ServerRows, expected: JournalRows): void {
   assertEqual('Customer balances', balances, calculateBalances(expected));
 }
 
-async function checkStock({server, companyId, erp}: World, stored: ServerRows, expected: JournalRows): Promise<void> {
-  const tallyQuantities = (rows: Omit<SyncedRows['stockLevels'], 'id'>[]): Tally =>
-    createTally(rows.map(({warehouseId, productId, qty}) => [`${warehouseId}:${productId}`, parseThousandths(qty)]));
-  const levels = tallyQuantities(stored.stockLevels);
+async function checkStock(
+  {server, companyId, erp}: Simulation,
+  stored: ServerRows,
+  expected: JournalRows,
+): Promise<void> {
+  const sumQuantitiesByKey = (rows: Omit<SyncedRows['stockLevels'], 'id'>[]): SumsByKey =>
+    sumByKey(rows.map(({warehouseId, productId, qty}) => [`${warehouseId}:${productId}`, parseThousandths(qty)]));
+  const levels = sumQuantitiesByKey(stored.stockLevels);
   const moves = await server.context.database.stockMoves.findAll({where: {companyId}, raw: true});
-  assertEqual('Stock levels are the sum of the moves', levels, tallyQuantities(moves));
+  assertEqual('Stock levels are the sum of the moves', levels, sumQuantitiesByKey(moves));
 
   // An ERP sets the level of the central warehouse, which checkErp compares.
   const countedIds = stored.warehouses.filter(({kind}) => !erp || kind === 'van').map(({id}) => id);
-  const keepCounted = (tally: Tally): Tally =>
-    new Map([...tally].filter(([key]) => countedIds.includes(key.split(':')[0])));
-  assertEqual('Stock levels', keepCounted(levels), keepCounted(calculateStock(expected)));
+  const filterCountedWarehouses = (sums: SumsByKey): SumsByKey =>
+    new Map([...sums].filter(([key]) => countedIds.includes(key.split(':')[0])));
+  assertEqual('Stock levels', filterCountedWarehouses(levels), filterCountedWarehouses(calculateStock(expected)));
 }

@@ -8,13 +8,13 @@ export type JournalRows = {
   >[];
 } & Required<Pick<BusinessTransaction, 'stockOperations'>>;
 
-/** Integer sums by key. A sum of zero has no entry, so two tallies are equal if their sums are. */
-export type Tally = Map<string, bigint>;
+/** Integer sums by key. A sum of zero has no entry, so two maps are equal if their sums are. */
+export type SumsByKey = Map<string, bigint>;
 
-export function createTally(entries: [key: string, amount: bigint][]): Tally {
-  const tally: Tally = new Map();
-  entries.forEach(([key, amount]) => tally.set(key, (tally.get(key) ?? 0n) + amount));
-  return new Map([...tally].filter(([, sum]) => sum !== 0n));
+export function sumByKey(entries: [key: string, amount: bigint][]): SumsByKey {
+  const sums: SumsByKey = new Map();
+  entries.forEach(([key, amount]) => sums.set(key, (sums.get(key) ?? 0n) + amount));
+  return new Map([...sums].filter(([, sum]) => sum !== 0n));
 }
 
 function parseScaled(decimal: string, decimalCount: number): bigint {
@@ -56,7 +56,7 @@ function calculateGrossCents({lines}: SalesDocument): bigint {
       10n ** 9n,
     );
   let grossCents = 0n;
-  for (const [rates, netCents] of createTally(
+  for (const [rates, netCents] of sumByKey(
     lines.map(line => [`${line.vatRate}/${line.surchargeRate}`, calculateNet(line)]),
   )) {
     const [vatCents, surchargeCents] = rates
@@ -81,7 +81,7 @@ function listUncancelledDocuments({documents, cancellations}: JournalRows): Sale
 }
 
 /** Returns thousandths of a unit by `warehouseId:productId`. */
-export function calculateStock(rows: JournalRows): Tally {
+export function calculateStock(rows: JournalRows): SumsByKey {
   const orderIds = rows.documents.filter(({type}) => type === 'order').map(({id}) => id);
   const entries: [string, bigint][] = [];
   for (const {type, lines, warehouseId, returnCondition} of listUncancelledDocuments(rows)) {
@@ -102,7 +102,7 @@ export function calculateStock(rows: JournalRows): Tally {
       }
     }
   }
-  return createTally(entries);
+  return sumByKey(entries);
 }
 
 /** A replacement (F3) repeats a simplified invoice and adds no debt. */
@@ -111,8 +111,8 @@ function listBilledInvoices(rows: JournalRows): SalesDocument[] {
 }
 
 /** Returns the cents that each customer was billed, minus the cents that it paid. */
-export function calculateBalances(rows: JournalRows): Tally {
-  return createTally([
+export function calculateBalances(rows: JournalRows): SumsByKey {
+  return sumByKey([
     ...listBilledInvoices(rows).flatMap<[string, bigint]>(({customerId, grossTotal}) =>
       customerId ? [[customerId, parseCents(grossTotal)]] : [],
     ),
@@ -123,8 +123,8 @@ export function calculateBalances(rows: JournalRows): Tally {
 }
 
 /** Returns the cents left to collect of each invoice. A rectification counts against its original. */
-export function calculateOpenAmounts(rows: JournalRows): Tally {
-  const tally = createTally([
+export function calculateOpenAmounts(rows: JournalRows): SumsByKey {
+  const sums = sumByKey([
     ...listBilledInvoices(rows).map<[string, bigint]>(({id, invoiceType, sourceDocId, grossTotal}) => [
       invoiceType!.startsWith('R') ? sourceDocId! : id,
       parseCents(grossTotal),
@@ -134,8 +134,8 @@ export function calculateOpenAmounts(rows: JournalRows): Tally {
       .map<[string, bigint]>(({invoiceId, amount}) => [invoiceId, -parseCents(amount)]),
   ]);
   // Refunds can take back more than was paid, and an invoice is never open for more than its total.
-  return createTally(
-    listBilledInvoices(rows).map(({id, grossTotal}) => [id, clampCents(tally.get(id) ?? 0n, parseCents(grossTotal))]),
+  return sumByKey(
+    listBilledInvoices(rows).map(({id, grossTotal}) => [id, clampCents(sums.get(id) ?? 0n, parseCents(grossTotal))]),
   );
 }
 

@@ -1,8 +1,8 @@
 import {hash} from 'node:crypto';
 import type {InvoiceRecord} from '@trajin/domain';
-import {UNKNOWN_RECIPIENT_CODE, type World} from '../world.ts';
+import {UNKNOWN_RECIPIENT_CODE, type Simulation} from '../createSimulation.ts';
 import {assertEqual} from './assertEqual.ts';
-import {createTally, parseCents, parseThousandths} from './oracle.ts';
+import {sumByKey, parseCents, parseThousandths} from './oracle.ts';
 import type {ServerRows} from './serverRows.ts';
 
 /** AEAT rejects an invoice that a device with a fast clock has dated in the future. */
@@ -45,7 +45,7 @@ export function checkChains({invoiceRecords, documents}: ServerRows): void {
 }
 
 /** Every record has AEAT's response, and AEAT stores exactly the invoices that the server shows as accepted. */
-export function checkAeat({server, companyId}: World, {invoiceRecords}: ServerRows): void {
+export function checkAeat({server, companyId}: Simulation, {invoiceRecords}: ServerRows): void {
   assertEqual(
     'No pending record',
     invoiceRecords.filter(({submitStatus}) => submitStatus === 'pending'),
@@ -69,7 +69,7 @@ export function checkAeat({server, companyId}: World, {invoiceRecords}: ServerRo
   assertEqual('Every valid invoice reaches AEAT', missingRegistrations, []);
 }
 
-export function checkErp({erp}: World, stored: ServerRows): void {
+export function checkErp({erp}: Simulation, stored: ServerRows): void {
   if (!erp) {
     return;
   }
@@ -86,7 +86,7 @@ export function checkErp({erp}: World, stored: ServerRows): void {
   const externalIds = new Map(stored.products.map(({id, externalId}) => [id, externalId!]));
   assertEqual(
     'Stock in the ERP',
-    createTally(erp.tables.stock.map(({productId, qty}) => [String(productId), parseThousandths(qty.toFixed(3))])),
-    createTally(stored.stockLevels.map(({productId, qty}) => [externalIds.get(productId)!, parseThousandths(qty)])),
+    sumByKey(erp.tables.stock.map(({productId, qty}) => [String(productId), parseThousandths(qty.toFixed(3))])),
+    sumByKey(stored.stockLevels.map(({productId, qty}) => [externalIds.get(productId)!, parseThousandths(qty)])),
   );
 }

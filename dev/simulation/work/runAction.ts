@@ -1,7 +1,7 @@
 import {DomainError} from '@trajin/domain';
 import {SimulatedCrashError} from '../faultyStorage.ts';
 import type {SimulatedDevice} from '../simulatedDevice.ts';
-import {updateJournal, type World} from '../world.ts';
+import {updateJournal, type Simulation} from '../createSimulation.ts';
 import {NoCandidateError, type Action} from './action.ts';
 import {ADMIN_DOCUMENT_ACTIONS, DOCUMENT_ACTIONS} from './documentActions.ts';
 import {LEDGER_ACTIONS, WAREHOUSE_ACTIONS} from './ledgerActions.ts';
@@ -25,7 +25,7 @@ const EXPECTED_ERROR_CODES = [
   'readOnlyField',
 ];
 
-export function pickAction({random, erp}: World, device: SimulatedDevice): Action {
+export function pickAction({random, erp}: Simulation, device: SimulatedDevice): Action {
   const isAdmin = device.settings.role === 'admin';
   return random.pickWeighted([
     ...DOCUMENT_ACTIONS,
@@ -38,16 +38,16 @@ export function pickAction({random, erp}: World, device: SimulatedDevice): Actio
 
 /** Runs and logs `action`. With `crashStatementCount`, the app crashes after that many SQL statements and restarts. */
 export async function runAction(
-  world: World,
+  simulation: Simulation,
   device: SimulatedDevice,
   action: Action,
   crashStatementCount?: number,
 ): Promise<void> {
   const event = {source: device.settings.name, name: action.name};
-  world.events.push(event);
+  simulation.events.push(event);
   device.storage.remainingStatementCount = crashStatementCount ?? Infinity;
   try {
-    await action(device, world.random);
+    await action(device, simulation.random);
   } catch (error) {
     event.name += `: ${describeExpectedError(error)}`;
   }
@@ -55,7 +55,7 @@ export async function runAction(
     await device.restartApp();
   }
   if (device.runtime.sessionStore.getState().status === 'ready') {
-    await updateJournal(world, device);
+    await updateJournal(simulation, device);
   }
 }
 

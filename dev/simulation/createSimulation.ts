@@ -21,7 +21,7 @@ export interface SimulationEvent {
 }
 
 /** One company on a shared server, with its devices and outside services. */
-export interface World {
+export interface Simulation {
   server: TestServer;
   companyId: string;
   random: Random;
@@ -36,7 +36,7 @@ export interface World {
   events: SimulationEvent[];
 }
 
-export async function createWorld(server: TestServer, seed: number): Promise<World> {
+export async function createSimulation(server: TestServer, seed: number): Promise<Simulation> {
   const random = new Random(String(seed));
   const kind = random.pickItem(['reinstalls', 'serverRestores', 'erp'] as const);
   const admin = await server.createAccount();
@@ -68,7 +68,7 @@ export async function createWorld(server: TestServer, seed: number): Promise<Wor
 }
 
 /** Gives the company a catalog and signs every device in. */
-export async function setUpCompany({server, companyId, erp, devices}: World): Promise<void> {
+export async function setUpCompany({server, companyId, erp, devices}: Simulation): Promise<void> {
   // These rejections give the users records to amend.
   server.aeat.behavior.errorCodes = {
     'A1-2027-000001': UNKNOWN_RECIPIENT_CODE,
@@ -100,7 +100,7 @@ export async function setUpCompany({server, companyId, erp, devices}: World): Pr
 }
 
 /** Copies the transactions in the device's queue to the journal. Call it before the device can sync them. */
-export async function updateJournal({journal}: World, device: SimulatedDevice): Promise<void> {
+export async function updateJournal({journal}: Simulation, device: SimulatedDevice): Promise<void> {
   const items = await device.storage.selectRows<{id: string; entity: string; payload: string}>(
     "SELECT id, entity, payload FROM syncItems WHERE status = 'pending' ORDER BY position",
   );
