@@ -1,6 +1,7 @@
-import {isNegative, negateAmount, negateQuantity, subtractAmounts, sumAmounts} from '../decimal.ts';
+import {isNegative, negateAmount, negateQuantity} from '../decimal.ts';
 import {getConsumedQuantities} from '../documents/contentRules.ts';
 import {isRectifyingInvoice} from '../documents/kinds.ts';
+import {getUnallocatedAmount} from '../payments/allocatePayment.ts';
 import type {Cancellation} from '../schemas/cancellation.ts';
 import type {SalesDocument} from '../schemas/document.ts';
 import type {Payment} from '../schemas/payment.ts';
@@ -30,7 +31,9 @@ export function getDocumentEffects(document: SalesDocument): Effects {
   return {
     stockMoves: listDocumentMoves(document),
     documentEffects: document.sources.map(source => getSourceEffect(document, source.id)),
-    creditEffects: isUnlinkedCreditNote ? createCreditEffects(document.customerId, negateAmount(document.grossTotal)) : [],
+    creditEffects: isUnlinkedCreditNote
+      ? createCreditEffects(document.customerId, negateAmount(document.grossTotal))
+      : [],
   };
 }
 
@@ -42,12 +45,14 @@ function getSourceEffect(document: SalesDocument, documentId: string): DocumentE
   return document.invoiceType === 'F3' ? {...effect, status: 'converted'} : effect;
 }
 
-export function getPaymentEffects({customerId, amount, allocations}: Payment): Effects {
-  const unallocatedAmount = subtractAmounts(amount, sumAmounts(allocations.map(allocation => allocation.amount)));
+export function getPaymentEffects(payment: Payment): Effects {
   return {
     stockMoves: [],
-    documentEffects: allocations.map(allocation => ({documentId: allocation.invoiceId, allocatedAmount: allocation.amount})),
-    creditEffects: createCreditEffects(customerId, unallocatedAmount),
+    documentEffects: payment.allocations.map(allocation => ({
+      documentId: allocation.invoiceId,
+      allocatedAmount: allocation.amount,
+    })),
+    creditEffects: createCreditEffects(payment.customerId, getUnallocatedAmount(payment)),
   };
 }
 
@@ -61,11 +66,18 @@ export function getCancellationEffects({at}: Cancellation, document: SalesDocume
   };
 }
 
-function invertDocumentEffect({documentId, allocatedAmount = '0', consumedQuantities = {}, status}: DocumentEffect): DocumentEffect {
+function invertDocumentEffect({
+  documentId,
+  allocatedAmount = '0',
+  consumedQuantities = {},
+  status,
+}: DocumentEffect): DocumentEffect {
   return {
     documentId,
     allocatedAmount: negateAmount(allocatedAmount),
-    consumedQuantities: Object.fromEntries(Object.entries(consumedQuantities).map(([lineId, qty]) => [lineId, negateQuantity(qty)])),
+    consumedQuantities: Object.fromEntries(
+      Object.entries(consumedQuantities).map(([lineId, qty]) => [lineId, negateQuantity(qty)]),
+    ),
     status: status === 'converted' ? 'confirmed' : undefined,
   };
 }

@@ -16,8 +16,14 @@ export function sortOldestFirst(invoices: readonly OpenInvoice[]): OpenInvoice[]
   return [...invoices].sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
 }
 
-export function sumAllocations(allocations: readonly Allocation[]): string {
+type AllocatedAmounts = readonly Pick<Allocation, 'amount'>[];
+
+export function sumAllocations(allocations: AllocatedAmounts): string {
   return sumAmounts(allocations.map(allocation => allocation.amount));
+}
+
+export function getUnallocatedAmount(payment: {amount: string; allocations: AllocatedAmounts}): string {
+  return subtractAmounts(payment.amount, sumAllocations(payment.allocations));
 }
 
 export function createAllocation(invoice: Pick<OpenInvoice, 'id' | 'number'>, amount: string): Allocation {

@@ -1,4 +1,4 @@
-import {isPositive, subtractAmounts, sumAmounts, type Customer, type Payment} from '@trajin/domain';
+import {isPositive, subtractAmounts, sumAllocations, sumAmounts, type Customer, type Payment} from '@trajin/domain';
 import {formatAmount, formatDateTime} from '../../i18n/format.ts';
 import type {PrintedValue, Printout} from './printout.ts';
 import {describeCustomer, describeIssuer, listTexts, listValues, type PrintoutContext} from './printoutContext.ts';
@@ -48,7 +48,7 @@ function listTotals(
   {t, language}: PrintoutContext,
   {kind, amount, changeAmount, allocations}: Payment,
 ): PrintedValue[] {
-  const allocatedAmount = sumAmounts(allocations.map(allocation => allocation.amount));
+  const allocatedAmount = sumAllocations(allocations);
   const creditAmount = subtractAmounts(amount, allocatedAmount);
   const hasChange = isPositive(changeAmount);
   // A credit application moves no money, so its amount is zero.

@@ -1,6 +1,6 @@
 // Shared by the connectors that post straight into an ERP's books.
-import {CUSTOMER_DEFAULTS, negateQuantity, subtractAmounts, sumAmounts} from '@trajin/domain';
-import type {ExportedCustomer, ExportedDocument, ExportedLine, ExportedPayment} from './connector.ts';
+import {CUSTOMER_DEFAULTS, negateQuantity} from '@trajin/domain';
+import type {ExportedCustomer, ExportedDocument, ExportedLine} from './connector.ts';
 
 /** Holds the sales without a customer. It is created on first use and never imported. */
 export const WALK_IN_CUSTOMER: ExportedCustomer = {
@@ -25,8 +25,4 @@ export function listBookedLines({invoiceType, lines, sources}: ExportedDocument)
 
 export function describeLine({description, lotNumber}: ExportedLine): string {
   return lotNumber === null ? description : `${description} (lote ${lotNumber})`;
-}
-
-export function getUnallocatedAmount({amount, allocations}: ExportedPayment): string {
-  return subtractAmounts(amount, sumAmounts(allocations.map(allocation => allocation.amount)));
 }

@@ -2,13 +2,14 @@
 import {
   DomainError,
   getMinimum,
+  getUnallocatedAmount,
   isPositive,
   negateAmount,
   subtractAmounts,
+  sumAllocations,
   sumAmounts,
   type PaymentMethod,
 } from '@trajin/domain';
-import {getUnallocatedAmount} from '../accounting.ts';
 import type {ExportedPayment} from '../connector.ts';
 import {readAmount} from '../values.ts';
 import {convertToTimestamp, type DolibarrClient, type DolibarrRow} from './dolibarrClient.ts';
@@ -45,7 +46,7 @@ async function listEntries(client: DolibarrClient, payment: ExportedPayment): Pr
   }
   if (kind === 'creditApplication') {
     // Dolibarr refuses a payment that totals zero, so the credit moves in two payments that cancel out.
-    const amount = sumAmounts(allocations.map(allocation => allocation.amount));
+    const amount = sumAllocations(allocations);
     return [await createCreditEntry(client, payment, amount), createFixedEntry(reference, allocations)];
   }
   if (kind === 'refund' && allocations.length === 0) {

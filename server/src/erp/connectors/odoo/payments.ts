@@ -1,5 +1,4 @@
-import {DomainError, isPositive} from '@trajin/domain';
-import {getUnallocatedAmount} from '../accounting.ts';
+import {DomainError, getUnallocatedAmount, isPositive} from '@trajin/domain';
 import type {ExportedPayment} from '../connector.ts';
 import {getPartnerId} from './customers.ts';
 import {createLineCommand, getRelatedId, type OdooClient, type OdooDomain} from './odooClient.ts';
