@@ -55,5 +55,10 @@ export function getValidityStatus(
 
 /** For display only: a line applies its discount to the whole quantity before it rounds. */
 export function calculateDiscountedPrice({price, discountPct}: PriceTerms): string {
-  return new Big(100).minus(discountPct).times(price).div(100).round(4, Big.roundHalfUp).toFixed();
+  return calculateNetPrice(price, discountPct).round(4, Big.roundHalfUp).toFixed();
+}
+
+/** Returns `unitPrice` less `discountPct`, unrounded. */
+export function calculateNetPrice(unitPrice: string, discountPct: string): Big {
+  return new Big(100).minus(discountPct).times(unitPrice).div(100);
 }

@@ -19,7 +19,7 @@ import {
   assertValidContent,
   getConsumedQuantities,
 } from './contentRules.ts';
-import {hasNegativeLines, isRectifyingInvoice} from './kinds.ts';
+import {hasNegativeLines, isOrdinaryInvoice, isRectifyingInvoice} from './kinds.ts';
 import {formatDocumentNumber, getSeries, getSeriesYear} from './numbering.ts';
 import {listRecipientProblems} from './recipientRules.ts';
 import {calculateRectificationAmounts} from './rectificationAmounts.ts';
@@ -63,7 +63,7 @@ export function issueDocument(content: DocumentContent, context: IssueContext): 
 
   const date = getLocalDate(now, company.timeZone);
   const series = getSeries(installation.subSeries, content);
-  const isCollectable = content.invoiceType === 'F1' || content.invoiceType === 'F2';
+  const isCollectable = isOrdinaryInvoice(content);
   // Parsing reduces `issuer`, `recipient` and `sources` to their snapshot fields, and applies the server's limits.
   const salesDocument = parseInput(salesDocumentSchema, {
     ...content,

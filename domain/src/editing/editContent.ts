@@ -1,3 +1,4 @@
+import {isOrdinaryInvoice} from '../documents/kinds.ts';
 import type {DocumentContent, DraftLine} from '../schemas/document.ts';
 
 /** An ordinary invoice is simplified exactly while it has no customer. A signature belongs to the previous customer. */
@@ -5,9 +6,13 @@ export function replaceCustomer(content: DocumentContent, customerId: string | n
   if (customerId === content.customerId) {
     return content;
   }
-  const isOrdinaryInvoice = content.invoiceType === 'F1' || content.invoiceType === 'F2';
   const ordinaryType = customerId === null ? 'F2' : 'F1';
-  return {...content, customerId, invoiceType: isOrdinaryInvoice ? ordinaryType : content.invoiceType, signature: null};
+  return {
+    ...content,
+    customerId,
+    invoiceType: isOrdinaryInvoice(content) ? ordinaryType : content.invoiceType,
+    signature: null,
+  };
 }
 
 /** The customer signed for the previous lines, so any change removes the signature. */

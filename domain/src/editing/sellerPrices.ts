@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import {calculateNetPrice} from '../catalog/priceTerms.ts';
 import {compareDecimals, getMaximum} from '../decimal.ts';
 import {DomainError} from '../errors.ts';
 import type {AccessContext} from '../permissions/masterData.ts';
@@ -41,10 +42,6 @@ export function canChangePrices({user, config}: AccessContext): boolean {
 
 export function getMaximumDiscountPct({user, config}: AccessContext): string {
   return user.role === 'admin' ? '100' : config.maxSellerDiscountPct;
-}
-
-function calculateNetPrice(unitPrice: string, discountPct: string): Big {
-  return new Big(100).minus(discountPct).times(unitPrice).div(100);
 }
 
 /** A lowered unit price counts as a discount. A larger discount that the price list or the source grants is allowed. */
