@@ -1,3 +1,4 @@
+import {foldText} from '@trajin/domain';
 import {useState, type ReactNode} from 'react';
 import {DialogFrame} from '../dialogs/DialogFrame.tsx';
 import {ScrollBody} from '../layout/ScrollBody.tsx';
@@ -17,10 +18,6 @@ export interface ChoiceProps<Value> {
   options: readonly Option<NoInfer<Value>>[];
   value: Value;
   onChange(value: NoInfer<Value>): void;
-}
-
-function normalizeText(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').trim().toLowerCase();
 }
 
 /** Chooses among options that are already in memory. A long list gets a search field. */
@@ -54,7 +51,7 @@ export function OptionPicker<Value>({
         title={label}
         searchText={searchText}
         onSearchTextChange={setSearchText}
-        query={{rows: options.filter(option => normalizeText(option.label).includes(normalizeText(searchText)))}}
+        query={{rows: options.filter(option => foldText(option.label).includes(foldText(searchText).trim()))}}
         getKey={option => String(option.value)}
         getRowProps={getRowProps}
         onSelect={selectOption}

@@ -23,8 +23,3 @@ export function getCellText(cell: Cell = ''): string {
 export function countFilledCells(row: readonly Cell[]): number {
   return row.filter(cell => cell !== '').length;
 }
-
-/** Makes text comparable regardless of case and accents. */
-export function foldText(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-}

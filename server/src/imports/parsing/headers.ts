@@ -1,5 +1,5 @@
-import {listDistinct, type ImportField, type ImportKind} from '@trajin/domain';
-import {countFilledCells, foldText, getCellText, type Cell} from './cells.ts';
+import {foldText, listDistinct, type ImportField, type ImportKind} from '@trajin/domain';
+import {countFilledCells, getCellText, type Cell} from './cells.ts';
 import {getColumnDefinitions} from './columnDefinitions.ts';
 import {HEADER_SEARCH_ROW_COUNT} from './limits.ts';
 

@@ -1,5 +1,6 @@
 import {
   compareDecimals,
+  foldText,
   getIssueReason,
   isPositive,
   roundAmount,
@@ -7,7 +8,7 @@ import {
   type ImportValue,
 } from '@trajin/domain';
 import * as v from 'valibot';
-import {foldText, getCellText, type Cell} from './cells.ts';
+import {getCellText, type Cell} from './cells.ts';
 import type {CellType, ColumnDefinition} from './columnDefinitions.ts';
 import {listDateInterpretations} from './parseDate.ts';
 import {listNumberInterpretations} from './parseNumber.ts';

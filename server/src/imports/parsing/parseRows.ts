@@ -1,4 +1,5 @@
 import {
+  foldText,
   isImportKeyedByName,
   listRequiredImportFields,
   type ImportColumn,
@@ -7,7 +8,7 @@ import {
   type ImportOptions,
   type ImportRowError,
 } from '@trajin/domain';
-import {foldText, getCellText, type Cell} from './cells.ts';
+import {getCellText, type Cell} from './cells.ts';
 import {getColumnDefinitions, type CellType} from './columnDefinitions.ts';
 import {parseCell} from './parseCell.ts';
 

@@ -1,7 +1,6 @@
-import {listDistinct, type Product} from '@trajin/domain';
+import {foldText, listDistinct, type Product} from '@trajin/domain';
 import type {CompanyScope} from '../../database/companyScope.ts';
 import {findRows} from '../../database/syncedRows.ts';
-import {foldText} from '../parsing/cells.ts';
 import type {ParsedRow} from '../parsing/parseRows.ts';
 
 export async function findProductsBySku(

@@ -1,6 +1,5 @@
-import {createId, CUSTOMER_DEFAULTS, LIMITS, listDistinct, type Customer} from '@trajin/domain';
+import {createId, CUSTOMER_DEFAULTS, foldText, LIMITS, listDistinct, type Customer} from '@trajin/domain';
 import {findRows} from '../../database/syncedRows.ts';
-import {foldText} from '../parsing/cells.ts';
 import type {ParsedRow, RowValues} from '../parsing/parseRows.ts';
 import type {ImportPlan, PlanningScope} from './importPlan.ts';
 import {groupByName} from './lookups.ts';

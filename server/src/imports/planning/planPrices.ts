@@ -1,6 +1,12 @@
-import {createId, normalizeDecimal, PRICE_LIST_ITEM_DEFAULTS, type PriceList, type PriceListItem} from '@trajin/domain';
+import {
+  createId,
+  foldText,
+  normalizeDecimal,
+  PRICE_LIST_ITEM_DEFAULTS,
+  type PriceList,
+  type PriceListItem,
+} from '@trajin/domain';
 import {findRows} from '../../database/syncedRows.ts';
-import {foldText} from '../parsing/cells.ts';
 import type {ParsedRow, RowValues} from '../parsing/parseRows.ts';
 import type {ImportPlan, PlanningScope} from './importPlan.ts';
 import {findProductsBySku, groupByName} from './lookups.ts';

@@ -1,6 +1,5 @@
-import {getStockLevelId, indexById, isZero, subtractQuantities} from '@trajin/domain';
+import {foldText, getStockLevelId, indexById, isZero, subtractQuantities} from '@trajin/domain';
 import {findRows} from '../../database/syncedRows.ts';
-import {foldText} from '../parsing/cells.ts';
 import type {ParsedRow} from '../parsing/parseRows.ts';
 import type {ImportPlan, PlanningScope} from './importPlan.ts';
 import {findProductsBySku, groupByName} from './lookups.ts';
