@@ -78,3 +78,10 @@ export class SignInBrowser {
     }
   }
 }
+
+/** Starts an authorization in a new browser and submits `credentials` on the sign-in page. */
+export async function submitCredentials(serverUrl: string, credentials: Fields): Promise<SignInBrowser> {
+  const browser = await new SignInBrowser(serverUrl).startAuthorization();
+  await browser.submitForm('sign-in', credentials);
+  return browser;
+}

@@ -1,6 +1,6 @@
 import {OAUTH_PATHS} from '@trajin/domain';
 import {sendRequest} from '../../../dev/testing/sendRequest.ts';
-import {postOAuthForm, refreshTokens, SignInBrowser} from '../../../dev/testing/signInBrowser.ts';
+import {postOAuthForm, refreshTokens, SignInBrowser, submitCredentials} from '../../../dev/testing/signInBrowser.ts';
 import {startTestServer} from '../../../dev/testing/testServer.ts';
 import {hashToken} from './hashToken.ts';
 
@@ -12,10 +12,8 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-async function signIn() {
-  const browser = await new SignInBrowser(server.url).startAuthorization();
-  await browser.submitForm('sign-in', account);
-  return browser;
+function signIn() {
+  return submitCredentials(server.url, account);
 }
 
 function getProfile(accessToken) {

@@ -1,5 +1,5 @@
 import {createId} from '@trajin/domain';
-import {SignInBrowser} from '../../../dev/testing/signInBrowser.ts';
+import {submitCredentials} from '../../../dev/testing/signInBrowser.ts';
 import {startTestServer} from '../../../dev/testing/testServer.ts';
 import {getProfile} from '../companies/getProfile.ts';
 import {createLogger} from '../logger.ts';
@@ -24,10 +24,8 @@ function inviteUser(email = account.email) {
   return admin.sendRequest('post', '/team/invitations', {email, role: 'seller', vanWarehouseId, language: 'en'});
 }
 
-async function signIn(credentials = account) {
-  const browser = await new SignInBrowser(server.url).startAuthorization();
-  await browser.submitForm('sign-in', credentials);
-  return browser;
+function signIn(credentials = account) {
+  return submitCredentials(server.url, credentials);
 }
 
 const getMembership = async () => (await getProfile(server.context, account.id)).membership;

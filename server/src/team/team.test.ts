@@ -1,5 +1,5 @@
 import {pushInvalidTransaction} from '../../../dev/testing/pushInvalidTransaction.ts';
-import {refreshTokens, SignInBrowser} from '../../../dev/testing/signInBrowser.ts';
+import {refreshTokens, submitCredentials} from '../../../dev/testing/signInBrowser.ts';
 import {startTestServer} from '../../../dev/testing/testServer.ts';
 import {findRow, findRows} from '../database/syncedRows.ts';
 
@@ -21,10 +21,8 @@ const deleteAccount = (member, password = member.account.password) =>
   member.sendRequest('post', '/me/deletion', {password});
 const getRefreshStatus = async member => (await refreshTokens(server.url, member.tokens.refreshToken)).status;
 
-async function signIn({account}) {
-  const browser = await new SignInBrowser(server.url).startAuthorization();
-  await browser.submitForm('sign-in', account);
-  return browser;
+function signIn({account}) {
+  return submitCredentials(server.url, account);
 }
 
 describe('changing a user', () => {
