@@ -1,4 +1,4 @@
-import {addCustomer, TEST_COMPANY_SETUP} from '../../../../dev/testing/deviceActions.ts';
+import {addCustomer, addProduct, addVanStock, TEST_COMPANY_SETUP} from '../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
 import {TestDevice} from '../../../../dev/testing/testDevice.ts';
 
@@ -119,5 +119,37 @@ describe('after a sign-out with unsynced items', () => {
     await device.signIn(otherCreator.tokens);
 
     expect(await device.repositories.rows.findById('customers', customer.id)).toBeNull();
+  });
+});
+
+describe("after a seller signs in on an admin's device", () => {
+  async function signInSeller({lostResponsePath}) {
+    const company = await createFakeCompany();
+    const {backend, store, device} = company;
+    const product = await addProduct(device);
+    await addVanStock(device, product, '1');
+    await addVanStock(device, product, '-2');
+    await device.syncNow();
+    await device.runtime.signOut();
+    const seller = backend.accounts.createAccount();
+    backend.accounts.addMember(store, seller, 'seller');
+    device.lostResponsePath = lostResponsePath;
+    await Promise.allSettled([device.signIn(seller.tokens)]);
+    return {...company, alertId: store.listRows('alerts')[0].id};
+  }
+
+  test("the seller's pull deletes the alerts", async () => {
+    const {device, alertId} = await signInSeller({lostResponsePath: null});
+
+    expect(await device.repositories.rows.findById('alerts', alertId)).toBeNull();
+  });
+
+  test('the returning admin has the alerts although the seller completed no pull', async () => {
+    const {device, account, alertId} = await signInSeller({lostResponsePath: '/sync/pull'});
+    await device.runtime.signOut();
+
+    await device.signIn(account.tokens);
+
+    expect(await device.repositories.rows.findById('alerts', alertId)).toMatchObject({kind: 'negativeStock'});
   });
 });

@@ -1,7 +1,6 @@
 import type {Profile} from '@trajin/domain';
 import {openDatabase, type AppDatabase} from '../../database/database.ts';
 import type {DatabaseService} from '../../platform/types.ts';
-import {deleteForbiddenRows} from '../sync/pullChanges.ts';
 
 /** Each company has its own database file. A file is opened once and stays open across sign-ins. */
 export class CompanyDatabases {
@@ -45,6 +44,5 @@ export function storeMembership(
       await repositories.rows.upsertRows('companies', [company]);
     }
     await repositories.rows.upsertRows('users', [user]);
-    await deleteForbiddenRows(repositories, user.id);
   });
 }

@@ -72,9 +72,7 @@ function storePage({database, clock, userId}: SyncContext, page: PullResponse): 
   return database.runTransaction(async repositories => {
     const hasChanges = await applyPage(repositories, page, userId);
     await saveProgress(repositories, page);
-    if (page.rowSets.some(({table}) => table === 'users')) {
-      await deleteForbiddenRows(repositories, userId);
-    }
+    await deleteForbiddenRows(repositories, userId);
     if (page.totalRowCount !== null && (await repositories.localState.getValue('historyStartDate')) === null) {
       await repositories.localState.setValues({historyStartDate});
     }
@@ -87,8 +85,11 @@ function storePage({database, clock, userId}: SyncContext, page: PullResponse): 
   });
 }
 
-/** Removes what an admin's session left on the device if `userId` is, or has become, a seller. */
-export async function deleteForbiddenRows({rows}: Repositories, userId: string): Promise<void> {
+/**
+ * Removes what another session left on the device if `userId` is, or has become, a seller. It must commit with the
+ * seller's cursor: with the previous user's cursor, the server would not send those rows to that user again.
+ */
+async function deleteForbiddenRows({rows}: Repositories, userId: string): Promise<void> {
   const user = await rows.getById('users', userId);
   if (user.role !== 'admin') {
     await rows.deleteAdminOnlyRows(userId);
