@@ -46,11 +46,11 @@ export class Registry {
   ): RecordResult {
     const key = getInvoiceKey(record);
     const keyText = Object.values(key).join('/');
-    const heldInvoice = this.invoices.get(keyText);
+    const storedInvoice = this.invoices.get(keyText);
     const forcedWarning = forcedError && Math.floor(forcedError.code / 1000) === 2 ? forcedError : null;
     const rejection =
       findRejection(record, key, context) ??
-      findStateError(record, heldInvoice) ??
+      findStateError(record, storedInvoice) ??
       (forcedWarning ? null : forcedError);
     if (rejection) {
       return {
@@ -58,17 +58,17 @@ export class Registry {
         record,
         status: 'Incorrecto',
         error: rejection,
-        duplicate: rejection.code === 3000 ? heldInvoice : undefined,
+        duplicate: rejection.code === 3000 ? storedInvoice : undefined,
       };
     }
 
     const chainName = `${key.IDEmisorFactura}/${record.SistemaInformatico.NumeroInstalacion}`;
     // Sending a record again, as after a lost response, does not start its chain a second time.
-    const isChainStarted = this.startedChains.has(chainName) && heldInvoice?.record.Huella !== record.Huella;
+    const isChainStarted = this.startedChains.has(chainName) && storedInvoice?.record.Huella !== record.Huella;
     const warning = findWarning(record, context, isChainStarted) ?? forcedWarning;
     const isCancelled = !('TipoFactura' in record);
     const operationDate = (isCancelled ? undefined : record.FechaOperacion) ?? key.FechaExpedicionFactura;
-    const period = heldInvoice?.period ?? convertToIsoDate(operationDate).slice(0, 7);
+    const period = storedInvoice?.period ?? convertToIsoDate(operationDate).slice(0, 7);
     this.startedChains.add(chainName);
     this.invoices.set(keyText, {key, period, record, isCancelled, warning});
     return {key, record, status: warning ? 'AceptadoConErrores' : 'Correcto', error: warning};
@@ -77,15 +77,15 @@ export class Registry {
 
 function findStateError(
   record: Registration | Cancellation,
-  heldInvoice: StoredInvoice | undefined,
+  storedInvoice: StoredInvoice | undefined,
 ): RecordError | null {
   const isCancellation = !('TipoFactura' in record);
   const expectsStoredInvoice = isCancellation
     ? record.SinRegistroPrevio !== 'S'
     : record.Subsanacion === 'S' && record.RechazoPrevio !== 'X';
   return findFirstError([
-    [3000, !expectsStoredInvoice && heldInvoice !== undefined, 'Ya hay un registro con ese número y esa fecha.'],
-    [3002, expectsStoredInvoice && heldInvoice === undefined, 'No hay ningún registro de esa factura.'],
-    [3001, isCancellation && heldInvoice?.isCancelled === true, 'La factura ya está anulada.'],
+    [3000, !expectsStoredInvoice && storedInvoice !== undefined, 'Ya hay un registro con ese número y esa fecha.'],
+    [3002, expectsStoredInvoice && storedInvoice === undefined, 'No hay ningún registro de esa factura.'],
+    [3001, isCancellation && storedInvoice?.isCancelled === true, 'La factura ya está anulada.'],
   ]);
 }

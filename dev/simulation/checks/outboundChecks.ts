@@ -52,18 +52,18 @@ export function checkAeat({server, companyId}: Simulation, {invoiceRecords}: Ser
     [],
   );
 
-  const heldNumbers = server.aeat.listStoredInvoices(companyId).map(({key}) => key.NumSerieFactura);
+  const aeatNumbers = server.aeat.listStoredInvoices(companyId).map(({key}) => key.NumSerieFactura);
   const acceptedRecords = invoiceRecords.filter(({submitStatus}) => submitStatus !== 'rejected');
   assertEqual(
     'Invoices at AEAT',
-    heldNumbers.sort(),
+    aeatNumbers.sort(),
     [...new Set(acceptedRecords.map(record => record.invoiceNumber))].sort(),
   );
 
   const missingRegistrations = invoiceRecords.filter(
     ({kind, invoiceNumber, responseCode}) =>
       kind === 'registration' &&
-      !heldNumbers.includes(invoiceNumber) &&
+      !aeatNumbers.includes(invoiceNumber) &&
       ![FUTURE_DATE_CODE, UNKNOWN_RECIPIENT_CODE].includes(Number(responseCode)),
   );
   assertEqual('Every valid invoice reaches AEAT', missingRegistrations, []);

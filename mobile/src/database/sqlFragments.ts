@@ -7,7 +7,7 @@ const MAX_COMMON_PREFIX_LENGTH = 3;
 type SearchedTable = 'customers' | 'products' | 'documents';
 
 /** The right side of `IN` for any number of values, bound as one parameter. */
-export function toSqlList(values: readonly string[]): RawBuilder<string> {
+export function bindSqlList(values: readonly string[]): RawBuilder<string> {
   return sql<string>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 
@@ -48,18 +48,18 @@ export function sumCents(amountColumn: string): RawBuilder<number> {
   return sql<number>`coalesce(sum(${selectCents(amountColumn)}), 0)`;
 }
 
-export function toCents(amount: string): number {
+export function convertToCents(amount: string): number {
   return new Big(amount).times(100).toNumber();
 }
 
-export function fromCents(cents: number): string {
+export function convertFromCents(cents: number): string {
   return new Big(cents).times('0.01').toFixed(2);
 }
 
-export function toThousandths(qty: string): number {
+export function convertToThousandths(qty: string): number {
   return new Big(qty).times(1000).toNumber();
 }
 
-export function fromThousandths(thousandths: number): string {
+export function convertFromThousandths(thousandths: number): string {
   return new Big(thousandths).times('0.001').toFixed();
 }

@@ -32,7 +32,7 @@ export async function runErpSync(context: ErpContext, companyId: string): Promis
   }
 }
 
-/** The advisory lock admits one run per company across all processes, and PostgreSQL frees it if the process dies. */
+/** The advisory lock admits one run per company across all processes, and PostgreSQL frees it after a crash. */
 export function tryErpSync(context: ErpContext, companyId: string, timing: Timing): Promise<ErpRun | null | 'busy'> {
   const {database} = context;
   return database.sequelize.transaction(async transaction => {

@@ -1,6 +1,6 @@
 import type {DateRange, DocumentState, SalesDocument, Visit} from '@trajin/domain';
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
-import {fromCents, selectCents, sumCents} from '../sqlFragments.ts';
+import {convertFromCents, selectCents, sumCents} from '../sqlFragments.ts';
 import type {PageRequest} from '../tables.ts';
 import {TAKINGS_USER_ID} from './payments.ts';
 import {Repository} from './repository.ts';
@@ -65,7 +65,7 @@ export class ActivityRepository extends Repository {
       .groupBy('date')
       .orderBy('date')
       .execute();
-    return rows.map(({cents, ...row}) => ({...row, salesTotal: fromCents(cents)}));
+    return rows.map(({cents, ...row}) => ({...row, salesTotal: convertFromCents(cents)}));
   }
 
   /** Highest total first, without the customers whose total is zero. */
@@ -87,7 +87,7 @@ export class ActivityRepository extends Repository {
       .select(({fn}) => fn.coalesce('tradeName', 'name').as('customerName'))
       .orderBy('cents', 'desc')
       .execute();
-    return rows.map(({cents, ...row}) => ({...row, salesTotal: fromCents(cents)}));
+    return rows.map(({cents, ...row}) => ({...row, salesTotal: convertFromCents(cents)}));
   }
 
   /** Oldest first. */
@@ -112,7 +112,7 @@ export class ActivityRepository extends Repository {
       .select(sumCents('amount').as('cents'))
       .where(matchFilter('payments', filter))
       .executeTakeFirstOrThrow();
-    return fromCents(cents);
+    return convertFromCents(cents);
   }
 
   async countVisits(filter: ActivityFilter): Promise<number> {

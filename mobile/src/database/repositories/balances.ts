@@ -1,5 +1,5 @@
 import {subtractAmounts, type DocumentType} from '@trajin/domain';
-import {fromCents, sumCents} from '../sqlFragments.ts';
+import {convertFromCents, sumCents} from '../sqlFragments.ts';
 import {Repository} from './repository.ts';
 
 export interface CustomerBalance {
@@ -26,9 +26,9 @@ export class BalanceRepository extends Repository {
       .executeTakeFirst();
 
     const getOpenTotal = (type: DocumentType): string =>
-      fromCents(totals.find(total => total.type === type)?.cents ?? 0);
+      convertFromCents(totals.find(total => total.type === type)?.cents ?? 0);
     const openInvoiceTotal = getOpenTotal('invoice');
-    const creditAmount = fromCents(credit?.amountCents ?? 0);
+    const creditAmount = convertFromCents(credit?.amountCents ?? 0);
     return {
       openInvoiceTotal,
       creditAmount,

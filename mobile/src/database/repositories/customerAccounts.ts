@@ -1,6 +1,6 @@
 import type {DocumentState, SalesDocument, Visit} from '@trajin/domain';
 import {sql, type SqlBool} from 'kysely';
-import {fromCents, toSqlList} from '../sqlFragments.ts';
+import {convertFromCents, bindSqlList} from '../sqlFragments.ts';
 import {Repository} from './repository.ts';
 
 export type CustomerDocument = Pick<SalesDocument, 'number' | 'dueDate' | 'deliveryDate' | 'grossTotal'> &
@@ -41,7 +41,7 @@ export class CustomerAccountRepository extends Repository {
       .selectFrom('documentStates as state')
       .innerJoin('documents', 'documents.id', 'state.id')
       .select(DOCUMENT_COLUMNS)
-      .where('state.customerId', 'in', toSqlList(customerIds))
+      .where('state.customerId', 'in', bindSqlList(customerIds))
       .where(sql<SqlBool>`isOpen = 1`)
       .orderBy('state.date')
       .orderBy('state.confirmedAt')
@@ -67,7 +67,7 @@ export class CustomerAccountRepository extends Repository {
     return this.executor
       .selectFrom('documents')
       .select(['id', 'grossTotal'])
-      .where('id', 'in', toSqlList(documentIds))
+      .where('id', 'in', bindSqlList(documentIds))
       .execute();
   }
 
@@ -76,9 +76,9 @@ export class CustomerAccountRepository extends Repository {
     const credits = await this.executor
       .selectFrom('currentCredits')
       .selectAll()
-      .where('id', 'in', toSqlList(customerIds))
+      .where('id', 'in', bindSqlList(customerIds))
       .execute();
-    return new Map(credits.map(credit => [credit.id, fromCents(credit.amountCents)]));
+    return new Map(credits.map(credit => [credit.id, convertFromCents(credit.amountCents)]));
   }
 
   /** Newest first. */

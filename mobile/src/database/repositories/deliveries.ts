@@ -1,6 +1,6 @@
 import type {DocumentState, SalesDocument} from '@trajin/domain';
 import {sql, type RawBuilder} from 'kysely';
-import {toSqlList} from '../sqlFragments.ts';
+import {bindSqlList} from '../sqlFragments.ts';
 import type {PageRequest} from '../tables.ts';
 import {Repository} from './repository.ts';
 
@@ -27,9 +27,9 @@ function selectDueOrders(columns: RawBuilder<unknown>, scope: DeliveryScope): Ra
   return sql`
     SELECT ${columns} FROM documentStates AS state JOIN documents USING (id)
     WHERE ${getDueCondition(date)}
-      AND (state.customerId IN ${toSqlList(includedCustomerIds)}
+      AND (state.customerId IN ${bindSqlList(includedCustomerIds)}
         OR ((${authorId} IS NULL OR state.userId = ${authorId})
-          AND state.customerId NOT IN ${toSqlList(excludedCustomerIds)}))`;
+          AND state.customerId NOT IN ${bindSqlList(excludedCustomerIds)}))`;
 }
 
 /** Open orders whose delivery date has come. */
@@ -54,7 +54,7 @@ export class DeliveryRepository extends Repository {
   /** Returns how many orders are due, and which of `includedCustomerIds` have one. */
   async summarizeDue(scope: DeliveryScope): Promise<{orderCount: number; customerIds: string[]}> {
     const columns = sql`count(*) AS orderCount,
-      json_group_array(state.customerId) FILTER (WHERE state.customerId IN ${toSqlList(scope.includedCustomerIds)})
+      json_group_array(state.customerId) FILTER (WHERE state.customerId IN ${bindSqlList(scope.includedCustomerIds)})
         AS customerIds`;
     const query = sql<{orderCount: number; customerIds: string[]}>`${selectDueOrders(columns, scope)}`;
     return (await query.execute(this.executor)).rows[0];

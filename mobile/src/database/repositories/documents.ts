@@ -1,6 +1,6 @@
 import {DomainError, indexById, listRemainingLines, type DocumentState, type DocumentWithState} from '@trajin/domain';
 import {insertRows} from '../bulkInsert.ts';
-import {toSqlList, toThousandths} from '../sqlFragments.ts';
+import {bindSqlList, convertToThousandths} from '../sqlFragments.ts';
 import {Repository} from './repository.ts';
 
 export interface StoredDocument extends DocumentWithState {
@@ -16,10 +16,14 @@ export class DocumentRepository extends Repository {
       return [];
     }
     const documents = indexById(
-      await this.executor.selectFrom('documents').selectAll().where('id', 'in', toSqlList(documentIds)).execute(),
+      await this.executor.selectFrom('documents').selectAll().where('id', 'in', bindSqlList(documentIds)).execute(),
     );
     const states = indexById(
-      await this.executor.selectFrom('documentStates').selectAll().where('id', 'in', toSqlList(documentIds)).execute(),
+      await this.executor
+        .selectFrom('documentStates')
+        .selectAll()
+        .where('id', 'in', bindSqlList(documentIds))
+        .execute(),
     );
     return documentIds
       .filter(id => documents.has(id))
@@ -59,7 +63,11 @@ export class DocumentRepository extends Repository {
       .flatMap(({document, state}) =>
         listRemainingLines(document, state)
           .filter(line => line.productId !== null && line.tracksStock)
-          .map(line => ({documentId: document.id, productId: line.productId, qtyThousandths: toThousandths(line.qty)})),
+          .map(line => ({
+            documentId: document.id,
+            productId: line.productId,
+            qtyThousandths: convertToThousandths(line.qty),
+          })),
       );
     await insertRows(this.executor, 'reservations', reservations);
   }
@@ -69,13 +77,13 @@ export class DocumentRepository extends Repository {
     await this.executor
       .updateTable('documentStates')
       .set({serverState: null})
-      .where('id', 'in', toSqlList(documentIds))
+      .where('id', 'in', bindSqlList(documentIds))
       .execute();
   }
 
   async deleteReservations(orderIds: readonly string[]): Promise<void> {
     if (orderIds.length > 0) {
-      await this.executor.deleteFrom('reservations').where('documentId', 'in', toSqlList(orderIds)).execute();
+      await this.executor.deleteFrom('reservations').where('documentId', 'in', bindSqlList(orderIds)).execute();
     }
   }
 }

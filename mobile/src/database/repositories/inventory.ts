@@ -1,6 +1,6 @@
 import {getStockLevelId, type StockMove, type StockOperation} from '@trajin/domain';
 import {sql} from 'kysely';
-import {fromThousandths, toSqlList} from '../sqlFragments.ts';
+import {convertFromThousandths, bindSqlList} from '../sqlFragments.ts';
 import type {PageRequest} from '../tables.ts';
 import {Repository} from './repository.ts';
 
@@ -30,9 +30,9 @@ export class InventoryRepository extends Repository {
     const levels = await this.executor
       .selectFrom('currentStock')
       .select(['warehouseId', 'qtyThousandths'])
-      .where('id', 'in', toSqlList(levelIds))
+      .where('id', 'in', bindSqlList(levelIds))
       .execute();
-    return new Map(levels.map(level => [level.warehouseId, fromThousandths(level.qtyThousandths)]));
+    return new Map(levels.map(level => [level.warehouseId, convertFromThousandths(level.qtyThousandths)]));
   }
 
   /** Newest first. */
@@ -56,7 +56,7 @@ export class InventoryRepository extends Repository {
       ])
       .where(sql<boolean>`utcDate IN ${MOVE_DATES}`)
       .where('productId', '=', productId)
-      .where('stockMoves.warehouseId', 'in', toSqlList(warehouseIds))
+      .where('stockMoves.warehouseId', 'in', bindSqlList(warehouseIds))
       .orderBy('stockMoves.at', 'desc')
       .orderBy(sql`stockMoves.rowid`, 'desc')
       .offset(offset)
@@ -81,9 +81,12 @@ export class InventoryRepository extends Repository {
     const reservations = await this.executor
       .selectFrom('reservations')
       .select(({fn}) => ['productId', fn.sum<number>('qtyThousandths').as('qtyThousandths')])
-      .where('documentId', 'in', toSqlList(orderIds))
+      .where('documentId', 'in', bindSqlList(orderIds))
       .groupBy('productId')
       .execute();
-    return reservations.map(({productId, qtyThousandths}) => ({productId, qty: fromThousandths(qtyThousandths)}));
+    return reservations.map(({productId, qtyThousandths}) => ({
+      productId,
+      qty: convertFromThousandths(qtyThousandths),
+    }));
   }
 }

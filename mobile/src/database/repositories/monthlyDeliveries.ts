@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {fromCents, sumCents} from '../sqlFragments.ts';
+import {convertFromCents, sumCents} from '../sqlFragments.ts';
 import {Repository} from './repository.ts';
 
 /** The uninvoiced delivery notes of one monthly customer in one calendar month. */
@@ -36,7 +36,7 @@ export class MonthlyDeliveryRepository extends Repository {
     return groups.map(({joinedIds, openCents, ...group}) => ({
       ...group,
       deliveryNoteIds: joinedIds.split(','),
-      openTotal: fromCents(openCents),
+      openTotal: convertFromCents(openCents),
     }));
   }
 }

@@ -1,6 +1,6 @@
 import type {DateRange, Payment, PaymentMethod, SalesDocument} from '@trajin/domain';
 import {sql, type RawBuilder, type SelectQueryBuilder, type SqlBool} from 'kysely';
-import {fromCents, sumCents, toSqlList} from '../sqlFragments.ts';
+import {convertFromCents, sumCents, bindSqlList} from '../sqlFragments.ts';
 import type {PageRequest, Tables} from '../tables.ts';
 import {Repository} from './repository.ts';
 
@@ -25,7 +25,7 @@ function matchFilter({customerId, method, period, paymentIds}: PaymentFilter): R
     customerId && sql`customerId = ${customerId}`,
     method && sql`method = ${method}`,
     period && sql`date BETWEEN ${period.startDate} AND ${period.endDate}`,
-    paymentIds && sql`id IN ${toSqlList(paymentIds)}`,
+    paymentIds && sql`id IN ${bindSqlList(paymentIds)}`,
   ];
   return sql<SqlBool>`${sql.join(conditions.filter(Boolean), sql` AND `)}`;
 }
@@ -65,7 +65,7 @@ export class PaymentRepository extends Repository {
       .select(sumCents('amount').as('cents'))
       .where(matchFilter(filter))
       .executeTakeFirstOrThrow();
-    return fromCents(cents);
+    return convertFromCents(cents);
   }
 
   /** The payments with an allocation to `invoice`, oldest first. */

@@ -1,7 +1,7 @@
 import {getStockLevelId, type DocumentEffect, type Effects} from '@trajin/domain';
 import {sql} from 'kysely';
 import {insertRows} from '../bulkInsert.ts';
-import {toCents, toThousandths} from '../sqlFragments.ts';
+import {convertToCents, convertToThousandths} from '../sqlFragments.ts';
 import type {PendingEffect} from '../tables.ts';
 import {Repository} from './repository.ts';
 
@@ -15,13 +15,13 @@ export class PendingEffectRepository extends Repository {
         ...base,
         targetTable: 'stockLevels',
         targetId: getStockLevelId(move),
-        delta: toThousandths(move.qty),
+        delta: convertToThousandths(move.qty),
       })),
       ...creditEffects.map(({customerId, amount}): PendingEffect => ({
         ...base,
         targetTable: 'customerCredits',
         targetId: customerId,
-        delta: toCents(amount),
+        delta: convertToCents(amount),
       })),
       ...documentEffects.map((documentEffect): PendingEffect => ({
         ...base,

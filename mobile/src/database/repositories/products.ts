@@ -1,6 +1,6 @@
 import {getStockLevelId, type PriceListItem, type Product, type Versioned} from '@trajin/domain';
 import {sql, type RawBuilder} from 'kysely';
-import {matchSearchText, toSqlList} from '../sqlFragments.ts';
+import {matchSearchText, bindSqlList} from '../sqlFragments.ts';
 import type {PageRequest} from '../tables.ts';
 import {Repository} from './repository.ts';
 
@@ -47,7 +47,7 @@ export class ProductRepository extends Repository {
       .where('deleted', '=', false)
       .where(matchSearchText('products', searchText))
       .$if(family !== null, query => query.where('family', '=', family))
-      .$if(ids !== undefined, query => query.where('id', 'in', toSqlList(ids!)))
+      .$if(ids !== undefined, query => query.where('id', 'in', bindSqlList(ids!)))
       .$if(!includeInactive, query => query.where('active', '=', true))
       .$if(stockedOnly, query => query.where('tracksStock', '=', true))
       .$if(heldInWarehouseId !== null, query => query.where('id', 'in', selectHeldProductIds(heldInWarehouseId!)))
@@ -92,7 +92,7 @@ export class ProductRepository extends Repository {
       .innerJoin('priceLists', 'priceLists.id', 'priceListId')
       .selectAll('priceListItems')
       .where('priceListId', '=', priceListId)
-      .where('productId', 'in', toSqlList(productIds))
+      .where('productId', 'in', bindSqlList(productIds))
       .where('priceListItems.deleted', '=', false)
       .where('priceLists.deleted', '=', false)
       .execute();

@@ -1,6 +1,6 @@
 import type {Change, RecoveredTransaction, SyncItem} from '@trajin/domain';
 import {sql} from 'kysely';
-import {toSqlList} from '../sqlFragments.ts';
+import {bindSqlList} from '../sqlFragments.ts';
 import {Repository} from './repository.ts';
 
 /** A first pull sends these tables whole. */
@@ -70,7 +70,7 @@ export class RecoveryRepository extends Repository {
     const records = await this.executor
       .selectFrom('invoiceRecords')
       .selectAll()
-      .where('invoiceId', 'in', toSqlList(invoiceIds))
+      .where('invoiceId', 'in', bindSqlList(invoiceIds))
       .execute();
     const recordsByKey = new Map(records.map(record => [`${record.kind}/${record.invoiceId}`, record]));
     return [

@@ -1,6 +1,6 @@
 import {getStockLevelId, type DateRange, type ExpectedStock, type Settlement} from '@trajin/domain';
 import {sql, type SqlBool} from 'kysely';
-import {fromCents, fromThousandths, sumCents} from '../sqlFragments.ts';
+import {convertFromCents, convertFromThousandths, sumCents} from '../sqlFragments.ts';
 import type {PageRequest} from '../tables.ts';
 import {Repository} from './repository.ts';
 
@@ -39,7 +39,7 @@ export class SettlementRepository extends Repository {
     if (previousSettlement) {
       query = query.where('date', '>=', previousSettlement.date).where('confirmedAt', '>', previousSettlement.at);
     }
-    return fromCents((await query.executeTakeFirstOrThrow()).cents);
+    return convertFromCents((await query.executeTakeFirstOrThrow()).cents);
   }
 
   /** The products whose stock in the van is not zero, by name. */
@@ -54,6 +54,9 @@ export class SettlementRepository extends Repository {
       .where('tracksStock', '=', true)
       .orderBy('sortKey')
       .execute();
-    return levels.map(({qtyThousandths, ...product}) => ({...product, expectedQty: fromThousandths(qtyThousandths)}));
+    return levels.map(({qtyThousandths, ...product}) => ({
+      ...product,
+      expectedQty: convertFromThousandths(qtyThousandths),
+    }));
   }
 }

@@ -1,7 +1,7 @@
 import {getStockLevelId, type StockMove} from '@trajin/domain';
 import {sql} from 'kysely';
 import {insertRows} from '../bulkInsert.ts';
-import {fromThousandths, toSqlList} from '../sqlFragments.ts';
+import {convertFromThousandths, bindSqlList} from '../sqlFragments.ts';
 import {Repository} from './repository.ts';
 
 export class StockRepository extends Repository {
@@ -11,9 +11,9 @@ export class StockRepository extends Repository {
     const levels = await this.executor
       .selectFrom('currentStock')
       .select(['productId', 'qtyThousandths'])
-      .where('id', 'in', toSqlList(levelIds))
+      .where('id', 'in', bindSqlList(levelIds))
       .execute();
-    return new Map(levels.map(level => [level.productId, fromThousandths(level.qtyThousandths)]));
+    return new Map(levels.map(level => [level.productId, convertFromThousandths(level.qtyThousandths)]));
   }
 
   /** Returns what open orders still have to deliver, by product ID. A product without reservations has no entry. */
@@ -21,10 +21,12 @@ export class StockRepository extends Repository {
     const reservations = await this.executor
       .selectFrom('reservations')
       .select(({fn}) => ['productId', fn.sum<number>('qtyThousandths').as('qtyThousandths')])
-      .where('productId', 'in', toSqlList(productIds))
+      .where('productId', 'in', bindSqlList(productIds))
       .groupBy('productId')
       .execute();
-    return new Map(reservations.map(({productId, qtyThousandths}) => [productId, fromThousandths(qtyThousandths)]));
+    return new Map(
+      reservations.map(({productId, qtyThousandths}) => [productId, convertFromThousandths(qtyThousandths)]),
+    );
   }
 
   /** False while goods have only left the warehouse: none were received, loaded, counted or imported. */

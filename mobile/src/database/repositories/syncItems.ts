@@ -1,6 +1,6 @@
 import {LIMITS, MASTER_TABLES, type SyncItem} from '@trajin/domain';
 import {sql} from 'kysely';
-import {toSqlList} from '../sqlFragments.ts';
+import {bindSqlList} from '../sqlFragments.ts';
 import type {PageRequest, QueuedItem, SyncItemStatus} from '../tables.ts';
 import {Repository} from './repository.ts';
 
@@ -57,7 +57,7 @@ export class SyncItemRepository extends Repository {
     return this.executor
       .selectFrom('syncItems')
       .select(ITEM_COLUMNS)
-      .where('id', 'in', toSqlList(ids))
+      .where('id', 'in', bindSqlList(ids))
       .orderBy('position')
       .execute();
   }
@@ -109,7 +109,7 @@ export class SyncItemRepository extends Repository {
     const isByAuthor = userId ? sql`userId = ${userId}` : sql`true`;
     const {rows} = await sql<{rowId: string}>`
       SELECT edit.value ->> '$.row.id' AS rowId FROM syncItems, json_each(payload, '$.edits') AS edit
-      WHERE status = 'pending' AND entity IN ${toSqlList(MASTER_TABLES)} AND ${isByAuthor}`.execute(this.executor);
+      WHERE status = 'pending' AND entity IN ${bindSqlList(MASTER_TABLES)} AND ${isByAuthor}`.execute(this.executor);
     return new Set(rows.map(row => row.rowId));
   }
 
@@ -126,7 +126,7 @@ export class SyncItemRepository extends Repository {
       DELETE FROM syncItems AS failed
       WHERE status = 'failed' AND json_array_length(payload, '$.edits') = 1 AND EXISTS (
         SELECT 1 FROM syncItems AS sent
-        WHERE sent.id IN ${toSqlList(sentItemIds)} AND sent.position > failed.position
+        WHERE sent.id IN ${bindSqlList(sentItemIds)} AND sent.position > failed.position
           AND sent.recordId = failed.payload ->> '$.edits[0].row.id'
       )`.execute(this.executor);
   }

@@ -9,7 +9,7 @@ import {
 } from '@trajin/domain';
 import {sql} from 'kysely';
 import {insertRowSet, type UpdatedColumns} from '../bulkInsert.ts';
-import {toSqlList} from '../sqlFragments.ts';
+import {bindSqlList} from '../sqlFragments.ts';
 import {Repository} from './repository.ts';
 
 const UPDATED_COLUMNS: Record<string, UpdatedColumns> = {
@@ -26,7 +26,7 @@ export class SyncedRowRepository extends Repository {
     if (ids.length === 0) {
       return [];
     }
-    const query = sql<Versioned<SyncedRows[Table]>>`SELECT * FROM ${sql.table(table)} WHERE id IN ${toSqlList(ids)}`;
+    const query = sql<Versioned<SyncedRows[Table]>>`SELECT * FROM ${sql.table(table)} WHERE id IN ${bindSqlList(ids)}`;
     return (await query.execute(this.executor)).rows;
   }
 
@@ -51,7 +51,7 @@ export class SyncedRowRepository extends Repository {
     if (ids.length === 0) {
       return new Set();
     }
-    const {rows} = await sql<{id: string}>`SELECT id FROM ${sql.table(table)} WHERE id IN ${toSqlList(ids)}`.execute(
+    const {rows} = await sql<{id: string}>`SELECT id FROM ${sql.table(table)} WHERE id IN ${bindSqlList(ids)}`.execute(
       this.executor,
     );
     return new Set(rows.map(row => row.id));
@@ -85,7 +85,7 @@ export class SyncedRowRepository extends Repository {
   }
 
   async markDeleted(table: SyncedTable, ids: readonly string[]): Promise<void> {
-    await sql`UPDATE ${sql.table(table)} SET deleted = 1 WHERE id IN ${toSqlList(ids)}`.execute(this.executor);
+    await sql`UPDATE ${sql.table(table)} SET deleted = 1 WHERE id IN ${bindSqlList(ids)}`.execute(this.executor);
   }
 
   /** Removes what only an admin may see. A settlement that the server does not hold yet (version 0) stays. */

@@ -99,22 +99,22 @@ describe('failed items', () => {
 
 describe('conflicts', () => {
   async function createConflict() {
-    const {device: winner, addDevice, store} = await createFakeCompany();
-    const customer = await addCustomer(winner);
-    await winner.syncNow();
-    const loser = await addDevice();
-    await saveRow(winner, 'customers', {...customer, name: 'Bar Primero'});
-    await saveRow(loser, 'customers', {...customer, name: 'Bar Segundo'});
-    await winner.syncNow();
-    await loser.syncNow();
-    const [item] = await listQueue(loser);
-    return {loser, customer, item, store};
+    const {device: firstDevice, addDevice, store} = await createFakeCompany();
+    const customer = await addCustomer(firstDevice);
+    await firstDevice.syncNow();
+    const secondDevice = await addDevice();
+    await saveRow(firstDevice, 'customers', {...customer, name: 'Bar Primero'});
+    await saveRow(secondDevice, 'customers', {...customer, name: 'Bar Segundo'});
+    await firstDevice.syncNow();
+    await secondDevice.syncNow();
+    const [item] = await listQueue(secondDevice);
+    return {secondDevice, customer, item, store};
   }
 
   test("replaces the edit that lost with the server's row", async () => {
-    const {loser, customer} = await createConflict();
+    const {secondDevice, customer} = await createConflict();
 
-    expect((await loser.repositories.rows.getById('customers', customer.id)).name).toBe('Bar Primero');
+    expect((await secondDevice.repositories.rows.getById('customers', customer.id)).name).toBe('Bar Primero');
   });
 
   test('keeps the edit that lost for the Sync screen', async () => {
@@ -124,28 +124,28 @@ describe('conflicts', () => {
   });
 
   test('applies the edit again on request', async () => {
-    const {loser, customer, item, store} = await createConflict();
+    const {secondDevice, customer, item, store} = await createConflict();
 
-    await reapplyConflict(loser.context, item.id);
-    await loser.syncNow();
+    await reapplyConflict(secondDevice.context, item.id);
+    await secondDevice.syncNow();
 
     expect(store.findRow('customers', customer.id).name).toBe('Bar Segundo');
   });
 
   test('queues the edit once if it is applied twice', async () => {
-    const {loser, item} = await createConflict();
+    const {secondDevice, item} = await createConflict();
 
-    await Promise.all([reapplyConflict(loser.context, item.id), reapplyConflict(loser.context, item.id)]);
+    await Promise.all([reapplyConflict(secondDevice.context, item.id), reapplyConflict(secondDevice.context, item.id)]);
 
-    expect(await loser.repositories.syncItems.getCounts()).toMatchObject({pendingCount: 1});
+    expect(await secondDevice.repositories.syncItems.getCounts()).toMatchObject({pendingCount: 1});
   });
 
   test('forgets a dismissed conflict', async () => {
-    const {loser, item} = await createConflict();
+    const {secondDevice, item} = await createConflict();
 
-    await dismissConflict(loser.context, item.id);
+    await dismissConflict(secondDevice.context, item.id);
 
-    expect(loser.syncStatus.conflictCount).toBe(0);
+    expect(secondDevice.syncStatus.conflictCount).toBe(0);
   });
 });
 

@@ -15,7 +15,7 @@ export function retryItem(context: ServiceContext, itemId: string): Promise<void
 /** Saves the edit that lost a conflict as a new edit of the server's row. */
 export function reapplyConflict(context: ServiceContext, itemId: string): Promise<void> {
   return runWrite(context, async write => {
-    const change = await takeConflict(write.repositories, itemId);
+    const change = await dequeueConflict(write.repositories, itemId);
     if (change) {
       const rows = change.payload.edits.map(edit => edit.row);
       await saveMasterRows<MasterTable>(write, change.entity, rows);
@@ -26,12 +26,12 @@ export function reapplyConflict(context: ServiceContext, itemId: string): Promis
 /** Accepts the server's row and discards the conflicting edit. */
 export function dismissConflict(context: ServiceContext, itemId: string): Promise<void> {
   return runWrite(context, async ({repositories}) => {
-    await takeConflict(repositories, itemId);
+    await dequeueConflict(repositories, itemId);
   });
 }
 
 /** Returns null if the conflict is already resolved, as it is for the second tap of a double tap. */
-async function takeConflict({syncItems}: Repositories, itemId: string): Promise<MasterChange | null> {
+async function dequeueConflict({syncItems}: Repositories, itemId: string): Promise<MasterChange | null> {
   const item = await syncItems.findItem(itemId);
   const change = item?.status === 'conflict' && parseChange(item);
   if (!change || !isMasterChange(change)) {

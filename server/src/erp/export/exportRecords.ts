@@ -42,7 +42,7 @@ async function exportRecord(run: RunScope, {entity, recordId, retryAt}: ErpExpor
     });
   }
   const getRetryTime = (): Date => addSeconds(clock.getCurrentTime(), LOST_RESPONSE_DELAY_SECONDS);
-  // Stored first, so that the delay also holds if this process dies during the request.
+  // Stored first, so that the delay also applies if this process crashes during the request.
   await database.erpExports.update({retryAt: getRetryTime()}, {where});
   const failure = await sendRecord().then(
     () => null,

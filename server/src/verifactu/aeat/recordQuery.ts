@@ -39,17 +39,17 @@ export async function queryStoredRecords(
   certificate: ClientCertificate,
   query: RecordQuery,
 ): Promise<AeatStoredRecord[]> {
-  const heldRecords: AeatStoredRecord[] = [];
+  const aeatRecords: AeatStoredRecord[] = [];
   let pageKey: XmlContent | undefined;
   do {
     const xml = await client.postEnvelope(buildQueryRequest(query, pageKey), certificate);
     const page = parseEnvelope(responseSchema, xml).RespuestaConsultaFactuSistemaFacturacion;
     for (const {DatosRegistroFacturacion: data} of page.RegistroRespuestaConsultaFactuSistemaFacturacion) {
-      heldRecords.push({recordId: data.RefExterna, hash: data.Huella});
+      aeatRecords.push({recordId: data.RefExterna, hash: data.Huella});
     }
     pageKey = page.IndicadorPaginacion === 'S' ? page.ClavePaginacion : undefined;
   } while (pageKey);
-  return heldRecords;
+  return aeatRecords;
 }
 
 function buildQueryRequest({issuer, issueDate, period}: RecordQuery, pageKey: XmlContent | undefined): string {

@@ -23,7 +23,7 @@ export function getStoredOutcome({record, line: {outcome, duplicate}}: EntryWith
 }
 
 /**
- * Returns those of `duplicates` that AEAT already held, as after a lost response or a restore from backup. In the
+ * Returns those of `duplicates` that AEAT already stored, as after a lost response or a restore from backup. In the
  * others, a different invoice has taken the number. AEAT's error does not tell them apart, so this queries its records.
  */
 export async function selectOwnDuplicates(
@@ -47,22 +47,22 @@ async function selectByQuery(
   {companyId, certificate}: Sender,
   duplicates: EntryWithResponse[],
 ): Promise<EntryWithResponse[]> {
-  const heldRecords: AeatStoredRecord[] = [];
+  const aeatRecords: AeatStoredRecord[] = [];
   const entriesByQuery = Map.groupBy(duplicates, entry => `${getPeriod(entry)}/${entry.record.issueDate}`);
   for (const [entry] of entriesByQuery.values()) {
     const query = {issuer: entry.invoice.issuer, issueDate: entry.record.issueDate, period: getPeriod(entry)};
-    heldRecords.push(...(await queryStoredRecords(aeat.client, certificate, query)));
+    aeatRecords.push(...(await queryStoredRecords(aeat.client, certificate, query)));
   }
 
   // AEAT returns the latest record of an invoice, which can be a correction of the one that was sent again.
-  const heldKeys = new Set(heldRecords.map(held => held.recordId ?? held.hash));
+  const aeatKeys = new Set(aeatRecords.map(({recordId, hash}) => recordId ?? hash));
   const invoiceRecords = await findRows({database, companyId}, 'invoiceRecords', {
     invoiceId: duplicates.map(({record}) => record.invoiceId),
   });
-  const heldInvoiceIds = new Set(
-    invoiceRecords.filter(({id, hash}) => heldKeys.has(id) || heldKeys.has(hash)).map(record => record.invoiceId),
+  const registeredInvoiceIds = new Set(
+    invoiceRecords.filter(({id, hash}) => aeatKeys.has(id) || aeatKeys.has(hash)).map(record => record.invoiceId),
   );
-  return duplicates.filter(({record}) => heldInvoiceIds.has(record.invoiceId));
+  return duplicates.filter(({record}) => registeredInvoiceIds.has(record.invoiceId));
 }
 
 function getPeriod({record, invoice}: PendingEntry): string {
