@@ -12,6 +12,8 @@ const MAX_STEP_MS = 2 * 60_000;
 const START_TIME = '2027-12-31T21:00:00Z';
 const RESEND_ROUND_COUNT = 3;
 const MAX_SUBMISSION_COUNT = 20;
+/** An export whose response was lost is not repeated sooner. */
+const ERP_RETRY_DELAY_MS = 5 * 60_000;
 
 export interface RunResult {
   seed: number;
@@ -75,6 +77,7 @@ async function drainAeatQueue({server, companyId}: Simulation): Promise<void> {
 
 /** A clock that was set back can queue a payment before its invoice. The payment is then pushed in the next run. */
 async function drainErpQueue({server, companyId, erp}: Simulation): Promise<void> {
+  server.clock.advanceTime(ERP_RETRY_DELAY_MS);
   let hasExported = erp !== null;
   while (hasExported) {
     hasExported = (await runErpSync(server.context, companyId))!.exportedCount > 0;
