@@ -77,6 +77,7 @@ export const payments = {
   },
   ledger: {
     title: 'Statement',
+    select: 'Choose an invoice or a payment to see it here',
     balance: 'Balance',
     balanceOn: 'Balance on {{date, date}}',
     openingBalance: 'Previous balance',

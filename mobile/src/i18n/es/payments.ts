@@ -78,6 +78,7 @@ export const payments = {
   },
   ledger: {
     title: 'Extracto',
+    select: 'Elige una factura o un cobro para verlo aquí',
     balance: 'Saldo',
     balanceOn: 'Saldo a {{date, date}}',
     openingBalance: 'Saldo anterior',

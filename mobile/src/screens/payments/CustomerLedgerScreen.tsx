@@ -4,21 +4,25 @@ import {useTranslation} from 'react-i18next';
 import {CustomerPicker} from '../../components/catalog/index.ts';
 import {
   ContextRow,
+  EmptyState,
   ListRow,
   PagedList,
   PeriodRow,
   QueryState,
   Screen,
   SummaryStrip,
+  TwoPane,
+  useLayout,
   type StatusBadgeProps,
 } from '../../components/index.ts';
 import {useWorkspace} from '../../hooks/core/index.ts';
 import {useLedger} from '../../hooks/payments/useLedger.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 import type {ScreenProps} from '../../navigation/types.ts';
-import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
 import type {Statement, StatementEntry} from '../../services/statements/getStatement.ts';
+import {DocumentView} from '../documents/DocumentView.tsx';
 import {usePrintActions} from '../printing/usePrintActions.ts';
+import {PaymentPane} from './PaymentPane.tsx';
 
 const EARLIEST_DATE = '1900-01-01';
 
@@ -28,13 +32,26 @@ export function CustomerLedgerScreen({route, navigation}: ScreenProps<'CustomerL
   const {print, share, isPrinting, isSharing} = usePrintActions();
   const [chosenPeriod, setChosenPeriod] = useState<DateRange | null>(null);
   const [isPickingCustomer, setIsPickingCustomer] = useState(false);
+  const [selectedEntry, setSelectedEntry] = useState<StatementEntry | null>(null);
+  const {isTwoPane} = useLayout();
   const {customerId} = route.params;
   const period = chosenPeriod ?? {startDate: EARLIEST_DATE, endDate: today};
   const target = {kind: 'statement', id: customerId, period} as const;
 
   function showCustomer(customer: Customer): void {
     setIsPickingCustomer(false);
+    setSelectedEntry(null);
     navigation.setParams({customerId: customer.id});
+  }
+
+  function openEntry(entry: StatementEntry): void {
+    if (isTwoPane) {
+      setSelectedEntry(entry);
+    } else if (entry.kind === 'payment') {
+      navigation.navigate('PaymentDetail', {paymentId: entry.id});
+    } else {
+      navigation.navigate('DocumentDetail', {documentId: entry.id});
+    }
   }
 
   return (
@@ -49,27 +66,55 @@ export function CustomerLedgerScreen({route, navigation}: ScreenProps<'CustomerL
           onPress: () => share(target),
         },
       ]}>
-      <QueryState query={useLedger(customerId, period)}>
-        {ledger => (
-          <>
-            <ContextRow
-              icon="account-outline"
-              label={t('fields.customer')}
-              value={ledger.customerName}
-              onPress={() => setIsPickingCustomer(true)}
-            />
-            <PeriodRow value={chosenPeriod} onChange={setChosenPeriod} onClear={() => setChosenPeriod(null)} />
-            <LedgerList statement={ledger} />
-          </>
-        )}
-      </QueryState>
+      <TwoPane
+        left={
+          <QueryState query={useLedger(customerId, period)}>
+            {ledger => (
+              <>
+                <ContextRow
+                  icon="account-outline"
+                  label={t('fields.customer')}
+                  value={ledger.customerName}
+                  onPress={() => setIsPickingCustomer(true)}
+                />
+                <PeriodRow value={chosenPeriod} onChange={setChosenPeriod} onClear={() => setChosenPeriod(null)} />
+                <LedgerList
+                  statement={ledger}
+                  selectedId={isTwoPane ? selectedEntry?.id : undefined}
+                  onOpen={openEntry}
+                />
+              </>
+            )}
+          </QueryState>
+        }
+        right={<EntryPane key={selectedEntry?.id} entry={selectedEntry} />}
+      />
       {isPickingCustomer && <CustomerPicker onSelect={showCustomer} onDismiss={() => setIsPickingCustomer(false)} />}
     </Screen>
   );
 }
 
+function EntryPane({entry}: {entry: StatementEntry | null}): ReactNode {
+  const {t} = useTranslation('payments');
+  if (entry === null) {
+    return <EmptyState icon="book-open-outline" title={t('ledger.select')} />;
+  }
+  return entry.kind === 'payment' ? (
+    <PaymentPane paymentId={entry.id} />
+  ) : (
+    <DocumentView documentId={entry.id} isWide={false} />
+  );
+}
+
+interface LedgerListProps {
+  statement: Statement;
+  selectedId?: string;
+  onOpen(entry: StatementEntry): void;
+}
+
 /** Newest first, so the opening balance is the last row. */
-function LedgerList({statement: {period, entries, openingBalance, closingBalance}}: {statement: Statement}): ReactNode {
+function LedgerList({statement, selectedId, onOpen}: LedgerListProps): ReactNode {
+  const {period, entries, openingBalance, closingBalance} = statement;
   const {t} = useTranslation('payments');
   const {formatAmount} = useFormat();
   const {today} = useWorkspace();
@@ -85,7 +130,9 @@ function LedgerList({statement: {period, entries, openingBalance, closingBalance
       <PagedList
         query={{rows: [...entries].reverse()}}
         getKey={entry => entry.id}
-        renderRow={entry => <LedgerRow entry={entry} />}
+        renderRow={entry => (
+          <LedgerRow entry={entry} isSelected={entry.id === selectedId} onPress={() => onOpen(entry)} />
+        )}
         empty={{icon: 'book-open-outline', title: t('ledger.empty'), message: t('ledger.emptyHint')}}
         footer={isZero(openingBalance) ? undefined : openingRow}
       />
@@ -97,12 +144,19 @@ function LedgerList({statement: {period, entries, openingBalance, closingBalance
   );
 }
 
-function LedgerRow({entry}: {entry: StatementEntry}): ReactNode {
+interface LedgerRowProps {
+  entry: StatementEntry;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function LedgerRow({entry, isSelected, onPress}: LedgerRowProps): ReactNode {
   const {t} = useTranslation(['payments', 'common']);
   const {formatAmount, formatDate} = useFormat();
-  const navigation = useAppNavigation();
   const {today} = useWorkspace();
-  const amountProps = {
+  const rowProps = {
+    isSelected,
+    onPress,
     amount: formatAmount(entry.amount),
     amountColor: isNegative(entry.amount) ? 'success' : 'text',
   } as const;
@@ -110,10 +164,9 @@ function LedgerRow({entry}: {entry: StatementEntry}): ReactNode {
   if (entry.kind === 'payment') {
     return (
       <ListRow
-        {...amountProps}
+        {...rowProps}
         title={t(`common:paymentKinds.${entry.paymentKind}`)}
         details={[formatDate(entry.date), entry.method && t(`common:paymentMethods.${entry.method}`), balanceText]}
-        onPress={() => navigation.navigate('PaymentDetail', {paymentId: entry.id})}
       />
     );
   }
@@ -122,11 +175,10 @@ function LedgerRow({entry}: {entry: StatementEntry}): ReactNode {
     : {label: t('ledger.open'), tone: 'warning'};
   return (
     <ListRow
-      {...amountProps}
+      {...rowProps}
       title={`${t(`common:invoiceTypes.${entry.invoiceType}`)} ${entry.number}`}
       details={[formatDate(entry.date), balanceText]}
       badge={isPositive(entry.openTotal) ? openBadge : undefined}
-      onPress={() => navigation.navigate('DocumentDetail', {documentId: entry.id})}
     />
   );
 }

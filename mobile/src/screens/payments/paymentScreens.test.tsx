@@ -88,6 +88,15 @@ describe('CustomerLedger', () => {
     ]);
   });
 
+  test('a tablet shows the pressed payment beside the list', async () => {
+    await renderApp(company.device, {screen: 'CustomerLedger', params: {customerId: customer.id}, viewport: 'tablet'});
+
+    await userEvent.press(await screen.findByText('Balance €17.67'));
+
+    expect(await screen.findByRole('button', {name: 'Reverse'})).toBeVisible();
+    expect(screen.getByText('Balance €32.67')).toBeVisible();
+  });
+
   test('an earlier period shows the balance at its end', async () => {
     await renderApp(company.device, {screen: 'CustomerLedger', params: {customerId: customer.id}});
 
