@@ -9,7 +9,7 @@ async function getMaxScale(text, viewport) {
 }
 
 test('on a phone, text stops growing before its longest word breaks', async () => {
-  expect(await getMaxScale('Tarifa de restaurantes', 'phone')).toBeCloseTo(2.63);
+  expect(await getMaxScale('Tarifa de restaurantes', 'phone')).toBeCloseTo(2.34);
 });
 
 test('on a tablet, the same text reaches the largest system size', async () => {

@@ -8,7 +8,7 @@ import {getFittingScale} from './fittingScale.ts';
 /** WCAG requires this scale, so up to it a long word may break. */
 const GUARANTEED_SCALE = 2;
 /** What the padding and icons of a row take from the window's width. */
-const ROW_INSET = 90;
+const ROW_INSET = 120;
 
 /** The largest text scale inside an area that does not scroll. */
 export const MaxTextScaleContext = createContext<number | undefined>(undefined);

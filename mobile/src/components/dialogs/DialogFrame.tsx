@@ -43,5 +43,5 @@ export function DialogFrame({title, onDismiss, isTall, children}: DialogFramePro
 const styles = StyleSheet.create({
   area: {flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.md, pointerEvents: 'box-none'},
   dialog: {width: '100%', flexShrink: 1, borderRadius: RADIUS.card, overflow: 'hidden'},
-  tall: {flex: 1, maxHeight: 720},
+  tall: {flex: 1, maxHeight: 1000},
 });

@@ -13,6 +13,8 @@ import {DetailList, type DetailListProps} from './DetailList.tsx';
 import {SplitLine} from './SplitLine.tsx';
 
 const MIN_CONTENT_WIDTH = 150;
+/** Larger text needs the chevron's width. */
+const MAX_CHEVRON_TEXT_SCALE = 2;
 
 export interface ListRowProps extends PropsWithChildren, Partial<DetailListProps> {
   title: string;
@@ -69,7 +71,7 @@ export function ListRow({
         )}
         {children}
       </View>
-      {hasChevron && <Icon name="chevron-right" />}
+      {hasChevron && fontScale <= MAX_CHEVRON_TEXT_SCALE && <Icon name="chevron-right" />}
     </>
   );
   return (

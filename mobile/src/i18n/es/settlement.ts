@@ -15,7 +15,7 @@ export const settlement = {
   closing: {
     title: 'Cierre del día',
     submit: 'Cerrar el día',
-    since: 'Desde el último cierre, {{time}}',
+    since: 'Desde el cierre del {{time}}',
     firstClosing: 'Todo hasta ahora',
     incompleteHistory:
       'Este dispositivo aún está descargando el historial. Los cobros que falten por llegar irán a tu próxima liquidación.',

@@ -2,9 +2,20 @@ import {getDisplayName} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, ButtonRow, Card, IconButton, Notice, Section, Text} from '../../components/index.ts';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  IconButton,
+  MaxTextScaleContext,
+  Notice,
+  Section,
+  Text,
+  useLayout,
+} from '../../components/index.ts';
 import {getVisitAddress} from '../../components/map/customerLocation.ts';
 import {useDirectionsAction} from '../../components/map/useDirectionsAction.ts';
+import {MAX_TEXT_SCALE} from '../../constants/fonts.ts';
 import {SPACING} from '../../constants/spacing.ts';
 import {useSession} from '../../hooks/core/index.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
@@ -29,6 +40,7 @@ export function NextStopCard({stop}: {stop: TodayStop | null}): ReactNode {
 function StopCard({stop}: {stop: TodayStop}): ReactNode {
   const {t} = useTranslation('today');
   const navigation = useAppNavigation();
+  const {fontScale} = useLayout();
   const {isReadOnly} = useSession();
   const {customer, position} = stop;
   const customerId = customer.id;
@@ -40,10 +52,12 @@ function StopCard({stop}: {stop: TodayStop}): ReactNode {
       <View style={styles.header}>
         <StopNumber position={position} variant="next" />
         <View accessible aria-label={`${t('nextStop.title')}: ${name}`} style={styles.name}>
-          <Text variant="label" color="secondaryText">
-            {t('nextStop.title')}
-          </Text>
-          <Text variant="heading">{name}</Text>
+          <MaxTextScaleContext value={MAX_TEXT_SCALE.pinned}>
+            <Text variant="label" color="secondaryText">
+              {t('nextStop.title')}
+            </Text>
+            <Text variant="heading">{name}</Text>
+          </MaxTextScaleContext>
         </View>
         <IconButton
           icon="map-marker-check-outline"
@@ -54,7 +68,7 @@ function StopCard({stop}: {stop: TodayStop}): ReactNode {
       </View>
       {address !== null && <Text>{address}</Text>}
       {customer.notes !== null && (
-        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+        <Text variant="caption" color="secondaryText" numberOfLines={Math.ceil(2 * fontScale)}>
           {customer.notes}
         </Text>
       )}
