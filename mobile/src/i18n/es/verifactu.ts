@@ -69,7 +69,7 @@ export const verifactu = {
     },
     other: {
       title: 'La AEAT ha encontrado un error en el registro',
-      message: 'Su respuesta está en la lista de abajo. Si no sabes qué opción corresponde, consulta a tu asesoría.',
+      message: 'Su respuesta está en la lista de abajo. Si no sabes qué opción corresponde, consulta a tu gestoría.',
     },
   },
   remedies: {
@@ -176,7 +176,7 @@ export const verifactu = {
     title: 'Contabilidad',
     bookTitle: 'Libro de facturas expedidas',
     bookMessage:
-      'Un Excel para tu asesoría, con las facturas del periodo y sus totales por tipo impositivo. Incluye lo que han sincronizado todos los dispositivos.',
+      'Un Excel para tu gestoría, con las facturas del periodo y sus totales por tipo impositivo. Incluye lo que han sincronizado todos los dispositivos.',
     bookAction: 'Exportar libro',
     bookSaved: 'Guardado como {{fileName}}.',
     bookFileName: 'facturas-expedidas',
@@ -191,7 +191,7 @@ export const verifactu = {
     breaksFound_one: '{{count, quantity}} incidencia encontrada',
     breaksFound_other: '{{count, quantity}} incidencias encontradas',
     breaksAdvice:
-      'Sincroniza todos los dispositivos, reintenta sus cambios fallidos y verifica de nuevo. Si queda alguna, avisa a tu asesoría.',
+      'Sincroniza todos los dispositivos, reintenta sus cambios fallidos y verifica de nuevo. Si queda alguna, avisa a tu gestoría.',
     chains: 'Cadenas de registros',
     series: 'Series de numeración',
     intact: 'Íntegra',

@@ -43,7 +43,7 @@ function CorrectionContent({invoice: {document: invoice, history, problem}}: {in
         label={t('correction.customer')}
         value={invoice.recipient?.name ?? t('common:walkInCustomer')}
       />
-      <ScrollBody>
+      <ScrollBody isNarrow>
         <ListRow
           title={invoice.number}
           amount={formatAmount(invoice.grossTotal)}
