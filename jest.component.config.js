@@ -26,4 +26,6 @@ export default {
   setupFiles: ['@shopify/flash-list/jestSetup.js'],
   setupFilesAfterEnv: ['./dev/testing/renderSetup.ts'],
   testTimeout: 60_000,
+  // Jest keeps the modules of every test file in memory, so a worker is replaced once it is this large.
+  workerIdleMemoryLimit: '800MB',
 };

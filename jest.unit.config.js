@@ -6,4 +6,6 @@ export default {
   extensionsToTreatAsEsm: ['.ts'],
   transform: {'\\.ts$': ['babel-jest', {configFile: false, presets: ['@babel/preset-typescript']}]},
   testTimeout: 60_000,
+  // Jest keeps the modules of every test file in memory, so a worker is replaced once it is this large.
+  workerIdleMemoryLimit: '800MB',
 };
