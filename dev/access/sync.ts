@@ -1,4 +1,5 @@
-import {buildInvoice, buildInvoiceRecord} from '../testing/builders.ts';
+import {createId} from '@trajin/domain';
+import {buildCustomer, buildInvoice, buildInvoiceRecord} from '../testing/builders.ts';
 import {buildInvalidTransactionItem} from '../testing/pushInvalidTransaction.ts';
 import type {AccessCase} from './accessCase.ts';
 
@@ -9,6 +10,17 @@ export const SYNC_ACCESS_CASES: AccessCase[] = [
     access: 'member',
     prepareRequest: admin => ({body: {epoch: admin.epoch, items: [buildInvalidTransactionItem(admin)]}}),
     otherCompanyStatus: 409,
+  },
+  {
+    route: 'POST /sync/results',
+    access: 'member',
+    async prepareRequest(admin) {
+      const edits = [{baseVersion: 0, row: buildCustomer({id: createId()})}];
+      const item = {...buildInvalidTransactionItem(admin), entity: 'customers', payload: {edits}};
+      await admin.sendRequest('POST', '/sync/push', {epoch: admin.epoch, items: [item]});
+      return {body: {itemIds: [item.id]}, privateText: item.id};
+    },
+    otherCompanyStatus: 200,
   },
   {
     route: 'POST /sync/recovery',

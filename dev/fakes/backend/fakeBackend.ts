@@ -6,6 +6,7 @@ import {
   OAUTH_PATHS,
   parseInput,
   pushRequestSchema,
+  resultsRequestSchema,
   submitRequestSchema,
   type SubmissionState,
 } from '@trajin/domain';
@@ -110,6 +111,8 @@ export class FakeBackend {
         return this.accounts.registerInstallation(store, parseInput(installationRequestSchema, body).id);
       case 'POST /sync/push':
         return store.pushItems(actor, parseInput(pushRequestSchema, body));
+      case 'POST /sync/results':
+        return store.findSentResults(parseInput(resultsRequestSchema, body).itemIds);
       case 'GET /sync/pull':
         return store.pullChanges(actor, query.since ?? undefined);
       case 'POST /verifactu/submit':

@@ -8,6 +8,7 @@ import {
   type PullResponse,
   type PushRequest,
   type PushResponse,
+  type ResultsResponse,
   type SubmissionState,
   type SubmitResponse,
   type SyncedRows,
@@ -71,6 +72,11 @@ export class FakeCompanyStore {
       rows.forEach(row => this.entriesByKey.set(`${table}/${row.id}`, {table: table as SyncedTable, row}));
     }
     return {results, isCloned: false};
+  }
+
+  findSentResults(itemIds: string[]): ResultsResponse {
+    const receipts = itemIds.flatMap(id => this.receipts.get(id) ?? []).filter(({status}) => status === 'sent');
+    return {results: receipts.map(({id, commitVersion}) => ({id, status: 'sent', commitVersion}))};
   }
 
   /** Answers with a single page. The cursor is the version. */

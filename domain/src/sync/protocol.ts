@@ -17,8 +17,10 @@ export type PushRequest = v.InferOutput<typeof pushRequestSchema>;
 
 const itemErrorEntries = {id: idSchema, errorCode: v.string(), error: v.string()};
 
+const sentResultSchema = v.object({id: idSchema, status: v.literal('sent'), commitVersion: counterSchema});
+
 const itemResultSchema = v.variant('status', [
-  v.object({id: idSchema, status: v.literal('sent'), commitVersion: counterSchema}),
+  sentResultSchema,
   v.object({
     ...itemErrorEntries,
     status: v.literal('conflict'),
@@ -35,6 +37,15 @@ export const pushResponseSchema = v.object({
   isCloned: v.boolean(),
 });
 export type PushResponse = v.InferOutput<typeof pushResponseSchema>;
+
+export const resultsRequestSchema = v.object({
+  itemIds: v.pipe(v.array(idSchema), v.maxLength(LIMITS.itemsPerBatch, 'tooManyItems')),
+});
+export type ResultsRequest = v.InferOutput<typeof resultsRequestSchema>;
+
+/** An item that the server has not stored has no result. */
+export const resultsResponseSchema = v.object({results: v.array(sentResultSchema)});
+export type ResultsResponse = v.InferOutput<typeof resultsResponseSchema>;
 
 export const pullQuerySchema = v.object({since: v.optional(v.pipe(v.string(), v.maxLength(1000, 'tooLong')))});
 

@@ -2,12 +2,15 @@ import {
   pullResponseSchema,
   pushResponseSchema,
   recoveryResponseSchema,
+  resultsResponseSchema,
   submitResponseSchema,
   type PullResponse,
   type PushRequest,
   type PushResponse,
   type RecoveryRequest,
   type RecoveryResponse,
+  type ResultsRequest,
+  type ResultsResponse,
   type SubmitRequest,
   type SubmitResponse,
 } from '@trajin/domain';
@@ -15,6 +18,10 @@ import type {ApiClient} from './client.ts';
 
 export function postSyncItems(api: ApiClient, request: PushRequest): Promise<PushResponse> {
   return api.request(pushResponseSchema, {method: 'POST', url: '/sync/push', data: request});
+}
+
+export function fetchSentResults(api: ApiClient, request: ResultsRequest): Promise<ResultsResponse> {
+  return api.request(resultsResponseSchema, {method: 'POST', url: '/sync/results', data: request});
 }
 
 export function fetchChanges(api: ApiClient, since: string | null): Promise<PullResponse> {

@@ -6,11 +6,14 @@ import {
   pushResponseSchema,
   recoveryRequestSchema,
   recoveryResponseSchema,
+  resultsRequestSchema,
+  resultsResponseSchema,
   submitRequestSchema,
   submitResponseSchema,
 } from '@trajin/domain';
 import {defineRoute, SerializedJson} from '../http/route.ts';
 import {pullChanges} from './pull/pullChanges.ts';
+import {findSentResults} from './push/findSentResults.ts';
 import {pushItems, type SyncContext} from './push/pushItems.ts';
 import {receiveCopies} from './push/receiveCopies.ts';
 import {submitRecords} from './push/submitRecords.ts';
@@ -25,6 +28,16 @@ export const SYNC_ROUTES = [
     bodyLimitBytes: LIMITS.requestBodyBytes,
     response: pushResponseSchema,
     handle: (context: SyncContext, {actor, body}) => pushItems(context, actor, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/sync/results',
+    access: 'member',
+    summary: 'Tell which of the given sync items are stored',
+    body: resultsRequestSchema,
+    response: resultsResponseSchema,
+    handle: ({database}: SyncContext, {actor, body}) =>
+      findSentResults({database, companyId: actor.companyId}, body.itemIds),
   }),
   defineRoute({
     method: 'get',

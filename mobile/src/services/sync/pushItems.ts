@@ -1,6 +1,6 @@
 import {encodeRowSet, type ItemResult, type MasterChange, type PushResponse, type SyncItem} from '@trajin/domain';
 import {RequestRefusedError} from '../../api/apiError.ts';
-import {postSyncItems} from '../../api/syncApi.ts';
+import {fetchSentResults, postSyncItems} from '../../api/syncApi.ts';
 import type {Repositories} from '../../database/repositories/index.ts';
 import {registerNewInstallation} from './registration.ts';
 import type {SyncContext} from './syncContext.ts';
@@ -28,6 +28,19 @@ export async function pushNextBatch(context: SyncContext, maxPayloadLength: numb
   }
   await database.runTransaction(repositories => saveResults(repositories, items, results));
   return items;
+}
+
+/**
+ * Marks as sent the items that an earlier user of this device pushed without receiving the response.
+ * A seller cannot push them again, and the pulled rows already include their effects.
+ */
+export async function settleOtherUsersItems({api, database, userId}: SyncContext): Promise<void> {
+  const pendingItems = await database.repositories.syncItems.listNextBatch(null, Infinity);
+  const items = pendingItems.filter(item => item.userId !== userId);
+  if (items.length > 0) {
+    const {results} = await fetchSentResults(api, {itemIds: items.map(item => item.id)});
+    await database.runTransaction(repositories => saveResults(repositories, items, results));
+  }
 }
 
 async function sendBatch({api, database}: SyncContext, items: SyncItem[]): Promise<PushResponse> {

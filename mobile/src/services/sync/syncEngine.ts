@@ -1,7 +1,7 @@
 import {DomainError, type BusinessTransaction} from '@trajin/domain';
 import type {SyncStore} from '../../store/syncStore.ts';
 import {pullChanges} from './pullChanges.ts';
-import {isRegistrationError, pushNextBatch} from './pushItems.ts';
+import {isRegistrationError, pushNextBatch, settleOtherUsersItems} from './pushItems.ts';
 import {recoverLostRows} from './recoverLostRows.ts';
 import {registerInstallation} from './registration.ts';
 import {submitPendingRecords} from './submitRecords.ts';
@@ -18,6 +18,7 @@ export class SyncEngine {
   private runningSync: Promise<void> | null = null;
   private isRoundRequested = false;
   private hasNewRecords = false;
+  private hasSettledOtherUsersItems = false;
 
   constructor(context: SyncContext, store: SyncStore) {
     this.context = context;
@@ -84,6 +85,10 @@ export class SyncEngine {
   /** Pulls only after every pushed item has a result, because a pulled row may already include a pushed effect. */
   private async runRound(): Promise<void> {
     await this.pushQueue();
+    if (!this.hasSettledOtherUsersItems) {
+      await settleOtherUsersItems(this.context);
+      this.hasSettledOtherUsersItems = true;
+    }
     if (this.hasNewRecords) {
       if (await submitPendingRecords(this.context)) {
         await this.publishChange();
