@@ -1,6 +1,7 @@
 import {DomainError, indexById, listRemainingLines, type DocumentState, type DocumentWithState} from '@trajin/domain';
 import {insertRows} from '../bulkInsert.ts';
 import {bindSqlList, convertToThousandths} from '../sqlFragments.ts';
+import type {Tables} from '../tables.ts';
 import {Repository} from './repository.ts';
 
 export interface StoredDocument extends DocumentWithState {
@@ -27,11 +28,7 @@ export class DocumentRepository extends Repository {
     );
     return documentIds
       .filter(id => documents.has(id))
-      .map(id => {
-        const {version: _documentVersion, ...document} = documents.get(id)!;
-        const {version: _stateVersion, serverState, ...state} = states.get(id)!;
-        return {document, state, serverState};
-      });
+      .map(id => buildStoredDocument(documents.get(id)!, states.get(id)!));
   }
 
   /** Throws DomainError `notFound` unless the device holds every document. */
@@ -86,4 +83,11 @@ export class DocumentRepository extends Repository {
       await this.executor.deleteFrom('reservations').where('documentId', 'in', bindSqlList(orderIds)).execute();
     }
   }
+}
+
+function buildStoredDocument(
+  {version: _documentVersion, ...document}: Tables['documents'],
+  {version: _stateVersion, serverState, ...state}: Tables['documentStates'],
+): StoredDocument {
+  return {document, state, serverState};
 }
