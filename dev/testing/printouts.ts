@@ -23,7 +23,7 @@ interface PrintoutSettings {
   language?: Language;
 }
 
-export function buildPrintoutContext({config, language = 'es'}: PrintoutSettings = {}): PrintoutContext {
+function buildPrintoutContext({config, language = 'es'}: PrintoutSettings = {}): PrintoutContext {
   return createPrintoutContext({company: buildCompany(), config: {...DEFAULT_CONFIG, ...config}}, language);
 }
 

@@ -1,4 +1,4 @@
-export type TaxIdStatus = 'valid' | 'invalidChecksum' | 'invalidFormat';
+type TaxIdStatus = 'valid' | 'invalidChecksum' | 'invalidFormat';
 
 export interface TaxIdValidation {
   normalizedTaxId: string;
@@ -13,7 +13,10 @@ const LEADING_LETTER_DIGITS: Record<string, string> = {X: '0', Y: '1', Z: '2', K
 
 /** Checks a Spanish DNI, NIE or CIF after removing spaces, hyphens, dots and a leading `ES`. */
 export function validateTaxId(taxId: string): TaxIdValidation {
-  const normalizedTaxId = taxId.toUpperCase().replace(/[\s.-]/g, '').replace(/^ES/, '');
+  const normalizedTaxId = taxId
+    .toUpperCase()
+    .replace(/[\s.-]/g, '')
+    .replace(/^ES/, '');
   const checkCharacters = listCheckCharacters(normalizedTaxId);
   if (checkCharacters.length === 0) {
     return {normalizedTaxId, status: 'invalidFormat'};

@@ -77,7 +77,7 @@ export const importPreviewSchema = v.object({
 });
 export type ImportPreview = v.InferOutput<typeof importPreviewSchema>;
 
-export const importRunSchema = v.object({
+const importRunSchema = v.object({
   id: idSchema,
   kind: importKindSchema,
   fileName: descriptionSchema,

@@ -80,7 +80,6 @@ export const configEntrySchema = v.pipe(
     ['value'],
   ),
 );
-export type ConfigEntry = v.InferOutput<typeof configEntrySchema>;
 
 export function buildConfig(entries: readonly {id: string; value: unknown; deleted?: boolean}[]): Config {
   return {

@@ -2,7 +2,23 @@ import * as v from 'valibot';
 import {LIMITS} from '../limits.ts';
 import {companySchema, environmentSchema} from './company.ts';
 import {customerSchema} from './customer.ts';
-import {amountSchema, codeSchema, counterSchema, dateSchema, descriptionSchema, externalIdSchema, idSchema, instantSchema, masterRowEntries, nameSchema, noteSchema, percentageSchema, positiveQuantitySchema, quantitySchema, unitPriceSchema} from './fields.ts';
+import {
+  amountSchema,
+  codeSchema,
+  counterSchema,
+  dateSchema,
+  descriptionSchema,
+  externalIdSchema,
+  idSchema,
+  instantSchema,
+  masterRowEntries,
+  nameSchema,
+  noteSchema,
+  percentageSchema,
+  positiveQuantitySchema,
+  quantitySchema,
+  unitPriceSchema,
+} from './fields.ts';
 import {EXEMPTION_CODES} from './product.ts';
 
 export const DOCUMENT_TYPES = ['order', 'deliveryNote', 'invoice', 'returnNote'] as const;
@@ -91,7 +107,12 @@ export const draftSchema = v.object({
 });
 export type Draft = v.InferOutput<typeof draftSchema>;
 
-const documentSourceSchema = v.object({id: idSchema, type: v.picklist(DOCUMENT_TYPES), number: codeSchema, date: dateSchema});
+const documentSourceSchema = v.object({
+  id: idSchema,
+  type: v.picklist(DOCUMENT_TYPES),
+  number: codeSchema,
+  date: dateSchema,
+});
 
 /** A confirmed document. It never changes; DocumentState holds what happens to it afterwards. */
 export const salesDocumentSchema = v.object({
@@ -126,10 +147,13 @@ export const salesDocumentSchema = v.object({
 export type SalesDocument = v.InferOutput<typeof salesDocumentSchema>;
 
 export const DOCUMENT_STATUSES = ['draft', 'confirmed', 'converted', 'cancelled'] as const;
-export type DocumentStatus = (typeof DOCUMENT_STATUSES)[number];
+type DocumentStatus = (typeof DOCUMENT_STATUSES)[number];
 
 /** Derived from later transactions. It repeats the document's filter columns so that lists scan one narrow table. */
-export interface DocumentState extends Pick<SalesDocument, 'id' | 'type' | 'customerId' | 'userId' | 'date' | 'confirmedAt'> {
+export interface DocumentState extends Pick<
+  SalesDocument,
+  'id' | 'type' | 'customerId' | 'userId' | 'date' | 'confirmedAt'
+> {
   status: Exclude<DocumentStatus, 'draft'>;
   /** True for an order to deliver, a delivery note to invoice and an invoice to collect. */
   isOpen: boolean;

@@ -31,7 +31,7 @@ export const MASTER_TABLES = Object.keys(MASTER_ROW_SCHEMAS) as MasterTable[];
 
 type MasterRows = {[Table in MasterTable]: v.InferOutput<(typeof MASTER_ROW_SCHEMAS)[Table]>};
 
-export interface CustomerCredit {
+interface CustomerCredit {
   /** The customer's ID. */
   id: string;
   amount: string;

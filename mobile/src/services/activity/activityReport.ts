@@ -14,7 +14,7 @@ import type {Repositories} from '../../database/repositories/index.ts';
 const TOP_CUSTOMER_COUNT = 8;
 
 /** The dates of a week that lie in the period. */
-export type WeeklySales = Sales & DateRange;
+type WeeklySales = Sales & DateRange;
 
 export interface ActivityReport extends Sales {
   /** Null unless the device's history starts after the start of the requested period. */

@@ -19,7 +19,7 @@ type NamesById = Map<string | null | undefined, string>;
 /** Fields that only the server or the ERP writes. */
 const INTERNAL_FIELDS = ['externalId', 'installationId', 'details', 'createdAt'];
 
-export interface LostChange {
+interface LostChange {
   /** Names the row when the item edited several. */
   subject: string | null;
   /** A column, or the key of a company setting. */

@@ -14,7 +14,7 @@ interface CompanyVersionRow {
   restoredAt?: Date | null;
 }
 
-export interface InstallationRow extends Installation {
+interface InstallationRow extends Installation {
   companyId: string;
   deviceName: string;
   /** The user who last signed in on it. */
