@@ -39,7 +39,7 @@ export {ScrollBody} from './layout/ScrollBody.tsx';
 export {Section} from './layout/Section.tsx';
 export {SectionHeading} from './layout/SectionHeading.tsx';
 export {TwoPane} from './layout/TwoPane.tsx';
-export {OptionPicker, type Option} from './pickers/OptionPicker.tsx';
+export type {Option} from './pickers/OptionPicker.tsx';
 export {PeriodRow} from './pickers/PeriodRow.tsx';
 export {PickerDialog} from './pickers/PickerDialog.tsx';
 export {SelectRow} from './pickers/SelectRow.tsx';
