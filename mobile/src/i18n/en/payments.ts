@@ -85,7 +85,7 @@ export const payments = {
     runningBalance: 'Balance {{amount, amount}}',
     empty: 'No invoices or payments',
     emptyHint: 'Choose another period to see more.',
-    open: 'Open',
+    open: 'Unpaid',
     overdue: 'Overdue',
   },
   errors: {

@@ -86,7 +86,7 @@ export const payments = {
     runningBalance: 'Saldo {{amount, amount}}',
     empty: 'No hay facturas ni cobros',
     emptyHint: 'Elige otro periodo para ver más.',
-    open: 'Pendiente',
+    open: 'Por cobrar',
     overdue: 'Vencida',
   },
   errors: {
