@@ -6,6 +6,7 @@ type Metrics = ReturnType<typeof Dimensions.get>;
 interface Fiber {
   type: unknown;
   return: Fiber | null;
+  alternate: Fiber | null;
   memoizedProps: TextProps;
 }
 
@@ -35,9 +36,17 @@ Dimensions.addEventListener = (type, listener) => {
   };
 };
 
+/** React keeps two fibers for an element, and the element may point to the one from the previous render. */
+function getCurrentFiber(element: HTMLElement): Fiber | null {
+  const properties = Object.entries(element);
+  const fiber: Fiber | null = properties.find(([key]) => key.startsWith('__reactFiber'))?.[1] ?? null;
+  const currentProps = properties.find(([key]) => key.startsWith('__reactProps'))?.[1];
+  return fiber?.alternate && fiber.memoizedProps !== currentProps ? fiber.alternate : fiber;
+}
+
 /** Returns the props of the Text or TextInput that drew `element`. The DOM does not carry the scaling props. */
 function getTextProps(element: HTMLElement): TextProps {
-  let fiber: Fiber | null = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+  let fiber = getCurrentFiber(element);
   while (fiber && fiber.type !== Text && fiber.type !== TextInput) {
     fiber = fiber.return;
   }
@@ -60,4 +69,6 @@ export function setTextScale(scale: number): void {
   scaleListeners.forEach(listener => listener({window: Dimensions.get('window'), screen: Dimensions.get('screen')}));
   observer.observe(document.body, {subtree: true, childList: true, attributeFilter: ['class']});
   scaleAllText();
+  // The render that follows can change maxFontSizeMultiplier without changing the DOM.
+  requestIdleCallback(scaleAllText, {timeout: 100});
 }
