@@ -29,8 +29,10 @@ export async function applyVariant(
   app: BrowserApp,
   {viewport, colorScheme, textScale, language}: Variant,
 ): Promise<void> {
-  await app.page.setViewportSize(VIEWPORTS[viewport]);
   await app.page.emulateMedia({colorScheme});
+  // The preview can miss the change of colour scheme if it renders before the next frame.
+  await app.page.evaluate(() => new Promise(requestAnimationFrame));
+  await app.page.setViewportSize(VIEWPORTS[viewport]);
   await app.setLanguage(language);
   await app.setTextScale(textScale);
   await app.page.waitForTimeout(LAYOUT_DELAY_MS);

@@ -1,82 +1,48 @@
-import {createEmptyContent, type Customer, type DocumentType, type SalesDocument} from '@trajin/domain';
+import {createEmptyContent, type DocumentType} from '@trajin/domain';
 import {buildLine} from '../../../dev/testing/builders.ts';
-import {addCustomer, payInvoice} from '../../../dev/testing/deviceActions.ts';
+import {payInvoice} from '../../../dev/testing/deviceActions.ts';
 import {confirmDocument} from '../../../mobile/src/services/documents/confirmDocument.ts';
-import type {ScreenName} from '../../../mobile/src/navigation/types.ts';
+import {createServerCompany, openNodeDevice} from '../../support/company.ts';
+import {getOpenDocumentId} from '../demoData.ts';
 import type {SceneContext, SceneTable} from '../scene.ts';
 
-const LINES = [
-  {
-    description: 'Café molido natural 1 kg',
-    sku: 'CAF-01',
-    qty: '3',
-    unitPrice: '12.4',
-    vatRate: '10',
-    lotNumber: 'L2701',
-  },
-  {description: 'Leche entera 1 l', sku: 'LEC-01', qty: '15', unitPrice: '0.98', vatRate: '4', packSize: '6'},
-  {
-    description: 'Cerveza especial tercio retornable',
-    sku: 'CER-33',
-    qty: '48',
-    unitPrice: '0.82',
-    discountPct: '10',
-    packSize: '24',
-  },
-];
-
-async function addDocument(
-  {device}: SceneContext,
+async function openDocument(
+  {app, device}: SceneContext,
+  screen: 'DocumentDetail' | 'ReturnEntry',
   type: DocumentType,
-  fields: Partial<Customer> | null,
-): Promise<SalesDocument> {
-  const customer = fields && (await addCustomer(device, {paymentDays: 30, ...fields}));
-  const lines = LINES.map(line => buildLine({...line, productId: null}));
-  return confirmDocument(device.context, {...createEmptyContent(type, customer?.id ?? null), lines});
-}
-
-async function openSynced({app, device}: SceneContext, name: ScreenName, params?: object): Promise<void> {
-  await device.syncNow();
-  await app.syncNow();
-  await app.openScreen(name, params);
+): Promise<void> {
+  await app.openScreen(screen, {documentId: await getOpenDocumentId(device, type)});
 }
 
 export const scenes: SceneTable = {
-  'invoice-preview': async context => {
-    const {id} = await addDocument(context, 'invoice', {name: 'Cafetería Muñoz'});
-    await openSynced(context, 'DocumentDetail', {documentId: id});
+  'document-list': async ({app}) => {
+    await app.getTab('Documents').click();
+    await app.getButton(/€/).first().click();
   },
-  'order-detail': async context => {
-    const {id} = await addDocument(context, 'order', {name: 'Restaurante El Fogón de la Abuela'});
-    await openSynced(context, 'DocumentDetail', {documentId: id});
-  },
-  'walk-in-rectification': async context => {
-    const sale = await addDocument(context, 'invoice', null);
-    await payInvoice(context.device, sale);
-    await openSynced(context, 'ReturnEntry', {documentId: sale.id});
-  },
+  'invoice-preview': context => openDocument(context, 'DocumentDetail', 'invoice'),
+  'order-detail': context => openDocument(context, 'DocumentDetail', 'order'),
   'return-entry': async context => {
-    const {id} = await addDocument(context, 'deliveryNote', {name: 'Bar La Esquina'});
-    await openSynced(context, 'ReturnEntry', {documentId: id});
-    await context.app.getField('Leche entera 1 l').fill('6');
-  },
-  'monthly-invoicing': async context => {
-    await addDocument(context, 'deliveryNote', {name: 'Hotel Puerta del Sol', invoicingMode: 'monthly'});
-    await addDocument(context, 'deliveryNote', {name: 'Residencia Los Olivos', invoicingMode: 'monthly'});
-    await openSynced(context, 'GroupedInvoicing');
-  },
-  'document-list': async context => {
-    await addDocument(context, 'invoice', {name: 'Taberna San Isidro'});
-    await openSynced(context, 'DocumentList');
+    await openDocument(context, 'ReturnEntry', 'deliveryNote');
     await context.app
-      .getButton(/^Taberna San Isidro/)
+      .getButton(/^Increase /)
       .first()
       .click();
   },
-  'print-view': async context => {
-    const {id} = await addDocument(context, 'invoice', {name: 'Churrería Goya'});
-    await openSynced(context, 'PdfPreview', {kind: 'document', id});
+  'walk-in-rectification': async ({server, openApp}) => {
+    const {admin} = await createServerCompany(server, {});
+    const device = await openNodeDevice(server, admin);
+    const lines = [buildLine({productId: null, description: 'Café molido natural 1 kg', qty: '3', unitPrice: '12.4'})];
+    const sale = await confirmDocument(device.context, {...createEmptyContent('invoice', null), lines});
+    await payInvoice(device, sale);
+    await device.syncNow();
+    const app = await openApp(admin);
+    await app.syncNow();
+    await app.openScreen('ReturnEntry', {documentId: sale.id});
+    return app;
   },
+  'monthly-invoicing': ({app}) => app.openScreen('GroupedInvoicing'),
+  'print-view': async ({app, device}) =>
+    app.openScreen('PdfPreview', {kind: 'document', id: await getOpenDocumentId(device, 'invoice')}),
   'printer-settings': async ({app}) => {
     await app.openScreen('PrinterSettings');
     await app.getButton('Search for printers').click();

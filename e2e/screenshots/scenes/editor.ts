@@ -1,35 +1,14 @@
 import type {DocumentType} from '@trajin/domain';
-import {addVanStock, setConfig} from '../../../dev/testing/deviceActions.ts';
-import {addSalesCatalog, confirmProducts, type SalesCatalog} from '../../../dev/testing/salesCatalog.ts';
-import type {TestDevice} from '../../../dev/testing/testDevice.ts';
+import {setConfig} from '../../../dev/testing/deviceActions.ts';
 import {drawSignature} from '../../support/drawSignature.ts';
+import {DEMO_CUSTOMERS, getCustomerId} from '../demoData.ts';
 import type {SceneContext, SceneTable} from '../scene.ts';
 
-let arrangedCatalog: SalesCatalog | undefined;
-
-async function arrangeCatalog(device: TestDevice): Promise<SalesCatalog> {
-  const catalog = await addSalesCatalog(device, {
-    name: 'Hostelería Muñoz SL',
-    tradeName: 'Cafetería Muñoz',
-    creditLimit: '300.00',
-  });
-  const {customer, coffee, beer, water} = catalog;
-  await addVanStock(device, beer, '240');
-  await addVanStock(device, water, '30');
-  await addVanStock(device, coffee, '5');
-  await confirmProducts(device, 'invoice', customer, [
-    [beer, '54'],
-    [water, '20'],
-    [coffee, '3'],
-  ]);
-  await device.syncNow();
-  return catalog;
-}
+/** More than the van holds, and worth more than the credit limit, whichever the product. */
+const EXCESSIVE_QUANTITY = '9600';
 
 async function openEditor({app, device}: SceneContext, type: DocumentType): Promise<void> {
-  arrangedCatalog ??= await arrangeCatalog(device);
-  await app.syncNow();
-  await app.openScreen('DocumentEditor', {type, customerId: arrangedCatalog.customer.id});
+  await app.openScreen('DocumentEditor', {type, customerId: await getCustomerId(device, DEMO_CUSTOMERS.latePayer)});
   await app.getButton('Repeat last order').waitFor();
 }
 
@@ -43,12 +22,15 @@ export const scenes: SceneTable = {
   'editor-lines': context => repeatLastOrder(context, 'invoice'),
   'editor-over-credit-limit': async context => {
     await repeatLastOrder(context, 'order');
-    await context.app.getField('quantity of Cerveza rubia').fill('240');
+    await context.app
+      .getField(/^quantity of /)
+      .first()
+      .fill(EXCESSIVE_QUANTITY);
   },
   'editor-line': async context => {
     await openEditor(context, 'invoice');
     await context.app
-      .getButton(/^Cerveza rubia/)
+      .getButton(/Last: /)
       .first()
       .click();
   },
@@ -64,11 +46,15 @@ export const scenes: SceneTable = {
   'editor-short-stock': async context => {
     const {app, device} = context;
     await repeatLastOrder(context, 'invoice');
+    await app
+      .getField(/^quantity of /)
+      .first()
+      .fill(EXCESSIVE_QUANTITY);
     await setConfig(device, {allowNegativeStock: false});
     await device.syncNow();
     await app.syncNow();
     await app.getButton('Confirm').click();
-    await app.getButton('Keep editing').waitFor();
+    await app.page.getByRole('dialog').waitFor();
     await setConfig(device, {allowNegativeStock: true});
     await device.syncNow();
   },

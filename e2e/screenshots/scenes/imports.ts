@@ -1,4 +1,5 @@
 import type {BrowserApp} from '../../support/browserApp.ts';
+import {createServerCompany} from '../../support/company.ts';
 import type {SceneTable} from '../scene.ts';
 
 const VALID_ROWS = [
@@ -22,12 +23,15 @@ async function openReview(app: BrowserApp, rows: string[]): Promise<void> {
 }
 
 export const scenes: SceneTable = {
+  import: ({app}) => app.openScreen('Import'),
   'import-review': ({app}) => openReview(app, VALID_ROWS),
   'import-errors': ({app}) => openReview(app, [...VALID_ROWS, ...INVALID_ROWS]),
   'import-columns': ({app}) => openReview(app, ['Clave;Descripción;Neto', '0045120;Cafetera;2.480,75']),
-  async 'import-result'({app}) {
+  async 'import-result'({server, openApp}) {
+    const app = await openApp((await createServerCompany(server, {})).admin);
     await openReview(app, VALID_ROWS);
     await app.getButton('Import 3 rows').click();
     await app.getText('Imported').waitFor();
+    return app;
   },
 };

@@ -1,5 +1,9 @@
-import {createServerCompany} from '../../support/company.ts';
+import {addCustomer, addProduct, confirmSale} from '../../../dev/testing/deviceActions.ts';
+import {confirmReturn} from '../../../mobile/src/services/documents/confirmReturn.ts';
+import {createServerCompany, openNodeDevice} from '../../support/company.ts';
 import type {SceneTable} from '../scene.ts';
+
+const WEEK_MS = 7 * 86_400_000;
 
 export const scenes: SceneTable = {
   today: async ({app}) => {
@@ -31,4 +35,28 @@ export const scenes: SceneTable = {
     await app.getButton(/Asador Zurbano/).click();
   },
   activity: ({app}) => app.getTab('Activity').click(),
+  'activity-negative-week': async ({server, openApp}) => {
+    const {admin} = await createServerCompany(server, {});
+    const device = await openNodeDevice(server, admin);
+    device.currentTime = new Date(Date.now() - WEEK_MS);
+    const invoice = await confirmSale(device, {
+      customer: await addCustomer(device),
+      product: await addProduct(device),
+      qty: '30',
+    });
+    device.currentTime = null;
+    await confirmReturn(device.context, {
+      documentId: invoice.id,
+      reason: 'returnedGoods',
+      returnCondition: 'saleable',
+      quantities: {[invoice.lines[0].id]: '12'},
+      notes: null,
+      refundMethod: 'cash',
+    });
+    await device.syncNow();
+    const app = await openApp(admin);
+    await app.syncNow();
+    await app.getTab('Activity').click();
+    return app;
+  },
 };
