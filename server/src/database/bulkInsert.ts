@@ -1,26 +1,45 @@
-import {splitIntoChunks} from '@trajin/domain';
 import type {Model, ModelStatic} from 'sequelize';
 import type {CompanyScope} from './companyScope.ts';
 
-const ROWS_PER_STATEMENT = 5000;
+const ROWS_PER_CHUNK = 5000;
 
-/**
- * Inserts `rows` for the scope's company. A row whose primary key exists updates `updatedAttributes`, if any are given.
- * The rows travel as one JSON parameter, which avoids the model instance that `bulkCreate` builds for each.
- */
-export async function insertRows(
-  {database, companyId, transaction}: CompanyScope,
+export interface TableInsert {
+  model: ModelStatic<Model>;
+  rows: readonly object[];
+  /** What a row updates if its primary key exists. With none, that is an error. */
+  updatedAttributes?: readonly string[];
+}
+
+/** Inserts `rows` for the scope's company. A row whose primary key exists updates `updatedAttributes`, if any are given. */
+export function insertRows(
+  scope: CompanyScope,
   model: ModelStatic<Model>,
   rows: readonly object[],
   updatedAttributes: readonly string[] = [],
 ): Promise<void> {
-  const sql = buildInsertStatement(model, updatedAttributes);
-  for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
-    await database.sequelize.query(sql, {transaction, bind: [companyId, JSON.stringify(chunk)]});
+  return runInserts(scope, [{model, rows, updatedAttributes}]);
+}
+
+/**
+ * Writes one chunk of each of `inserts` per statement. Their models must differ.
+ * A chunk travels as one JSON parameter, which avoids the model instance that `bulkCreate` builds for each row.
+ */
+export async function runInserts(
+  {database, companyId, transaction}: CompanyScope,
+  inserts: readonly TableInsert[],
+): Promise<void> {
+  const maxRowCount = Math.max(...inserts.map(({rows}) => rows.length));
+  for (let offset = 0; offset < maxRowCount; offset += ROWS_PER_CHUNK) {
+    const remainingInserts = inserts.filter(({rows}) => rows.length > offset);
+    const subqueries = remainingInserts.map(
+      (insert, index) => `insert_${index} AS (${buildInsertStatement(insert, `$${index + 2}`)})`,
+    );
+    const chunks = remainingInserts.map(({rows}) => JSON.stringify(rows.slice(offset, offset + ROWS_PER_CHUNK)));
+    await database.sequelize.query(`WITH ${subqueries.join()} SELECT`, {transaction, bind: [companyId, ...chunks]});
   }
 }
 
-function buildInsertStatement(model: ModelStatic<Model>, updatedAttributes: readonly string[]): string {
+function buildInsertStatement({model, updatedAttributes = []}: TableInsert, rowsParameter: string): string {
   const attributes = model.getAttributes();
   const quoteColumn = (name: string): string => `"${attributes[name].field}"`;
   const names = Object.keys(attributes).filter(name => name !== 'companyId' && !attributes[name].autoIncrement);
@@ -29,6 +48,6 @@ function buildInsertStatement(model: ModelStatic<Model>, updatedAttributes: read
   const conflictClause = `ON CONFLICT (${model.primaryKeyAttributes.map(quoteColumn).join()}) DO UPDATE SET ${assignments.join()}`;
   return `
     INSERT INTO ${model.tableName} (company_id, ${names.map(quoteColumn).join()})
-    SELECT $1, * FROM json_to_recordset($2) AS input (${recordDefinition.join()})
+    SELECT $1, * FROM json_to_recordset(${rowsParameter}) AS input (${recordDefinition.join()})
     ${assignments.length > 0 ? conflictClause : ''}`;
 }

@@ -7,7 +7,7 @@ import {
   type SyncedTable,
 } from '@trajin/domain';
 import {Op, type FindOptions, type WhereOptions} from 'sequelize';
-import {insertRows} from './bulkInsert.ts';
+import {runInserts, type TableInsert} from './bulkInsert.ts';
 import type {CompanyScope, WriteScope} from './companyScope.ts';
 import {SYNCED_COLUMNS} from './models/syncedColumns.ts';
 import type {StoredRow} from './models/syncedModels.ts';
@@ -67,19 +67,16 @@ export function saveRows<Table extends SyncedTable>(
   table: Table,
   rows: readonly SyncedRows[Table][],
 ): Promise<void> {
-  return saveStoredRows(
-    scope,
-    table,
-    rows.map(row => ({...row, version: scope.version, writerInstallationId: null})),
-  );
+  const storedRows = rows.map(row => ({...row, version: scope.version, writerInstallationId: null}));
+  return runInserts(scope, [createSyncedInsert(scope, table, storedRows)]);
 }
 
-export function saveStoredRows<Table extends SyncedTable>(
-  scope: WriteScope,
+export function createSyncedInsert<Table extends SyncedTable>(
+  {database}: CompanyScope,
   table: Table,
   rows: readonly StoredRow<Table>[],
-): Promise<void> {
-  return insertRows(scope, scope.database.syncedModels[table], rows, listUpdatableAttributes(table));
+): TableInsert {
+  return {model: database.syncedModels[table], rows, updatedAttributes: listUpdatableAttributes(table)};
 }
 
 function listUpdatableAttributes(table: SyncedTable): string[] {

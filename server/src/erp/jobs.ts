@@ -1,7 +1,6 @@
 import type {PgBoss, SendOptions} from 'pg-boss';
 import {QueryTypes} from 'sequelize';
 import {joinJobTransaction} from '../database/jobTransaction.ts';
-import {findRows} from '../database/syncedRows.ts';
 import type {PushListener} from '../sync/push/pushItems.ts';
 import {HOUR_SECONDS} from '../time.ts';
 import type {ErpContext} from './context.ts';
@@ -40,9 +39,9 @@ export async function queueErpSync(jobs: PgBoss, companyId: string, options: Sen
 
 /** Queues the exports of a push inside its transaction, so that a stored sale is always a queued one. */
 export function createErpListener(jobs: PgBoss): PushListener {
-  return async (scope, changedRows) => {
+  return async (scope, changedRows, company) => {
     const keys = listExportKeys(changedRows);
-    if (keys.length > 0 && (await findRows(scope, 'companies', {mode: 'erp'})).length > 0) {
+    if (keys.length > 0 && company.mode === 'erp') {
       await enqueueExports(scope, keys);
       await queueErpSync(jobs, scope.companyId, {db: joinJobTransaction(scope)});
     }

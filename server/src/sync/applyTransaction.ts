@@ -19,19 +19,22 @@ import {
   type DocumentWithState,
   getConsumedQuantities,
   indexById,
+  type RowKey,
   type SalesDocument,
   type StockMove,
 } from '@trajin/domain';
 import type {WorkingSet} from './workingSet.ts';
 
-/** Loads every row that applyTransaction reads for `transactions`. */
+/** Loads every row that applyTransaction reads for `transactions`, and `otherKeys`. New sales need one query. */
 export async function loadTransactionRows(
   workingSet: WorkingSet,
   transactions: readonly BusinessTransaction[],
+  otherKeys: readonly RowKey[] = [],
 ): Promise<void> {
   const documentIds = transactions.flatMap(listReferencedDocumentIds);
   const newDocuments = transactions.flatMap(transaction => transaction.document ?? []);
   await workingSet.loadKeys([
+    ...otherKeys,
     ...transactions.flatMap(listTransactionReferences),
     ...transactions.flatMap(listTransactionRows).map(({table, row}) => ({table, id: row.id})),
     ...createRowKeys('documentStates', documentIds),
@@ -39,9 +42,13 @@ export async function loadTransactionRows(
       'drafts',
       newDocuments.map(document => document.id),
     ),
+    ...listCustomerKeys([...newDocuments, ...transactions.flatMap(({payment}) => payment ?? [])]),
+    ...listStockKeys([
+      ...newDocuments.flatMap(listDocumentMoves),
+      ...transactions.flatMap(({stockOperations = []}) => stockOperations).flatMap(listOperationMoves),
+    ]),
   ]);
 
-  const documents = [...newDocuments, ...documentIds.flatMap(id => workingSet.findRow('documents', id) ?? [])];
   const cancelledDocuments = transactions.flatMap(
     ({cancellation}) => (cancellation && workingSet.findRow('documents', cancellation.documentId)) ?? [],
   );
@@ -49,25 +56,21 @@ export async function loadTransactionRows(
   await workingSet.loadKeys([
     ...createRowKeys('documents', reopenedIds),
     ...createRowKeys('documentStates', reopenedIds),
+    ...listCustomerKeys(documentIds.flatMap(id => workingSet.findRow('documents', id) ?? [])),
+    ...listStockKeys(cancelledDocuments.flatMap(listDocumentMoves)),
   ]);
+}
 
-  const customerIds = [...documents, ...transactions.map(({payment}) => payment)].map(row => row?.customerId);
-  const moves = [
-    ...[...newDocuments, ...cancelledDocuments].flatMap(listDocumentMoves),
-    ...transactions.flatMap(({stockOperations = []}) => stockOperations).flatMap(listOperationMoves),
-  ];
-  await workingSet.loadKeys([
-    ...createRowKeys('customers', customerIds),
-    ...createRowKeys('customerCredits', customerIds),
-    ...createRowKeys('stockLevels', moves.map(getStockLevelId)),
-    ...createRowKeys(
-      'products',
-      moves.map(move => move.productId),
-    ),
-    ...createRowKeys(
-      'warehouses',
-      moves.map(move => move.warehouseId),
-    ),
+function listCustomerKeys(rows: readonly {customerId: string | null}[]): RowKey[] {
+  const customerIds = rows.map(row => row.customerId);
+  return [...createRowKeys('customers', customerIds), ...createRowKeys('customerCredits', customerIds)];
+}
+
+function listStockKeys(moves: readonly StockMove[]): RowKey[] {
+  return moves.flatMap((move): RowKey[] => [
+    {table: 'stockLevels', id: getStockLevelId(move)},
+    {table: 'products', id: move.productId},
+    {table: 'warehouses', id: move.warehouseId},
   ]);
 }
 

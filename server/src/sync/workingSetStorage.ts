@@ -1,8 +1,8 @@
 import type {BusinessTransaction, SyncedTable} from '@trajin/domain';
-import {insertRows} from '../database/bulkInsert.ts';
+import {runInserts, type TableInsert} from '../database/bulkInsert.ts';
 import type {WriteScope} from '../database/companyScope.ts';
 import {findRowsByKeys} from '../database/jsonRows.ts';
-import {saveStoredRows} from '../database/syncedRows.ts';
+import {createSyncedInsert} from '../database/syncedRows.ts';
 import {applyTransaction, loadTransactionRows} from './applyTransaction.ts';
 import {WorkingSet} from './workingSet.ts';
 
@@ -10,11 +10,19 @@ export function createWorkingSet(scope: WriteScope): WorkingSet {
   return new WorkingSet(keys => findRowsByKeys(scope, keys), scope);
 }
 
-export async function saveWorkingSet(scope: WriteScope, workingSet: WorkingSet): Promise<void> {
-  for (const [table, rows] of Object.entries(workingSet.getChangedRows())) {
-    await saveStoredRows(scope, table as SyncedTable, rows);
-  }
-  await insertRows(scope, scope.database.stockMoves, workingSet.stockMoves);
+/** `otherInserts` are written by the same statement. */
+export function saveWorkingSet(
+  scope: WriteScope,
+  workingSet: WorkingSet,
+  otherInserts: readonly TableInsert[] = [],
+): Promise<void> {
+  return runInserts(scope, [
+    ...Object.entries(workingSet.getChangedRows()).map(([table, rows]) =>
+      createSyncedInsert(scope, table as SyncedTable, rows),
+    ),
+    {model: scope.database.stockMoves, rows: workingSet.stockMoves},
+    ...otherInserts,
+  ]);
 }
 
 /** Stores and posts transactions that the server itself creates, such as opening stock or an invoice from the ERP. */

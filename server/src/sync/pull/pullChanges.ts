@@ -4,7 +4,7 @@ import type {ServerContext} from '../../dependencies.ts';
 import type {Actor} from '../../http/actor.ts';
 import {assertSameEpoch} from '../epoch.ts';
 import {decodeCursor, encodeCursor, type Cursor, type Pass} from './cursor.ts';
-import {countFirstPullRows, listChangedSteps, readChunk, type PassContext} from './readChunk.ts';
+import {countFirstPullRows, listChangedSteps, readChunks, type PassContext, type RowGroup} from './readChunk.ts';
 import {CHANGE_STEPS, FIRST_PULL_STEPS, type PullStep} from './steps.ts';
 import {serializeRowSets, type WireRow} from './wireRows.ts';
 
@@ -23,6 +23,8 @@ interface Page {
   /** Where the next page starts; null if the pass has ended. */
   nextPass: Pass | null;
 }
+
+type ChunkReader = (pass: Pass, step: PullStep) => Promise<RowGroup[]>;
 
 /** Returns the JSON text of the PullResponse that follows `since`. */
 export async function pullChanges(
@@ -57,11 +59,15 @@ export async function pullChanges(
   return `{${envelopeMembers},"rowSets":${serializeRowSets(rows)}}`;
 }
 
-/** Stores the installation's last sync time and returns where the company and the installation stand. */
+/**
+ * Stores the installation's last sync time and returns where the company and the installation stand.
+ * That time is only displayed, so this statement's commit does not wait for the disk.
+ */
 async function recordSync(scope: CompanyScope, {installationId}: Actor, now: Date): Promise<SyncPosition> {
   const sql = `
     WITH updated_installation AS (
       UPDATE installations SET last_sync_at = $now WHERE company_id = $companyId AND id = $installationId
+      RETURNING set_config('synchronous_commit', 'off', true)
     ), last_item AS (
       SELECT id, sequence FROM sync_items WHERE company_id = $companyId AND installation_id = $installationId
       ORDER BY sequence DESC LIMIT 1
@@ -87,8 +93,22 @@ function resolveCursor(since: string | undefined, actor: Actor, epoch: string): 
   return {...cursor, audience, restrictedVersion: 0, pass};
 }
 
+/** Most pulls of changes fit in the first chunk of each table, so a new pass reads those chunks together. */
+async function createChunkReader(context: PassContext, startPass: Pass, steps: PullStep[]): Promise<ChunkReader> {
+  const isFirstPull = context.cursor.version === 0;
+  const changedSteps = isFirstPull ? steps : await listChangedSteps(context, steps);
+  const firstChunks = await readChunks(context, startPass, isFirstPull || context.cursor.pass ? [] : changedSteps);
+  return async (pass, step) => {
+    if (!changedSteps.includes(step)) {
+      return [];
+    }
+    const isRead = pass.lastRow === null && firstChunks.has(step);
+    return (isRead ? firstChunks : await readChunks(context, pass, [step])).get(step)!;
+  };
+}
+
 async function readPage(context: PassContext, startPass: Pass, steps: PullStep[]): Promise<Page> {
-  const changedSteps = context.cursor.version === 0 ? steps : await listChangedSteps(context, steps);
+  const readChunk = await createChunkReader(context, startPass, steps);
   const rows: WireRow[] = [];
   const pass = {...startPass};
   let characterCount = 0;
@@ -97,7 +117,7 @@ async function readPage(context: PassContext, startPass: Pass, steps: PullStep[]
       return {rows, nextPass: pass};
     }
     const step = steps[pass.stepIndex];
-    const groups = changedSteps.includes(step) ? await readChunk(context, pass, step) : [];
+    const groups = await readChunk(pass, step);
     for (const group of groups) {
       if (characterCount >= MAX_PAGE_CHARACTERS) {
         return {rows, nextPass: pass};

@@ -18,11 +18,12 @@ function getSinceVersion(cursor: Cursor, step: PullStep): number {
   return step.audienceCondition ? cursor.restrictedVersion : cursor.version;
 }
 
-function getParameters({actor, cursor}: PassContext, pass: Pass, step: PullStep): Record<string, unknown> {
+function getParameters({actor, cursor}: PassContext, pass: Pass): Record<string, unknown> {
   return {
     userId: actor.userId,
     isAdmin: actor.role === 'admin',
-    sinceVersion: getSinceVersion(cursor, step),
+    sinceVersion: cursor.version,
+    restrictedVersion: cursor.restrictedVersion,
     targetVersion: pass.targetVersion,
     historyStartDate: pass.historyStartDate,
     lastVersion: pass.lastRow?.version,
@@ -37,19 +38,35 @@ function joinConditions(conditions: (string | null | undefined)[]): string {
 /** A first pull reads in key order, in which SQLite inserts fastest. Later pulls read in version order. */
 function buildClauses(cursor: Cursor, {lastRow}: Pass, step: PullStep): string {
   if (cursor.version === 0) {
-    return `${joinConditions([step.audienceCondition, step.firstPullCondition, lastRow && 'id > $lastId'])} ORDER BY id`;
+    return `${joinConditions([step.audienceCondition, step.firstPullCondition, lastRow && 'id > $lastId'])} ORDER BY source.id`;
   }
-  const position = lastRow ? '(version, id) > ($lastVersion, $lastId)' : 'version > $sinceVersion';
-  return `${joinConditions([step.audienceCondition, position])} ORDER BY version, id`;
+  const sinceParameter = step.audienceCondition ? '$restrictedVersion' : '$sinceVersion';
+  const position = lastRow ? '(version, id) > ($lastVersion, $lastId)' : `version > ${sinceParameter}`;
+  return `${joinConditions([step.audienceCondition, position])} ORDER BY version, source.id`;
 }
 
-export async function readChunk(context: PassContext, pass: Pass, step: PullStep): Promise<RowGroup[]> {
-  const parameters = getParameters(context, pass, step);
-  const clauses = `${buildClauses(context.cursor, pass, step)} LIMIT ${step.chunkSize}`;
-  const rows = await selectWireRows(context.scope, step.table, clauses, parameters);
-  return step.table === 'documentStates' && rows.length > 0
-    ? attachDocuments(context, rows, parameters)
-    : rows.map(row => [row]);
+/** Reads the chunk that follows `pass.lastRow` for each of `steps`, whose tables must differ, with one query. */
+export async function readChunks(
+  context: PassContext,
+  pass: Pass,
+  steps: PullStep[],
+): Promise<Map<PullStep, RowGroup[]>> {
+  const parameters = getParameters(context, pass);
+  const clauses = steps.map(step => [
+    step.table,
+    `${buildClauses(context.cursor, pass, step)} LIMIT ${step.chunkSize}`,
+  ]);
+  const rows = steps.length > 0 ? await selectWireRows(context.scope, Object.fromEntries(clauses), parameters) : [];
+  const chunks = new Map<PullStep, RowGroup[]>();
+  for (const step of steps) {
+    const stepRows = rows.filter(row => row.table === step.table);
+    const hasAttachments = step.table === 'documentStates' && stepRows.length > 0;
+    chunks.set(
+      step,
+      hasAttachments ? await attachDocuments(context, stepRows, parameters) : stepRows.map(row => [row]),
+    );
+  }
+  return chunks;
 }
 
 /** A state travels with its document and records if the device may lack them: they are new, or older than its history. */
@@ -58,16 +75,16 @@ async function attachDocuments(
   states: WireRow[],
   parameters: Record<string, unknown>,
 ): Promise<RowGroup[]> {
-  const documents = await selectWireRows(
+  const isAttached = 'id = ANY($ids) AND (version > $sinceVersion OR date < $historyStartDate)';
+  const rows = await selectWireRows(
     scope,
-    'documents',
-    'id = ANY($ids) AND (version > $sinceVersion OR date < $historyStartDate)',
+    {
+      documents: isAttached,
+      invoiceRecords: `invoice_id = ANY(ARRAY(SELECT id FROM documents WHERE company_id = $companyId AND ${isAttached}))`,
+    },
     {...parameters, ids: states.map(state => state.id)},
   );
-  const records = await selectWireRows(scope, 'invoiceRecords', 'invoice_id = ANY($ids)', {
-    ids: documents.map(document => document.id),
-  });
-  const attachments = groupByKey([...documents, ...records], row => row.groupId);
+  const attachments = groupByKey(rows, row => row.invoiceId ?? row.id);
   return states.map(state => [state, ...(attachments.get(state.id) ?? [])]);
 }
 
@@ -92,7 +109,7 @@ export async function countFirstPullRows(context: PassContext, pass: Pass): Prom
   const [{rowCount}] = await selectRows<{rowCount: number}>(
     context.scope,
     `SELECT (${counts.join(' + ')})::integer AS "rowCount"`,
-    getParameters(context, pass, FIRST_PULL_STEPS[0]),
+    getParameters(context, pass),
   );
   return rowCount;
 }

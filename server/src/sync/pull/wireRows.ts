@@ -8,8 +8,8 @@ export interface WireRow {
   table: SyncedTable;
   id: string;
   version: number;
-  /** The invoice's ID for a record; otherwise `id`. */
-  groupId: string;
+  /** Null unless the row is a record. */
+  invoiceId: string | null;
   /** The JSON array of the row's values. */
   json: string;
 }
@@ -18,21 +18,29 @@ function listWireColumns(table: SyncedTable): string[] {
   return [...Object.keys(SYNCED_COLUMNS[table]), 'version'];
 }
 
-/** `clauses` continues `WHERE company_id = $companyId AND`. */
+/**
+ * Reads any number of tables with one query. Each clause continues `WHERE company_id = $companyId AND`.
+ * An ORDER BY must name `source.id`: the selected `id` is text, which no index orders.
+ */
 export function selectWireRows(
   scope: CompanyScope,
-  table: SyncedTable,
-  clauses: string,
+  clausesByTable: Partial<Record<SyncedTable, string>>,
   parameters: Record<string, unknown>,
 ): Promise<WireRow[]> {
-  const model = scope.database.syncedModels[table];
+  const selections = Object.entries(clausesByTable).map(([table, clauses]) =>
+    buildSelection(scope, table as SyncedTable, clauses),
+  );
+  return selectRows<WireRow>(scope, selections.join(' UNION ALL '), parameters);
+}
+
+function buildSelection({database}: CompanyScope, table: SyncedTable, clauses: string): string {
+  const model = database.syncedModels[table];
   const attributes = model.getAttributes();
   const expressions = listWireColumns(table).map(name => selectJsonValue(attributes[name]));
-  const sql = `
-    SELECT '${table}' AS "table", id, version, ${table === 'invoiceRecords' ? 'invoice_id' : 'id'} AS "groupId",
+  return `(
+    SELECT '${table}' AS "table", id::text, version, ${table === 'invoiceRecords' ? 'invoice_id' : 'NULL'}::text AS "invoiceId",
       json_build_array(${expressions.join()})::text AS json
-    FROM ${model.tableName} WHERE company_id = $companyId AND ${clauses}`;
-  return selectRows<WireRow>(scope, sql, parameters);
+    FROM ${model.tableName} AS source WHERE company_id = $companyId AND ${clauses})`;
 }
 
 /** Returns the JSON text of `PullResponse.rowSets`. */

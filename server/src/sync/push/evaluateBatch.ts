@@ -11,6 +11,7 @@ import {
   type Installation,
   type ItemResult,
   type MasterTable,
+  type RowKey,
 } from '@trajin/domain';
 import type {ItemReceipt} from '../../database/models/syncStateModels.ts';
 import type {Actor} from '../../http/actor.ts';
@@ -65,33 +66,27 @@ export async function evaluateBatch(context: BatchContext, items: readonly Parse
   return {results, newReceipts: [...newReceipts.values()]};
 }
 
-/** Loads the rows that getItemContext reads. */
-export async function loadAccessRows({workingSet, actor}: UploadContext, authorIds: string[]): Promise<void> {
-  await workingSet.loadKeys([
-    {table: 'companies', id: actor.companyId},
+/** Returns the keys of the rows that getItemContext reads. */
+export function listAccessKeys({companyId}: Actor, authorIds: string[]): RowKey[] {
+  return [
+    {table: 'companies', id: companyId},
     ...createRowKeys('configEntries', Object.keys(DEFAULT_CONFIG)),
     ...createRowKeys('users', authorIds),
-  ]);
+  ];
 }
 
-async function loadBatchRows(context: BatchContext, items: readonly ParsedItem[]): Promise<void> {
+function loadBatchRows({workingSet, actor, receipts}: BatchContext, items: readonly ParsedItem[]): Promise<void> {
   const changes = items.flatMap(({change}) => (change instanceof DomainError ? [] : [change]));
-  const failedReceipts = [...context.receipts.values()].filter(receipt => receipt.status === 'failed');
-  await loadAccessRows(
-    context,
-    items.map(item => item.userId),
-  );
-  await context.workingSet.loadKeys([
+  const transactions = changes.flatMap(change => (isMasterChange(change) ? [] : [change.payload]));
+  const authorIds = items.map(item => item.userId);
+  const quarantineAlertIds = [...receipts.values()]
+    .filter(receipt => receipt.status === 'failed')
+    .map(receipt => getAlertId('quarantinedItem', receipt.id));
+  return loadTransactionRows(workingSet, transactions, [
+    ...listAccessKeys(actor, authorIds),
     ...changes.filter(isMasterChange).flatMap(listMasterKeys),
-    ...createRowKeys(
-      'alerts',
-      failedReceipts.map(receipt => getAlertId('quarantinedItem', receipt.id)),
-    ),
+    ...createRowKeys('alerts', quarantineAlertIds),
   ]);
-  await loadTransactionRows(
-    context.workingSet,
-    changes.flatMap(change => (isMasterChange(change) ? [] : [change.payload])),
-  );
 }
 
 /** An item runs with the rights of its author. Only an admin uploads the items of another user. */

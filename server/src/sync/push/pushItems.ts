@@ -3,13 +3,14 @@ import {
   groupByKey,
   indexById,
   listDistinct,
+  type Company,
   type Installation,
   type PushRequest,
   type PushResponse,
   type SyncItem,
 } from '@trajin/domain';
 import {DatabaseError, Op, ValidationError} from 'sequelize';
-import {insertRows} from '../../database/bulkInsert.ts';
+import type {TableInsert} from '../../database/bulkInsert.ts';
 import {runCompanyTransaction, type WriteScope} from '../../database/companyScope.ts';
 import type {ItemReceipt} from '../../database/models/syncStateModels.ts';
 import {findRows} from '../../database/syncedRows.ts';
@@ -23,7 +24,7 @@ import {evaluateBatch} from './evaluateBatch.ts';
 import {parseItem, type ParsedItem} from './parseItem.ts';
 
 /** Runs inside the push transaction, after its rows are saved, to queue the jobs that follow from them. */
-export type PushListener = (scope: WriteScope, changedRows: ChangedRows) => Promise<void>;
+export type PushListener = (scope: WriteScope, changedRows: ChangedRows, company: Company) => Promise<void>;
 
 export interface SyncContext extends ServerContext {
   pushListeners: PushListener[];
@@ -90,18 +91,24 @@ function storeBatch(context: SyncContext, actor: Actor, epoch: string, items: Pa
     const clonedInstallations = listClonedInstallationIds(items, receipts).flatMap(id => installations.get(id) ?? []);
     clonedInstallations.forEach(({id, subSeries}) => workingSet.raiseAlert('clonedInstallation', id, {subSeries}));
 
-    await insertRows(scope, context.database.syncItems, newReceipts, REEVALUATED_ATTRIBUTES);
-    await saveUpload(context, scope, workingSet);
+    await saveUpload(context, scope, workingSet, [
+      {model: context.database.syncItems, rows: newReceipts, updatedAttributes: REEVALUATED_ATTRIBUTES},
+    ]);
     return {results, isCloned: clonedInstallations.some(({id}) => id === actor.installationId)};
   });
 }
 
-export async function saveUpload(context: SyncContext, scope: WriteScope, workingSet: WorkingSet): Promise<void> {
+export async function saveUpload(
+  context: SyncContext,
+  scope: WriteScope,
+  workingSet: WorkingSet,
+  otherInserts: readonly TableInsert[] = [],
+): Promise<void> {
   const changedRows = workingSet.getChangedRows();
-  await saveWorkingSet(scope, workingSet);
+  await saveWorkingSet(scope, workingSet, otherInserts);
   await raiseDuplicateAlerts(scope, changedRows);
   for (const listener of context.pushListeners) {
-    await listener(scope, changedRows);
+    await listener(scope, changedRows, workingSet.getRow('companies', scope.companyId));
   }
 }
 

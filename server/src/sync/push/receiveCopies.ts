@@ -21,7 +21,7 @@ import {addSeconds, DAY_SECONDS} from '../../time.ts';
 import {loadTransactionRows} from '../applyTransaction.ts';
 import {assertSameEpoch} from '../epoch.ts';
 import {createWorkingSet} from '../workingSetStorage.ts';
-import {getItemContext, loadAccessRows, type UploadContext} from './evaluateBatch.ts';
+import {getItemContext, listAccessKeys, type UploadContext} from './evaluateBatch.ts';
 import {findInstallations, saveUpload, type SyncContext} from './pushItems.ts';
 import {RECOVERY_WRITER_ID} from './receiveMasterChange.ts';
 import {receiveTransaction} from './receiveTransaction.ts';
@@ -105,9 +105,10 @@ async function loadUpload(
   const issuers = transactions.map(transaction => ({installationId: getInstallationId(transaction, actor)}));
   const workingSet = createWorkingSet(scope);
   const upload = {workingSet, actor, installations: await findInstallations(scope, [actor, ...issuers])};
-  await loadAccessRows(upload, listDistinct([actor.userId, ...transactions.map(getAuthorId)]));
-  await workingSet.loadKeys(masterCopies.flatMap(({table, row}) => createRowKeys(table, [row.id])));
-  await loadTransactionRows(workingSet, transactions);
+  await loadTransactionRows(workingSet, transactions, [
+    ...listAccessKeys(actor, listDistinct([actor.userId, ...transactions.map(getAuthorId)])),
+    ...masterCopies.flatMap(({table, row}) => createRowKeys(table, [row.id])),
+  ]);
   return upload;
 }
 

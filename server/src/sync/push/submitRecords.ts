@@ -4,7 +4,7 @@ import {findRows} from '../../database/syncedRows.ts';
 import type {Actor} from '../../http/actor.ts';
 import {loadTransactionRows} from '../applyTransaction.ts';
 import {createWorkingSet} from '../workingSetStorage.ts';
-import {getItemContext, loadAccessRows} from './evaluateBatch.ts';
+import {getItemContext, listAccessKeys} from './evaluateBatch.ts';
 import {findInstallations, saveUpload, type SyncContext} from './pushItems.ts';
 import {receiveTransaction} from './receiveTransaction.ts';
 
@@ -29,10 +29,10 @@ function receiveRecords(context: SyncContext, actor: Actor, records: readonly In
   return runCompanyTransaction(context, actor.companyId, async scope => {
     const workingSet = createWorkingSet(scope);
     const upload = {workingSet, actor, installations: await findInstallations(scope, records)};
-    await loadAccessRows(upload, [actor.userId]);
     await loadTransactionRows(
       workingSet,
       records.map(record => ({record})),
+      listAccessKeys(actor, [actor.userId]),
     );
     for (const record of records.filter(({invoiceId}) => workingSet.findRow('documents', invoiceId))) {
       receiveTransaction(getItemContext(upload, {userId: actor.userId, installationId: record.installationId}), {
