@@ -5,12 +5,22 @@ import {joinJobTransaction} from '../../database/jobTransaction.ts';
 import type {PushListener} from '../../sync/push/pushItems.ts';
 import type {VerifactuContext} from '../context.ts';
 import {raiseBrokenChainAlerts} from './brokenChainAlerts.ts';
+import {MAX_BATCH_SIZE} from './issuerState.ts';
 import {submitCompanyRecords} from './submitCompanyRecords.ts';
 
 const SUBMISSION_QUEUE = 'aeat-submission';
 const SWEEP_QUEUE = 'aeat-sweep';
 const SWEEP_CRON = '*/5 * * * *';
 const WORK_OPTIONS = {pollingIntervalSeconds: 1, batchSize: 25, burstWhenBatchFull: true, localConcurrency: 2};
+
+// The companies whose pending records wait only for the end of AEAT's wait time.
+const WAITING_COMPANIES_SQL = `
+  SELECT record.company_id AS "companyId", min(issuer.wait_until) AS "dueAt"
+  FROM invoice_records record
+  LEFT JOIN aeat_issuers issuer ON (issuer.company_id, issuer.tax_id) = (record.company_id, record.issuer_tax_id)
+  WHERE record.company_id = ANY($companyIds) AND record.submit_status = 'pending'
+  GROUP BY record.company_id
+  HAVING count(*) < ${MAX_BATCH_SIZE} AND every((issuer.wait_until > $now AND issuer.failure_count = 0) IS TRUE)`;
 
 interface SubmissionJob {
   companyId: string;
@@ -47,18 +57,27 @@ export async function retrySubmission({database, jobs, clock}: VerifactuContext,
 
 export async function startSubmissionWorkers(context: VerifactuContext): Promise<void> {
   await context.jobs.work<SubmissionJob>(SUBMISSION_QUEUE, WORK_OPTIONS, async jobs => {
-    await Promise.all(
-      listDistinct(jobs.map(job => job.data.companyId)).map(companyId => runSubmissionJob(context, companyId)),
-    );
+    const companyIds = listDistinct(jobs.map(job => job.data.companyId));
+    const waitEnds = await findWaitEnds(context, companyIds);
+    await Promise.all(companyIds.map(companyId => runSubmissionJob(context, companyId, waitEnds.get(companyId))));
   });
   await context.jobs.work(SWEEP_QUEUE, {pollingIntervalSeconds: 30}, () => queuePendingCompanies(context));
   await context.jobs.schedule(SWEEP_QUEUE, SWEEP_CRON);
   await queuePendingCompanies(context);
 }
 
-async function runSubmissionJob(context: VerifactuContext, companyId: string): Promise<void> {
+/** Most pushes of a busy company arrive during its wait time. One query spares each of them a submission attempt. */
+async function findWaitEnds({database, clock}: VerifactuContext, companyIds: string[]): Promise<Map<string, Date>> {
+  const rows = await database.sequelize.query<{companyId: string; dueAt: Date}>(WAITING_COMPANIES_SQL, {
+    bind: {companyIds, now: clock.getCurrentTime()},
+    type: QueryTypes.SELECT,
+  });
+  return new Map(rows.map(row => [row.companyId, row.dueAt]));
+}
+
+async function runSubmissionJob(context: VerifactuContext, companyId: string, waitEnd?: Date): Promise<void> {
   try {
-    const dueAt = await submitCompanyRecords(context, companyId);
+    const dueAt = waitEnd ?? (await submitCompanyRecords(context, companyId));
     if (dueAt) {
       const delaySeconds = Math.ceil((dueAt.getTime() - context.clock.getCurrentTime().getTime()) / 1000);
       const singletonKey = `${companyId}/${dueAt.toISOString()}`;
