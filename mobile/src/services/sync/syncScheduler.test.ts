@@ -35,9 +35,9 @@ test('doubles the delay after each failure, up to 300 s', async () => {
 test('repeats with backoff while a record is pending', async () => {
   const {syncSeconds} = startScheduler({pendingRecordCount: 1});
 
-  await jest.advanceTimersByTimeAsync(122_000);
+  await jest.advanceTimersByTimeAsync(162_000);
 
-  expect(syncSeconds).toEqual([0, 2, 6, 14, 30, 62, 122]);
+  expect(syncSeconds).toEqual([0, 2, 10, 42, 102, 162]);
 });
 
 test('polls every 60 s when everything is synced', async () => {
