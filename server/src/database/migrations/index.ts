@@ -8,6 +8,7 @@ import {IMPORTS_SQL} from './007-imports.ts';
 import {DOCUMENT_SEARCH_SQL} from './008-document-search.ts';
 import {RESTORES_SQL} from './009-restores.ts';
 import {ERP_EXPORT_RETRIES_SQL} from './010-erp-export-retries.ts';
+import {TABLE_VERSIONS_SQL} from './011-table-versions.ts';
 
 /** The name of the last entry is the version of the database format. A released entry never changes. */
 export const MIGRATIONS = [
@@ -21,4 +22,5 @@ export const MIGRATIONS = [
   {name: '008-document-search', sql: DOCUMENT_SEARCH_SQL},
   {name: '009-restores', sql: RESTORES_SQL},
   {name: '010-erp-export-retries', sql: ERP_EXPORT_RETRIES_SQL},
+  {name: '011-table-versions', sql: TABLE_VERSIONS_SQL},
 ];

@@ -59,6 +59,17 @@ test('resumes an incremental pull inside one version', async () => {
   expect(new Set(listPulledRows(pages, 'products').map(product => product.id)).size).toBe(10_000);
 });
 
+test('sends a changed table that follows one whose changes fill several pages', async () => {
+  const admin = await server.createCompany();
+  const {cursor} = await pullPage(admin);
+  await saveCompanyRows(admin, 'products', buildProducts(5000));
+  await saveCompanyRows(admin, 'customerCredits', [{id: createId(), amount: '12.50'}]);
+
+  const pages = await pullAllPages(admin, cursor);
+
+  expect(listPulledRows(pages, 'customerCredits')).toMatchObject([{amount: '12.50'}]);
+});
+
 test('does not miss a transaction that commits after a later one has started', async () => {
   const admin = await server.createCompany();
   const {cursor} = await pullPage(admin);

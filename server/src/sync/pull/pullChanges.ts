@@ -4,7 +4,7 @@ import type {ServerContext} from '../../dependencies.ts';
 import type {Actor} from '../../http/actor.ts';
 import {assertSameEpoch} from '../epoch.ts';
 import {decodeCursor, encodeCursor, type Cursor, type Pass} from './cursor.ts';
-import {countFirstPullRows, listChangedSteps, readChunks, type PassContext, type RowGroup} from './readChunk.ts';
+import {countFirstPullRows, hasChanges, readChunks, type PassContext, type RowGroup} from './readChunk.ts';
 import {CHANGE_STEPS, FIRST_PULL_STEPS, type PullStep} from './steps.ts';
 import {serializeRowSets, type WireRow} from './wireRows.ts';
 
@@ -12,8 +12,10 @@ import {serializeRowSets, type WireRow} from './wireRows.ts';
 const MAX_PAGE_CHARACTERS = 1_200_000;
 // A page of this size takes no further chunk. A device cannot confirm a sale while it stores a page.
 const FULL_PAGE_CHARACTERS = 300_000;
+// A new device cannot sell until it holds the master data, and larger pages save it commits.
+const FULL_MASTER_PAGE_CHARACTERS = 700_000;
 
-interface SyncPosition extends Pick<PullResponse, 'lastItem'> {
+interface SyncPosition extends Pick<PullResponse, 'lastItem'>, Pick<PassContext, 'tableVersions'> {
   epoch: string;
   version: number;
 }
@@ -39,7 +41,7 @@ export async function pullChanges(
   const historyStartDate = addDays(getLocalDate(now, 'UTC'), -HISTORY_DAYS);
   const pass = cursor.pass ?? {targetVersion: position.version, historyStartDate, stepIndex: 0, lastRow: null};
 
-  const context = {scope, actor, cursor};
+  const context = {scope, actor, cursor, tableVersions: position.tableVersions};
   const steps = cursor.version === 0 ? FIRST_PULL_STEPS : CHANGE_STEPS;
   const isUpToDate = cursor.restrictedVersion === position.version;
   const {rows, nextPass} = isUpToDate ? {rows: [], nextPass: null} : await readPage(context, pass, steps);
@@ -72,7 +74,8 @@ async function recordSync(scope: CompanyScope, {installationId}: Actor, now: Dat
       SELECT id, sequence FROM sync_items WHERE company_id = $companyId AND installation_id = $installationId
       ORDER BY sequence DESC LIMIT 1
     )
-    SELECT epoch, version, (SELECT to_json(last_item) FROM last_item) AS "lastItem"
+    SELECT epoch, version, (SELECT to_json(last_item) FROM last_item) AS "lastItem",
+      get_table_versions(company_id) AS "tableVersions"
     FROM company_versions WHERE company_id = $companyId`;
   const [position] = await selectRows<SyncPosition>(scope, sql, {installationId, now});
   return position;
@@ -96,7 +99,7 @@ function resolveCursor(since: string | undefined, actor: Actor, epoch: string): 
 /** Most pulls of changes fit in the first chunk of each table, so a new pass reads those chunks together. */
 async function createChunkReader(context: PassContext, startPass: Pass, steps: PullStep[]): Promise<ChunkReader> {
   const isFirstPull = context.cursor.version === 0;
-  const changedSteps = isFirstPull ? steps : await listChangedSteps(context, steps);
+  const changedSteps = steps.filter(step => hasChanges(context, step));
   const firstChunks = await readChunks(context, startPass, isFirstPull || context.cursor.pass ? [] : changedSteps);
   return async (pass, step) => {
     if (!changedSteps.includes(step)) {
@@ -113,10 +116,10 @@ async function readPage(context: PassContext, startPass: Pass, steps: PullStep[]
   const pass = {...startPass};
   let characterCount = 0;
   while (pass.stepIndex < steps.length) {
-    if (characterCount >= FULL_PAGE_CHARACTERS) {
+    const step = steps[pass.stepIndex];
+    if (characterCount >= (step.phase === 'masterData' ? FULL_MASTER_PAGE_CHARACTERS : FULL_PAGE_CHARACTERS)) {
       return {rows, nextPass: pass};
     }
-    const step = steps[pass.stepIndex];
     const groups = await readChunk(pass, step);
     for (const group of groups) {
       if (characterCount >= MAX_PAGE_CHARACTERS) {

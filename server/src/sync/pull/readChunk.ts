@@ -9,14 +9,12 @@ export interface PassContext {
   scope: CompanyScope;
   actor: Actor;
   cursor: Cursor;
+  /** The highest version of the company's rows, by SQL table name. */
+  tableVersions: Record<string, number>;
 }
 
 /** A row of the step's table, followed by the rows that must arrive in the same page. */
 export type RowGroup = [WireRow, ...WireRow[]];
-
-function getSinceVersion(cursor: Cursor, step: PullStep): number {
-  return step.audienceCondition ? cursor.restrictedVersion : cursor.version;
-}
 
 function getParameters({actor, cursor}: PassContext, pass: Pass): Record<string, unknown> {
   return {
@@ -88,17 +86,10 @@ async function attachDocuments(
   return states.map(state => [state, ...(attachments.get(state.id) ?? [])]);
 }
 
-/** Returns the steps whose table has changed since the cursor, with one query instead of one for each table. */
-export async function listChangedSteps({scope, cursor}: PassContext, steps: PullStep[]): Promise<PullStep[]> {
-  const selections = steps.map(
-    ({table}) =>
-      `(SELECT max(version) FROM ${scope.database.syncedModels[table].tableName} WHERE company_id = $companyId)`,
-  );
-  const [{versions}] = await selectRows<{versions: (number | null)[]}>(
-    scope,
-    `SELECT ARRAY[${selections.join()}] AS versions`,
-  );
-  return steps.filter((step, index) => (versions[index] ?? 0) > getSinceVersion(cursor, step));
+/** False if the step's table has no row past the cursor. A table that get_table_versions omits is always read. */
+export function hasChanges({scope, cursor, tableVersions}: PassContext, step: PullStep): boolean {
+  const tableVersion = tableVersions[scope.database.syncedModels[step.table].tableName] ?? Infinity;
+  return tableVersion > (step.audienceCondition ? cursor.restrictedVersion : cursor.version);
 }
 
 export async function countFirstPullRows(context: PassContext, pass: Pass): Promise<number> {
