@@ -40,6 +40,17 @@ test('a record that arrives during the wait time is submitted afterwards, with n
   expect(await issuer.listRecords()).toMatchObject([{attempts: 1}, {submitStatus: 'accepted', attempts: 1}]);
 });
 
+test('a full batch is submitted during the wait time', async () => {
+  server.aeat.behavior.waitSeconds = 600;
+  await issuer.pushInvoices(1);
+  await waitUntilSubmitted();
+  await issuer.pushInvoices(1000);
+
+  await waitUntilSubmitted();
+
+  expect(server.aeat.listStoredInvoices(issuer.member.companyId)).toHaveLength(1001);
+});
+
 test("a slow response for one company does not hold back another company's records", async () => {
   const {promise, resolve: releaseResponse} = Promise.withResolvers();
   server.aeat.disruptions.push({kind: 'delay', until: promise});
