@@ -24,6 +24,7 @@ test("erp: an order taken offline with the ERP's prices reaches the ERP", async 
   await app.goOffline();
   await app.openScreen('DocumentEditor', {type: 'order'});
   await app.getButton(/^Cafetería El Puerto/).click();
+  await expect(app.getText('€12.90 / ud')).toBeVisible();
   await app.getField('Café en grano natural 1 kg').fill('10');
   await expect(app.getByLabel('Total: €141.90')).toBeVisible();
   await app.getButton('Confirm').click();
