@@ -8,7 +8,6 @@ import {
   buildLine,
   buildStockOperation,
 } from '../../../dev/testing/builders.ts';
-import {getErrorCode} from '../../../dev/testing/errorCode.ts';
 import {TestLedger} from '../../../dev/testing/testLedger.ts';
 import {convertDocuments, createRectification, createReturnNote} from '../documents/index.ts';
 import {createId} from '../ids.ts';
