@@ -15,6 +15,9 @@ export function listDistinct<Value>(values: readonly (Value | null | undefined)[
   return [...new Set(values)].filter(value => value !== null && value !== undefined);
 }
 
-export function groupByKey<Item, Key extends string>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
+export function groupByKey<Item, Key extends string>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
   return new Map(Object.entries(Object.groupBy(items, getKey)) as [Key, Item[]][]);
 }

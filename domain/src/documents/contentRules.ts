@@ -22,7 +22,10 @@ export function assertValidContent(content: DocumentContent, totals: DocumentTot
     throw new DomainError('invalidDocument', `invoiceType ${content.invoiceType} does not fit type ${content.type}`);
   }
   if (content.sourceDocId === null && (hasNegativeLines(content) || content.invoiceType === 'F3')) {
-    throw new DomainError('invalidDocument', `sourceDocId is required on ${content.invoiceType ?? content.type}, got null`);
+    throw new DomainError(
+      'invalidDocument',
+      `sourceDocId is required on ${content.invoiceType ?? content.type}, got null`,
+    );
   }
 }
 
@@ -32,27 +35,39 @@ function assertValidLines(content: DocumentContent): void {
     throw new DomainError('emptyDocument', 'lines must hold at least 1 line, got 0');
   }
   if (lineCount > LIMITS.linesPerDocument) {
-    throw new DomainError('tooManyLines', `lines must hold at most ${LIMITS.linesPerDocument} lines, got ${lineCount}`, {limit: LIMITS.linesPerDocument});
+    throw new DomainError(
+      'tooManyLines',
+      `lines must hold at most ${LIMITS.linesPerDocument} lines, got ${lineCount}`,
+      {limit: LIMITS.linesPerDocument},
+    );
   }
   const hasExpectedSign = hasNegativeLines(content) ? isNegative : isPositive;
   const invalidLine = content.lines.find(line => !hasExpectedSign(line.qty));
   if (invalidLine) {
     const expectation = hasNegativeLines(content) ? '< 0' : '> 0';
-    throw new DomainError('invalidQuantity', `qty must be ${expectation}, got ${invalidLine.qty}`, {description: invalidLine.description});
+    throw new DomainError('invalidQuantity', `qty must be ${expectation}, got ${invalidLine.qty}`, {
+      description: invalidLine.description,
+    });
   }
 }
 
 function assertTotalsWithinLimits(content: DocumentContent, {grossTotal, taxGroups}: DocumentTotals): void {
   if (compareDecimals(grossTotal, LIMITS.maxAmount) > 0) {
-    throw new DomainError('totalTooLarge', `grossTotal must be at most ${LIMITS.maxAmount}, got ${grossTotal}`, {limit: LIMITS.maxAmount});
+    throw new DomainError('totalTooLarge', `grossTotal must be at most ${LIMITS.maxAmount}, got ${grossTotal}`, {
+      limit: LIMITS.maxAmount,
+    });
   }
   if (content.invoiceType === 'F2' && compareDecimals(grossTotal, LIMITS.maxSimplifiedInvoiceTotal) > 0) {
     const limit = LIMITS.maxSimplifiedInvoiceTotal;
-    throw new DomainError('simplifiedLimitExceeded', `grossTotal of F2 must be at most ${limit}, got ${grossTotal}`, {limit});
+    throw new DomainError('simplifiedLimitExceeded', `grossTotal of F2 must be at most ${limit}, got ${grossTotal}`, {
+      limit,
+    });
   }
   if (taxGroups.length > LIMITS.taxGroupsPerInvoice) {
     const limit = LIMITS.taxGroupsPerInvoice;
-    throw new DomainError('tooManyTaxGroups', `taxGroups must hold at most ${limit} groups, got ${taxGroups.length}`, {limit});
+    throw new DomainError('tooManyTaxGroups', `taxGroups must hold at most ${limit} groups, got ${taxGroups.length}`, {
+      limit,
+    });
   }
 }
 
@@ -61,7 +76,10 @@ export function assertAllowedTaxRates(content: DocumentContent, territory: Terri
   const invalidLine = content.lines.find(line => line.source === null && !isAllowedTaxRate(line.vatRate, territory));
   if (invalidLine) {
     const {description, vatRate} = invalidLine;
-    throw new DomainError('invalidTaxRate', `vatRate ${vatRate} does not exist in territory ${territory}`, {description, vatRate});
+    throw new DomainError('invalidTaxRate', `vatRate ${vatRate} does not exist in territory ${territory}`, {
+      description,
+      vatRate,
+    });
   }
 }
 
@@ -94,7 +112,11 @@ function assertWithinRemainingQuantities(content: DocumentContent, {document, st
     const qty = consumedQuantities[id] ?? '0';
     const remainingQty = remainingLines.get(id)?.qty ?? '0';
     if (compareDecimals(qty, remainingQty) > 0) {
-      throw new DomainError('exceedsSource', `qty must be at most ${remainingQty} of ${document.number}, got ${qty}`, {description, remainingQty, number: document.number});
+      throw new DomainError('exceedsSource', `qty must be at most ${remainingQty} of ${document.number}, got ${qty}`, {
+        description,
+        remainingQty,
+        number: document.number,
+      });
     }
   }
 }

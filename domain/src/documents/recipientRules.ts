@@ -10,7 +10,11 @@ export interface RecipientProblem {
 }
 
 /** A full invoice always needs a tax ID. A wrong check character or a missing address blocks only in production. */
-export function listRecipientProblems(kind: DocumentKind, recipient: Pick<Customer, 'taxId' | 'address'> | null, environment: Environment): RecipientProblem[] {
+export function listRecipientProblems(
+  kind: DocumentKind,
+  recipient: Pick<Customer, 'taxId' | 'address'> | null,
+  environment: Environment,
+): RecipientProblem[] {
   if (recipient === null || kind.type !== 'invoice' || isSimplifiedInvoice(kind)) {
     return [];
   }

@@ -56,7 +56,11 @@ function deriveFulfilmentFields(document: SalesDocument, accumulators: Accumulat
   const remainingTotal = calculateDocumentTotals(remainingLines).grossTotal;
   const closedFields = {isOpen: false, openTotal: '0.00', paidTotal: '0.00', salesTotal: document.addedSalesTotal};
   if (accumulators.status === 'cancelled') {
-    return {...closedFields, status: 'cancelled', salesTotal: subtractAmounts(document.addedSalesTotal, remainingTotal)};
+    return {
+      ...closedFields,
+      status: 'cancelled',
+      salesTotal: subtractAmounts(document.addedSalesTotal, remainingTotal),
+    };
   }
   if (remainingLines.length > 0) {
     return {...closedFields, status: 'confirmed', isOpen: true, openTotal: remainingTotal};

@@ -10,7 +10,9 @@ export function listDocumentMoves(document: SalesDocument): StockMove[] {
   }
   const reason = hasNegativeLines(document) ? 'return' : 'sale';
   return listMovedLines(document).flatMap(({productId, tracksStock, qty}) =>
-    productId !== null && tracksStock ? [{warehouseId, productId, qty: negateQuantity(qty), reason, docId, operationId: null, at}] : [],
+    productId !== null && tracksStock
+      ? [{warehouseId, productId, qty: negateQuantity(qty), reason, docId, operationId: null, at}]
+      : [],
   );
 }
 
@@ -25,9 +27,20 @@ function listMovedLines(document: SalesDocument): DocumentLine[] {
 
 export function listOperationMoves(operation: StockOperation): StockMove[] {
   const {id: operationId, kind: reason, warehouseId, counterpartWarehouseId, at} = operation;
-  const moves = operation.lines.map(({productId, qty}) => ({warehouseId, productId, qty, reason, docId: null, operationId, at}));
+  const moves = operation.lines.map(({productId, qty}) => ({
+    warehouseId,
+    productId,
+    qty,
+    reason,
+    docId: null,
+    operationId,
+    at,
+  }));
   if (counterpartWarehouseId === null) {
     return moves;
   }
-  return [...moves, ...moves.map(move => ({...move, warehouseId: counterpartWarehouseId, qty: negateQuantity(move.qty)}))];
+  return [
+    ...moves,
+    ...moves.map(move => ({...move, warehouseId: counterpartWarehouseId, qty: negateQuantity(move.qty)})),
+  ];
 }

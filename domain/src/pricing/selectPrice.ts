@@ -34,9 +34,21 @@ export function selectPrice({product, priceListItems, qty, date}: PriceQuery): P
   const standingItem = applicableItems.find(item => !hasValidityDates(item));
   const [item] = [promotion, standingItem].filter(candidate => candidate !== undefined).sort(compareNetPrices);
   if (!item) {
-    return {unitPrice: product.basePrice, discountPct: '0', priceSource: 'basePrice', freeQty: '0', priceListItem: null};
+    return {
+      unitPrice: product.basePrice,
+      discountPct: '0',
+      priceSource: 'basePrice',
+      freeQty: '0',
+      priceListItem: null,
+    };
   }
-  return {unitPrice: item.price, discountPct: item.discountPct, priceSource: getPriceSource(item), freeQty: calculateFreeQty(item, qty), priceListItem: item};
+  return {
+    unitPrice: item.price,
+    discountPct: item.discountPct,
+    priceSource: getPriceSource(item),
+    freeQty: calculateFreeQty(item, qty),
+    priceListItem: item,
+  };
 }
 
 function isApplicable(item: PriceListItem, qty: string, date: string): boolean {

@@ -1,7 +1,17 @@
 import * as v from 'valibot';
 import {isTimeZone} from '../dates.ts';
 import {isValidIban, normalizeIban} from '../iban.ts';
-import {addressSchema, codeSchema, emailSchema, idSchema, instantSchema, masterRowEntries, nameSchema, percentageSchema, taxIdSchema} from './fields.ts';
+import {
+  addressSchema,
+  codeSchema,
+  emailSchema,
+  idSchema,
+  instantSchema,
+  masterRowEntries,
+  nameSchema,
+  percentageSchema,
+  taxIdSchema,
+} from './fields.ts';
 
 export const LANGUAGES = ['es', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];

@@ -1,5 +1,17 @@
 import * as v from 'valibot';
-import {addressSchema, codeSchema, createIntegerSchema, emailSchema, externalIdSchema, idSchema, masterRowEntries, nameSchema, nonNegativeAmountSchema, noteSchema, taxIdSchema} from './fields.ts';
+import {
+  addressSchema,
+  codeSchema,
+  createIntegerSchema,
+  emailSchema,
+  externalIdSchema,
+  idSchema,
+  masterRowEntries,
+  nameSchema,
+  nonNegativeAmountSchema,
+  noteSchema,
+  taxIdSchema,
+} from './fields.ts';
 
 export const INVOICING_MODES = ['perDelivery', 'monthly'] as const;
 

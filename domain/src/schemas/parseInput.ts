@@ -6,7 +6,10 @@ const SECRET_FIELD_PATTERN = /password|secret|token|credential|key|pkcs12/i;
 
 export class InvalidInputError extends DomainError<{field: string; reason: string}> {
   constructor(field: string, reason: string, value: unknown) {
-    super('invalidInput', `${field || 'input'} is invalid (${reason}), got ${quoteValue(field, value)}`, {field, reason});
+    super('invalidInput', `${field || 'input'} is invalid (${reason}), got ${quoteValue(field, value)}`, {
+      field,
+      reason,
+    });
   }
 }
 

@@ -1,6 +1,15 @@
 import * as v from 'valibot';
 import {LIMITS} from '../limits.ts';
-import {amountSchema, codeSchema, dateSchema, externalIdSchema, idSchema, instantSchema, nonNegativeAmountSchema, noteSchema} from './fields.ts';
+import {
+  amountSchema,
+  codeSchema,
+  dateSchema,
+  externalIdSchema,
+  idSchema,
+  instantSchema,
+  nonNegativeAmountSchema,
+  noteSchema,
+} from './fields.ts';
 
 export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'cheque'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];

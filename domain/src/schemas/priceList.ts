@@ -1,5 +1,15 @@
 import * as v from 'valibot';
-import {dateSchema, externalIdSchema, idSchema, masterRowEntries, nameSchema, nonNegativeQuantitySchema, percentageSchema, positiveQuantitySchema, unitPriceSchema} from './fields.ts';
+import {
+  dateSchema,
+  externalIdSchema,
+  idSchema,
+  masterRowEntries,
+  nameSchema,
+  nonNegativeQuantitySchema,
+  percentageSchema,
+  positiveQuantitySchema,
+  unitPriceSchema,
+} from './fields.ts';
 
 export const priceListSchema = v.object({...masterRowEntries, name: nameSchema, externalId: externalIdSchema});
 export type PriceList = v.InferOutput<typeof priceListSchema>;
@@ -20,12 +30,13 @@ export const priceListItemSchema = v.object({
 });
 export type PriceListItem = v.InferOutput<typeof priceListItemSchema>;
 
-export const PRICE_LIST_ITEM_DEFAULTS: Omit<PriceListItem, 'id' | 'updatedAt' | 'priceListId' | 'productId' | 'price'> = {
-  deleted: false,
-  discountPct: '0',
-  minQty: '0',
-  validFrom: null,
-  validTo: null,
-  buyQty: null,
-  freeQty: null,
-};
+export const PRICE_LIST_ITEM_DEFAULTS: Omit<PriceListItem, 'id' | 'updatedAt' | 'priceListId' | 'productId' | 'price'> =
+  {
+    deleted: false,
+    discountPct: '0',
+    minQty: '0',
+    validFrom: null,
+    validTo: null,
+    buyQty: null,
+    freeQty: null,
+  };

@@ -1,6 +1,15 @@
 import * as v from 'valibot';
 import {LIMITS} from '../limits.ts';
-import {amountSchema, codeSchema, dateSchema, descriptionSchema, idSchema, instantSchema, noteSchema, quantitySchema} from './fields.ts';
+import {
+  amountSchema,
+  codeSchema,
+  dateSchema,
+  descriptionSchema,
+  idSchema,
+  instantSchema,
+  noteSchema,
+  quantitySchema,
+} from './fields.ts';
 import {PAYMENT_METHODS} from './payment.ts';
 
 const stockCountSchema = v.object({

@@ -1,6 +1,15 @@
 import * as v from 'valibot';
 import {LIMITS} from '../limits.ts';
-import {dateSchema, externalIdSchema, idSchema, instantSchema, masterRowEntries, nameSchema, noteSchema, quantitySchema} from './fields.ts';
+import {
+  dateSchema,
+  externalIdSchema,
+  idSchema,
+  instantSchema,
+  masterRowEntries,
+  nameSchema,
+  noteSchema,
+  quantitySchema,
+} from './fields.ts';
 
 export const warehouseSchema = v.object({
   ...masterRowEntries,
