@@ -10,6 +10,7 @@ const responseSchema = v.object({
     RegistroRespuestaConsultaFactuSistemaFacturacion: v.optional(
       v.array(
         v.object({
+          IDFactura: v.object({NumSerieFactura: v.string()}),
           DatosRegistroFacturacion: v.object({RefExterna: v.optional(v.string()), Huella: v.optional(v.string())}),
         }),
       ),
@@ -29,6 +30,7 @@ interface RecordQuery {
 }
 
 export interface AeatStoredRecord {
+  invoiceNumber: string;
   recordId: string | undefined;
   hash: string | undefined;
 }
@@ -44,8 +46,11 @@ export async function queryStoredRecords(
   do {
     const xml = await client.postEnvelope(buildQueryRequest(query, pageKey), certificate);
     const page = parseEnvelope(responseSchema, xml).RespuestaConsultaFactuSistemaFacturacion;
-    for (const {DatosRegistroFacturacion: data} of page.RegistroRespuestaConsultaFactuSistemaFacturacion) {
-      aeatRecords.push({recordId: data.RefExterna, hash: data.Huella});
+    for (const {
+      IDFactura: key,
+      DatosRegistroFacturacion: data,
+    } of page.RegistroRespuestaConsultaFactuSistemaFacturacion) {
+      aeatRecords.push({invoiceNumber: key.NumSerieFactura, recordId: data.RefExterna, hash: data.Huella});
     }
     pageKey = page.IndicadorPaginacion === 'S' ? page.ClavePaginacion : undefined;
   } while (pageKey);

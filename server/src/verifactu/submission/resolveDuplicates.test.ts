@@ -115,6 +115,34 @@ test('resolves both records of a cancelled invoice after a restore', async () =>
   expect(await issuer.listStatuses()).toEqual(['accepted', 'accepted']);
 });
 
+describe("after a restore, when AEAT's latest record of the invoice is unknown", () => {
+  async function resendRegistration(aeatReference) {
+    const {companyId} = issuer.member;
+    await issuer.pushInvoices(1);
+    await issuer.submitRecords();
+    const [storedInvoice] = server.aeat.listStoredInvoices(companyId);
+    Object.assign(storedInvoice.record, {RefExterna: aeatReference, Huella: 'A'.repeat(64)});
+    await restoreBackup();
+    await server.context.database.sequelize.query(
+      'UPDATE company_versions SET restored_at = $1 WHERE company_id = $2',
+      {bind: [TEST_TIME, companyId]},
+    );
+    await issuer.submitRecords();
+  }
+
+  test('accepts the registration if that record is a correction that no device has resent', async () => {
+    await resendRegistration('01990000-0000-7000-8000-000000000001');
+
+    expect(await issuer.listStatuses()).toEqual(['accepted']);
+  });
+
+  test('rejects the registration if that record is from another program', async () => {
+    await resendRegistration('INV-17');
+
+    expect(await issuer.listStatuses()).toEqual(['rejected']);
+  });
+});
+
 test('keeps a duplicate pending, and the results of the other records, if the query fails', async () => {
   await issuer.pushInvoices(1);
   await issuer.submitRecords();

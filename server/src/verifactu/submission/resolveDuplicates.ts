@@ -1,5 +1,6 @@
-import {RESPONSE_CODES} from '@trajin/domain';
-import {selectRows} from '../../database/companyScope.ts';
+import {getLocalDate, idSchema, RESPONSE_CODES} from '@trajin/domain';
+import * as v from 'valibot';
+import {selectRows, type CompanyScope} from '../../database/companyScope.ts';
 import {findRows} from '../../database/syncedRows.ts';
 import {queryStoredRecords, type AeatStoredRecord} from '../aeat/recordQuery.ts';
 import {AeatRequestError} from '../aeat/soap.ts';
@@ -8,6 +9,7 @@ import type {VerifactuContext} from '../context.ts';
 import type {PendingEntry} from './pendingRecords.ts';
 import type {Sender} from './sender.ts';
 
+const AEAT_TIME_ZONE = 'Europe/Madrid';
 const ACCEPTED: RecordOutcome = {submitStatus: 'accepted', responseCode: null, responseMessage: null};
 
 interface EntryWithResponse extends PendingEntry {
@@ -62,7 +64,38 @@ async function selectByQuery(
   const registeredInvoiceIds = new Set(
     invoiceRecords.filter(({id, hash}) => aeatKeys.has(id) || aeatKeys.has(hash)).map(record => record.invoiceId),
   );
-  return duplicates.filter(({record}) => registeredInvoiceIds.has(record.invoiceId));
+  const correctedEntries = await selectWithLostCorrection({database, companyId}, duplicates, aeatRecords);
+  return duplicates.filter(
+    entry => registeredInvoiceIds.has(entry.record.invoiceId) || correctedEntries.includes(entry),
+  );
+}
+
+/**
+ * After a restore, AEAT's latest record of an older invoice can be a correction that no device has sent again yet.
+ * Its reference is then a record ID, and the company has no other invoice with that number.
+ */
+async function selectWithLostCorrection(
+  scope: CompanyScope,
+  duplicates: EntryWithResponse[],
+  aeatRecords: AeatStoredRecord[],
+): Promise<EntryWithResponse[]> {
+  const [{restoredAt}] = await selectRows<{restoredAt: Date | null}>(
+    scope,
+    'SELECT restored_at AS "restoredAt" FROM company_versions WHERE company_id = $companyId',
+  );
+  if (restoredAt === null) {
+    return [];
+  }
+  const ownNumbers = new Set(
+    aeatRecords.filter(({recordId}) => v.is(idSchema, recordId)).map(({invoiceNumber}) => invoiceNumber),
+  );
+  const repeatedNumbers = await findRepeatedNumbers(scope, duplicates);
+  return duplicates.filter(
+    ({record: {invoiceNumber, issueDate}}) =>
+      issueDate <= getLocalDate(restoredAt, AEAT_TIME_ZONE) &&
+      ownNumbers.has(invoiceNumber) &&
+      !repeatedNumbers.has(invoiceNumber),
+  );
 }
 
 function getPeriod({record, invoice}: PendingEntry): string {
@@ -74,11 +107,15 @@ async function selectByAttempts(
   {companyId}: Sender,
   duplicates: EntryWithResponse[],
 ): Promise<EntryWithResponse[]> {
+  const repeatedNumbers = await findRepeatedNumbers({database, companyId}, duplicates);
+  return duplicates.filter(({record}) => record.attempts > 1 && !repeatedNumbers.has(record.invoiceNumber));
+}
+
+async function findRepeatedNumbers(scope: CompanyScope, duplicates: EntryWithResponse[]): Promise<Set<string>> {
   const rows = await selectRows<{number: string}>(
-    {database, companyId},
+    scope,
     'SELECT number FROM documents WHERE company_id = $companyId AND number = ANY($numbers) GROUP BY number HAVING count(*) > 1',
     {numbers: duplicates.map(({record}) => record.invoiceNumber)},
   );
-  const repeatedNumbers = new Set(rows.map(row => row.number));
-  return duplicates.filter(({record}) => record.attempts > 1 && !repeatedNumbers.has(record.invoiceNumber));
+  return new Set(rows.map(row => row.number));
 }
