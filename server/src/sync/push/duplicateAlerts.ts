@@ -1,5 +1,6 @@
 import {createAlert, getDisplayName, type Alert, type Settlement} from '@trajin/domain';
 import {selectRows, type WriteScope} from '../../database/companyScope.ts';
+import {findRepeatedNumbers, findRepeatedValues} from '../../database/repeatedValues.ts';
 import {saveRows} from '../../database/syncedRows.ts';
 import type {ChangedRows} from '../workingSet.ts';
 
@@ -18,9 +19,8 @@ export async function raiseDuplicateAlerts(
     'SELECT sku AS value FROM products WHERE company_id = $companyId AND sku = ANY($values) AND NOT deleted',
     products.map(product => product.sku),
   );
-  const repeatedNumbers = await findRepeatedValues(
+  const repeatedNumbers = await findRepeatedNumbers(
     scope,
-    'SELECT number AS value FROM documents WHERE company_id = $companyId AND number = ANY($values)',
     documents.map(document => document.number),
   );
   const overlappingSettlements = await findOverlappingSettlements(scope, settlements);
@@ -66,12 +66,4 @@ async function findOverlappingSettlements(
      )`,
     {ids: settlements.map(settlement => settlement.id)},
   );
-}
-
-async function findRepeatedValues(scope: WriteScope, selectSql: string, values: string[]): Promise<Set<string>> {
-  if (values.length === 0) {
-    return new Set();
-  }
-  const rows = await selectRows<{value: string}>(scope, `${selectSql} GROUP BY value HAVING count(*) > 1`, {values});
-  return new Set(rows.map(row => row.value));
 }

@@ -1,6 +1,7 @@
-import {getLocalDate, idSchema, RESPONSE_CODES} from '@trajin/domain';
+import {getLocalDate, idSchema, RESPONSE_CODES, TERRITORY_TAXES} from '@trajin/domain';
 import * as v from 'valibot';
 import {selectRows, type CompanyScope} from '../../database/companyScope.ts';
+import {findRepeatedNumbers} from '../../database/repeatedValues.ts';
 import {findRows} from '../../database/syncedRows.ts';
 import {queryStoredRecords, type AeatStoredRecord} from '../aeat/recordQuery.ts';
 import {AeatRequestError} from '../aeat/soap.ts';
@@ -9,7 +10,6 @@ import type {VerifactuContext} from '../context.ts';
 import type {PendingEntry} from './pendingRecords.ts';
 import type {Sender} from './sender.ts';
 
-const AEAT_TIME_ZONE = 'Europe/Madrid';
 const ACCEPTED: RecordOutcome = {submitStatus: 'accepted', responseCode: null, responseMessage: null};
 
 interface EntryWithResponse extends PendingEntry {
@@ -89,13 +89,16 @@ async function selectWithLostCorrection(
   const ownNumbers = new Set(
     aeatRecords.filter(({recordId}) => v.is(idSchema, recordId)).map(({invoiceNumber}) => invoiceNumber),
   );
-  const repeatedNumbers = await findRepeatedNumbers(scope, duplicates);
+  const repeatedNumbers = await findRepeatedNumbers(scope, duplicates.map(getInvoiceNumber));
+  const restoreDate = getLocalDate(restoredAt, TERRITORY_TAXES.mainland.timeZone);
   return duplicates.filter(
     ({record: {invoiceNumber, issueDate}}) =>
-      issueDate <= getLocalDate(restoredAt, AEAT_TIME_ZONE) &&
-      ownNumbers.has(invoiceNumber) &&
-      !repeatedNumbers.has(invoiceNumber),
+      issueDate <= restoreDate && ownNumbers.has(invoiceNumber) && !repeatedNumbers.has(invoiceNumber),
   );
+}
+
+function getInvoiceNumber({record}: PendingEntry): string {
+  return record.invoiceNumber;
 }
 
 function getPeriod({record, invoice}: PendingEntry): string {
@@ -107,15 +110,6 @@ async function selectByAttempts(
   {companyId}: Sender,
   duplicates: EntryWithResponse[],
 ): Promise<EntryWithResponse[]> {
-  const repeatedNumbers = await findRepeatedNumbers({database, companyId}, duplicates);
+  const repeatedNumbers = await findRepeatedNumbers({database, companyId}, duplicates.map(getInvoiceNumber));
   return duplicates.filter(({record}) => record.attempts > 1 && !repeatedNumbers.has(record.invoiceNumber));
-}
-
-async function findRepeatedNumbers(scope: CompanyScope, duplicates: EntryWithResponse[]): Promise<Set<string>> {
-  const rows = await selectRows<{number: string}>(
-    scope,
-    'SELECT number FROM documents WHERE company_id = $companyId AND number = ANY($numbers) GROUP BY number HAVING count(*) > 1',
-    {numbers: duplicates.map(({record}) => record.invoiceNumber)},
-  );
-  return new Set(rows.map(row => row.number));
 }
