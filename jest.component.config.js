@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   'gifted-charts-core',
   'kysely',
   'uuid',
+  'qr',
 ];
 
 // `*.test.tsx`: components, screens and native adapters under the React Native preset.

@@ -25,7 +25,7 @@ export function TaxQrCode({payload}: TaxQrCodeProps): ReactNode {
       <Text variant="caption">{TAX_QR_LEGENDS.above}</Text>
       <Svg width={SIZE} height={SIZE} viewBox={`${origin} ${origin} ${side} ${side}`}>
         <Rect x={origin} y={origin} width={side} height={side} fill={LIGHT_COLORS.surface} />
-        <Path d={path} fill={LIGHT_COLORS.text} />
+        <Path d={path} fill="none" stroke={LIGHT_COLORS.text} strokeWidth={1} />
       </Svg>
       <Text variant="label">{TAX_QR_LEGENDS.below}</Text>
     </View>

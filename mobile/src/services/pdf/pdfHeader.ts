@@ -37,7 +37,8 @@ export function buildLetterhead({logo, issuer, taxQrPayload, title, reference}: 
 // pdfmake's own `qr` node rounds the module size down to whole points, which can take the symbol below 30 mm.
 function buildQrColumn(payload: string): Column {
   const matrix = createQrMatrix(payload);
-  const svg = `<svg viewBox="0 0 ${matrix.length} ${matrix.length}"><path d="${buildQrPath(matrix)}"/></svg>`;
+  const path = `<path d="${buildQrPath(matrix)}" fill="none" stroke="black"/>`;
+  const svg = `<svg viewBox="0 0 ${matrix.length} ${matrix.length}">${path}</svg>`;
   return {
     width: QR_COLUMN_WIDTH,
     alignment: 'center',
