@@ -205,6 +205,15 @@ test('keeps the amount on the page beside a description of 250 characters with n
   expect(await readText(invoice)).toContain('1 ud 10,00 € 21 % 10,00 €');
 });
 
+test.each([
+  ['narrow', 'aceite de oliva '.repeat(15)],
+  ['wide', 'WWWWWWWWW '.repeat(8)],
+])('wraps a long description of %s characters within the page', async (_name, words) => {
+  const invoice = buildInvoice({lines: [buildLine({description: `${words}final`})]});
+
+  expect(await readText(invoice)).toContain('final P1');
+});
+
 test('prints names in other European alphabets', async () => {
   const invoice = buildInvoice({}, {customer: buildCustomer({name: 'Ștefan Łukasz Иванов'})});
 

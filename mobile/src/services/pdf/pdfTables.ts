@@ -1,4 +1,4 @@
-import type {Content, Style, TableCell} from 'pdfmake/interfaces';
+import type {Content, ContentText, Style, TableCell} from 'pdfmake/interfaces';
 import type {PrintedRow, PrintedTable, PrintedValue, Printout} from '../printouts/printout.ts';
 import {BLOCK_GAP, CELL_PADDING, COLORS, CONTENT_WIDTH, createTableLayout, FONT_SIZES} from './pdfStyle.ts';
 
@@ -7,6 +7,10 @@ const MIN_FIGURE_WIDTH = 32;
 const MAX_FIGURE_WIDTH = 86;
 const TOTALS_WIDTH = 226;
 const TOTAL_VALUE_WIDTH = 92;
+// Maximum widths in Roboto, in em. The cell padding covers the few wider characters, such as №.
+const NARROW_CHARACTER_WIDTH = 0.58;
+const WIDE_CHARACTER_WIDTH = 1;
+const NARROW_CHARACTERS = /[a-ln-vx-z\d .,/·€\u00a0-]+/g;
 
 export function buildMainTable(table: PrintedTable): Content {
   return buildTable(table, CONTENT_WIDTH, {color: COLORS.onPrimary, fillColor: COLORS.primary});
@@ -33,12 +37,13 @@ function buildTable(table: PrintedTable, tableWidth: number, headerStyle: Style)
     {...headerStyle, text: table.descriptionTitle, bold: true},
     ...table.figureTitles.map((title): TableCell => ({...headerStyle, text: title, bold: true, alignment: 'right'})),
   ];
+  const widths = calculateColumnWidths(table, tableWidth);
   return {
     table: {
       headerRows: 1,
       dontBreakRows: true,
-      widths: calculateColumnWidths(table, tableWidth),
-      body: [header, ...table.rows.flatMap(buildRows)],
+      widths,
+      body: [header, ...table.rows.flatMap(row => buildRows(row, widths))],
     },
     layout: createTableLayout(0.5, 4),
     marginTop: BLOCK_GAP,
@@ -55,12 +60,11 @@ function calculateColumnWidths({figureTitles, rows}: PrintedTable, tableWidth: n
   return [tableWidth - usedWidth, ...figureWidths];
 }
 
-function buildRows({heading, description, details, figures}: PrintedRow): TableCell[][] {
-  const detailLines: Content[] =
-    details.length > 0 ? [{text: details.join(' · '), fontSize: FONT_SIZES.small, color: COLORS.secondaryText}] : [];
+function buildRows({heading, description, details, figures}: PrintedRow, widths: number[]): TableCell[][] {
+  const [descriptionWidth, ...figureWidths] = widths;
   const cells: TableCell[] = [
-    {stack: [description, ...detailLines]},
-    ...figures.map((text): TableCell => ({text, alignment: 'right'})),
+    buildDescriptionCell(description, details, descriptionWidth),
+    ...figures.map((text, index): TableCell => ({...buildText(text, figureWidths[index]), alignment: 'right'})),
   ];
   if (heading === undefined) {
     return [cells];
@@ -73,6 +77,23 @@ function buildRows({heading, description, details, figures}: PrintedRow): TableC
     fillColor: COLORS.contextRow,
   };
   return [[headingCell, ...figures.map(() => ({}))], cells];
+}
+
+function buildDescriptionCell(description: string, details: string[], columnWidth: number): TableCell {
+  const descriptionText = buildText(description, columnWidth);
+  if (details.length === 0) {
+    return descriptionText;
+  }
+  const detailText = buildText(details.join(' · '), columnWidth, FONT_SIZES.small);
+  return {stack: [descriptionText, {...detailText, color: COLORS.secondaryText}]};
+}
+
+/** Sets `noWrap` if `text` fits `columnWidth`. Otherwise pdfmake measures and writes each word separately. */
+function buildText(text: string, columnWidth: number, fontSize = FONT_SIZES.body): ContentText {
+  const wideCount = text.replace(NARROW_CHARACTERS, '').length;
+  const narrowCount = text.length - wideCount;
+  const maxTextWidth = (narrowCount * NARROW_CHARACTER_WIDTH + wideCount * WIDE_CHARACTER_WIDTH) * fontSize;
+  return {text, fontSize, noWrap: maxTextWidth <= columnWidth};
 }
 
 function buildTotals(totals: PrintedValue[]): Content {
