@@ -1,4 +1,5 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import pdfMake from 'pdfmake/build/pdfmake.js';
 import {TEST_TIME} from '../../../../dev/testing/builders.ts';
 import {decodeReceipt} from '../../../../dev/testing/decodeReceipt.ts';
 import {addCustomer, addProduct, confirmSale} from '../../../../dev/testing/deviceActions.ts';
@@ -130,5 +131,33 @@ describe('printer settings', () => {
     await pressButton('Search for printers');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('the PDF beside an invoice', () => {
+  let createPdf;
+
+  beforeEach(async () => {
+    await renderApp(device, {screen: 'DocumentDetail', params: {documentId: invoice.id}, viewport: 'tablet'});
+    await screen.findByRole('img', {name: 'PDF preview'});
+    createPdf = jest.spyOn(pdfMake, 'createPdf');
+  });
+
+  afterEach(() => createPdf.mockRestore());
+
+  test('is saved without being rendered again', async () => {
+    await pressButton('Save PDF');
+    await screen.findByText('PDF saved.');
+
+    expect(createPdf).not.toHaveBeenCalled();
+  });
+
+  test('is not rendered again while another screen has the focus', async () => {
+    await pressButton('Rectify');
+    await pressButton('Issue rectifying invoice');
+    await screen.findByRole('img', {name: 'PDF preview'});
+
+    const renderedTitles = createPdf.mock.calls.map(([definition]) => definition.info.title);
+    expect(renderedTitles).toEqual(['Rectifying invoice A1R-2027-000001']);
   });
 });
