@@ -110,9 +110,15 @@ function listBilledInvoices(rows: JournalRows): SalesDocument[] {
   return listUncancelledDocuments(rows).filter(({invoiceType}) => invoiceType !== null && invoiceType !== 'F3');
 }
 
-/** Returns the cents that each customer was billed, minus the cents that it paid. */
+/** Returns the cents that each customer was billed or applied to a walk-in invoice, minus the cents that it paid. */
 export function calculateBalances(rows: JournalRows): SumsByKey {
+  const walkInIds = rows.documents.filter(({customerId}) => customerId === null).map(({id}) => id);
   return sumByKey([
+    ...rows.payments.flatMap(({customerId, allocations}) =>
+      allocations.flatMap<[string, bigint]>(({invoiceId, amount}) =>
+        customerId && walkInIds.includes(invoiceId) ? [[customerId, parseCents(amount)]] : [],
+      ),
+    ),
     ...listBilledInvoices(rows).flatMap<[string, bigint]>(({customerId, grossTotal}) =>
       customerId ? [[customerId, parseCents(grossTotal)]] : [],
     ),

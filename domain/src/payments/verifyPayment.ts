@@ -33,9 +33,12 @@ export function verifyPayment(
   invoices: readonly SalesDocument[],
   reversedPayment: Payment | null,
 ): void {
-  invoices.forEach(invoice =>
-    assertFieldsMatch('invalidPayment', invoice, {type: 'invoice', customerId: payment.customerId}),
-  );
+  const appliesCredit = (reversedPayment ?? payment).kind === 'creditApplication';
+  for (const invoice of invoices) {
+    // A simplified invoice has no customer, and takes credit from the customer of its replacement (F3).
+    const customerId = appliesCredit && invoice.invoiceType === 'F2' ? null : payment.customerId;
+    assertFieldsMatch('invalidPayment', invoice, {type: 'invoice', customerId});
+  }
   if (reversedPayment) {
     assertFieldsMatch('invalidPayment', payment, getReversalFields(reversedPayment));
   } else if (!hasConsistentAmounts(payment)) {

@@ -70,8 +70,15 @@ export class PaymentRepository extends Repository {
 
   /** The payments with an allocation to `invoice`, oldest first. */
   listByInvoice(invoice: Pick<SalesDocument, 'id' | 'customerId'>): Promise<PaymentSummary[]> {
+    // A simplified invoice has no customer, and takes credit from the customer of its replacement (F3).
+    const matchesPayer =
+      invoice.customerId === null
+        ? sql`(customerId IS NULL OR customerId IN (
+            SELECT states.customerId FROM documentLinks JOIN documentStates AS states ON states.id = documentId
+            WHERE sourceId = ${invoice.id}))`
+        : sql`customerId = ${invoice.customerId}`;
     return this.selectSummaries()
-      .where(sql<SqlBool>`customerId IS ${invoice.customerId} AND instr(allocations, ${invoice.id})`)
+      .where(sql<SqlBool>`${matchesPayer} AND instr(allocations, ${invoice.id})`)
       .orderBy('date')
       .orderBy('at')
       .execute();

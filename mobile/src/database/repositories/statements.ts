@@ -1,4 +1,5 @@
-import {negateAmount, type InvoiceType, type Payment} from '@trajin/domain';
+import {negateAmount, sumAllocations, type InvoiceType, type Payment} from '@trajin/domain';
+import {sql} from 'kysely';
 import {Repository} from './repository.ts';
 
 interface MovementBase {
@@ -18,6 +19,11 @@ export type BalanceMovement =
       openTotal: string;
     })
   | (MovementBase & {kind: 'payment'; paymentKind: Payment['kind']} & Pick<Payment, 'method' | 'allocations'>);
+
+/** 1 if the payment moves credit to or from a walk-in invoice, whose debt is outside the customer's balance. */
+const PAYS_WALK_IN_INVOICE = sql<number>`EXISTS (
+  SELECT 1 FROM documentStates AS states
+  WHERE states.id = payments.allocations ->> '$[0].invoiceId' AND states.customerId IS NULL)`;
 
 export class StatementRepository extends Repository {
   /** Returns every invoice and payment that has changed the customer's balance since `startDate`, oldest first. */
@@ -52,10 +58,16 @@ export class StatementRepository extends Repository {
     const payments = await this.executor
       .selectFrom('payments')
       .select(['id', 'date', 'at', 'amount', 'kind as paymentKind', 'method', 'allocations'])
+      .select(PAYS_WALK_IN_INVOICE.as('paysWalkInInvoice'))
       .where('customerId', '=', customerId)
       .where('date', '>=', startDate)
-      .where('kind', '!=', 'creditApplication')
       .execute();
-    return payments.map(payment => ({...payment, kind: 'payment', amount: negateAmount(payment.amount)}));
+    return payments
+      .filter(({paymentKind, paysWalkInInvoice}) => paymentKind !== 'creditApplication' || paysWalkInInvoice)
+      .map(({paysWalkInInvoice, ...payment}) => ({
+        ...payment,
+        kind: 'payment',
+        amount: paysWalkInInvoice ? sumAllocations(payment.allocations) : negateAmount(payment.amount),
+      }));
   }
 }

@@ -59,7 +59,7 @@ function ReturnForm({source, initialReason}: {source: DocumentDetail; initialRea
   const navigation = useAppNavigation();
   const {isTwoPane} = useLayout();
   const confirmReturn = useConfirmReturn();
-  const {document, state, actions} = source;
+  const {document, state, debtState, actions} = source;
   const lines = useMemo(() => listRemainingLines(document, state), [document, state]);
   const form = useForm({
     initialValues: createInitialValues(source, initialReason),
@@ -78,7 +78,7 @@ function ReturnForm({source, initialReason}: {source: DocumentDetail; initialRea
   const totals = calculateReturnTotals(source, form.values);
   const customerName = document.recipient ? getDisplayName(document.recipient) : t('common:walkInCustomer');
   const errorMessage = form.getError('quantities') ?? form.errorMessage;
-  const fieldProps = {form, source, excessAmount: calculateRectificationExcess(state, totals.grossTotal)};
+  const fieldProps = {form, source, excessAmount: calculateRectificationExcess(debtState, totals.grossTotal)};
   const fieldPane = isTwoPane && (
     <ScrollBody>
       <ReturnOptions {...fieldProps} />

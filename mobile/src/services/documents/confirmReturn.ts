@@ -9,6 +9,7 @@ import {
   type SalesDocument,
 } from '@trajin/domain';
 import {createPayment} from '../payments/createPayment.ts';
+import {settleReplacedInvoice} from '../payments/settleReplacedInvoice.ts';
 import {recordTransaction} from '../recordTransaction.ts';
 import {runWrite} from '../runWrite.ts';
 import type {ServiceContext} from '../serviceContext.ts';
@@ -38,6 +39,9 @@ export async function confirmReturn(context: ServiceContext, request: ReturnRequ
         {refundableAmount: excessAmount, walkInInvoice: source.document},
       );
       await recordTransaction(write, 'payments', {payment: createPayment(write, {customerId: null, ...refund})});
+    }
+    if (source.document.invoiceType === 'F3') {
+      await settleReplacedInvoice(write, source.document.sourceDocId!);
     }
     return document;
   });

@@ -10,6 +10,7 @@ import {
   isInvoiceCancellable,
   listConversionTargets,
   type Cancellation,
+  type DocumentState,
   type DocumentSummary,
   type DocumentType,
   type DocumentWithState,
@@ -32,6 +33,8 @@ interface AllowedActions {
 }
 
 export interface DocumentDetail extends DocumentWithState {
+  /** The state that holds the document's debt: its own or, for a replacement (F3), its simplified invoice's. */
+  debtState: DocumentState;
   records: StoredInvoiceRecord[];
   cancellation: Cancellation | null;
   derivedDocuments: DocumentSummary[];
@@ -47,11 +50,13 @@ export async function getDocumentDetail(context: ServiceContext, documentId: str
   const {document, state} = await documents.getById(documentId);
   const customer = await rows.findById('customers', document.customerId);
   const author = await rows.findById('users', document.userId);
+  const [replacedInvoice] = await documents.findByIds(document.invoiceType === 'F3' ? [document.sourceDocId!] : []);
   const awaitsMonthlyInvoice =
     document.type === 'deliveryNote' && state.isOpen && customer?.invoicingMode === 'monthly';
   return {
     document,
     state,
+    debtState: replacedInvoice?.state ?? state,
     records: await records.listByInvoice(documentId),
     cancellation: await rows.findById('cancellations', getCancellationId(documentId)),
     derivedDocuments: await documentLists.listDerivedDocuments(documentId),

@@ -10,6 +10,7 @@ import {recordTransaction} from '../recordTransaction.ts';
 import {runWrite} from '../runWrite.ts';
 import type {ServiceContext} from '../serviceContext.ts';
 import {createPayment} from './createPayment.ts';
+import {settleReplacedInvoice} from './settleReplacedInvoice.ts';
 
 export interface ReversalRequest {
   paymentId: string;
@@ -38,6 +39,11 @@ export async function reversePayment(context: ServiceContext, {paymentId, note}:
       assertCreditCoversReversal(reversal, invoices, creditAmount);
     }
     await recordTransaction(write, 'payments', {payment: reversal});
+    if (original.customerId === null) {
+      for (const {invoiceId} of original.allocations) {
+        await settleReplacedInvoice(write, invoiceId);
+      }
+    }
     return reversal;
   });
 }

@@ -6,6 +6,7 @@ import {
   isInvoiceCancellable,
 } from '@trajin/domain';
 import {syncBeforeUse} from '../documents/syncBeforeUse.ts';
+import {reopenReplacedInvoice, settleReplacedInvoice} from '../payments/settleReplacedInvoice.ts';
 import {recordTransaction} from '../recordTransaction.ts';
 import {runWrite} from '../runWrite.ts';
 import type {ServiceContext} from '../serviceContext.ts';
@@ -48,6 +49,15 @@ export async function cancelInvoice(
     const record = invoice.issuer.verifactu
       ? createCancellationRecord(invoice, history, await getChainContext(write, invoice.issuer.taxId))
       : null;
+    // The credit of a replacement's rectification may have settled the simplified invoice, so it is applied anew.
+    const source = await write.repositories.rows.findById('documents', invoice.sourceDocId);
+    const replacedInvoiceId = source?.invoiceType === 'F3' ? source.sourceDocId : null;
+    if (replacedInvoiceId !== null) {
+      await reopenReplacedInvoice(write, replacedInvoiceId);
+    }
     await recordTransaction(write, 'cancellations', {cancellation, record});
+    if (replacedInvoiceId !== null) {
+      await settleReplacedInvoice(write, replacedInvoiceId);
+    }
   });
 }

@@ -7,7 +7,7 @@ import {
 } from '@trajin/domain';
 import {ConnectorDriver} from '../../../../dev/erp/connectorDriver.ts';
 import {EXPORT_CASES} from '../../../../dev/erp/contractErps.ts';
-import {buildContent, buildLine} from '../../../../dev/testing/builders.ts';
+import {buildContent, buildInvoicePayment, buildLine} from '../../../../dev/testing/builders.ts';
 import {FULL_READ} from './connector.ts';
 
 const FREE_TEXT_LINE = {productId: null, sku: null, tracksStock: false, description: 'Portes', unitPrice: '5'};
@@ -209,6 +209,24 @@ describe.each(EXPORT_CASES)('$name, losesResponses: $losesResponses', ({startErp
 
     expect(await driver.readInvoice(replacement)).toMatchObject({number: replacement.number, openTotal: '0.00'});
     expect([await driver.readDebt(simplifiedInvoice), await getStockChange()]).toEqual(['12.10', '-1']);
+  });
+
+  test('the credit from rectifying a replacing invoice settles the simplified invoice', async () => {
+    const simplifiedInvoice = await exportSale('invoice', [{}], null);
+    const replacement = await driver.exportDocument(
+      replaceSimplifiedInvoice(driver.getSource(simplifiedInvoice), customer.id),
+    );
+    await exportRectification(replacement, null, '1');
+
+    await driver.exportPayment({
+      ...buildInvoicePayment(simplifiedInvoice),
+      kind: 'creditApplication',
+      customerId: customer.id,
+      amount: '0.00',
+      method: null,
+    });
+
+    expect(await driver.readDebt(simplifiedInvoice)).toBe('0.00');
   });
 
   test.each(['returnedGoods', 'wrongData'])(

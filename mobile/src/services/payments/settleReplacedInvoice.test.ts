@@ -1,0 +1,114 @@
+import {replaceSimplifiedInvoice} from '@trajin/domain';
+import {addCustomer, addProduct, confirmSale, payInvoice} from '../../../../dev/testing/deviceActions.ts';
+import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
+import {confirmDocument} from '../documents/confirmDocument.ts';
+import {confirmReturn} from '../documents/confirmReturn.ts';
+import {getDocumentDetail} from '../documents/getDocumentDetail.ts';
+import {getStatement} from '../statements/getStatement.ts';
+import {cancelInvoice} from '../verifactu/cancelInvoice.ts';
+import {reversePayment} from './reversePayment.ts';
+
+let company, device, customer, simplifiedInvoice, replacement;
+
+beforeEach(async () => {
+  company = await createFakeCompany();
+  device = company.device;
+  device.currentTime = new Date('2027-02-03T10:00:00Z');
+  customer = await addCustomer(device);
+  simplifiedInvoice = await confirmSale(device, {
+    customer: null,
+    product: await addProduct(device, {tracksStock: false}),
+    qty: '3',
+  });
+  const source = await device.repositories.documents.getById(simplifiedInvoice.id);
+  replacement = await confirmDocument(device.context, replaceSimplifiedInvoice(source, customer.id));
+});
+
+function rectifyReplacement(qty) {
+  return confirmReturn(device.context, {
+    documentId: replacement.id,
+    reason: 'returnedGoods',
+    returnCondition: 'saleable',
+    quantities: {[replacement.lines[0].id]: qty},
+    refundMethod: 'cash',
+    notes: null,
+  });
+}
+
+async function getAmounts() {
+  const {state} = await device.repositories.documents.getById(simplifiedInvoice.id);
+  const {creditAmount} = await device.repositories.balances.getBalance(customer.id);
+  return {openTotal: state.openTotal, creditAmount};
+}
+
+test('rectifying a replacement settles its unpaid simplified invoice and gives no credit', async () => {
+  await rectifyReplacement('1');
+
+  expect(await getAmounts()).toEqual({openTotal: '24.20', creditAmount: '0.00'});
+});
+
+test('two rectifications give only the paid part as credit', async () => {
+  await payInvoice(device, simplifiedInvoice, '10.00');
+
+  await rectifyReplacement('1');
+  await rectifyReplacement('2');
+
+  expect(await getAmounts()).toEqual({openTotal: '0.00', creditAmount: '10.00'});
+});
+
+test('the whole rectification is credit if the simplified invoice is paid', async () => {
+  await payInvoice(device, simplifiedInvoice);
+
+  await rectifyReplacement('1');
+
+  expect(await getAmounts()).toEqual({openTotal: '0.00', creditAmount: '12.10'});
+});
+
+test('reversing the payment of the simplified invoice takes the credit back', async () => {
+  const payment = await payInvoice(device, simplifiedInvoice, '30.00');
+  await rectifyReplacement('1');
+
+  await reversePayment(device.context, {paymentId: payment.id, note: 'Cheque devuelto'});
+
+  expect(await getAmounts()).toEqual({openTotal: '24.20', creditAmount: '0.00'});
+});
+
+test('cancelling one of two rectifications opens its part again, with no alert', async () => {
+  await rectifyReplacement('1');
+  const rectification = await rectifyReplacement('2');
+
+  await cancelInvoice(device.context, {invoiceId: rectification.id, note: null});
+  await device.syncNow();
+
+  expect(await getAmounts()).toEqual({openTotal: '24.20', creditAmount: '0.00'});
+  expect(company.store.listRows('alerts')).toEqual([]);
+});
+
+test('the server posts the same amounts', async () => {
+  await rectifyReplacement('1');
+
+  await device.syncNow();
+
+  expect(company.store.findRow('documentStates', simplifiedInvoice.id).openTotal).toBe('24.20');
+  expect(company.store.findRow('customerCredits', customer.id).amount).toBe('0.00');
+});
+
+test('the statement of the customer opens and closes at zero', async () => {
+  await rectifyReplacement('1');
+
+  expect(
+    await getStatement(device.repositories, customer.id, {startDate: '2027-02-01', endDate: '2027-02-28'}),
+  ).toMatchObject({openingBalance: '0.00', entries: [{amount: '-12.10'}, {amount: '12.10'}], closingBalance: '0.00'});
+});
+
+test('the simplified invoice lists the applied credit', async () => {
+  await rectifyReplacement('1');
+
+  expect(await device.repositories.payments.listByInvoice(simplifiedInvoice)).toMatchObject([
+    {kind: 'creditApplication', allocations: [{amount: '12.10'}]},
+  ]);
+});
+
+test('the detail of a replacement has the debt of its simplified invoice', async () => {
+  expect((await getDocumentDetail(device.context, replacement.id)).debtState.openTotal).toBe('36.30');
+});
