@@ -42,7 +42,8 @@ export interface PaymentPlan {
 
 /** Allocates the amount of `input`. It accepts an incomplete entry; listPaymentProblems checks the result. */
 export function planPayment(input: PaymentInput, account: PayerAccount): PaymentPlan {
-  const selectedInvoices = account.openInvoices.filter(invoice => input.invoiceIds.includes(invoice.id));
+  const selectedIds = new Set(input.invoiceIds);
+  const selectedInvoices = account.openInvoices.filter(invoice => selectedIds.has(invoice.id));
   const creditAllocations = input.usesCredit ? allocateCredit(account, selectedInvoices) : [];
   const payableInvoices = selectedInvoices.map(invoice => ({
     ...invoice,
@@ -85,8 +86,9 @@ export function getAllocatedAmount(allocations: readonly Allocation[], invoiceId
 
 /** Returns why `plan` cannot be recorded. `details.field` of each error is a path in PaymentInput. */
 export function listPaymentProblems(input: PaymentInput, plan: PaymentPlan): DomainError[] {
+  const amountsByInvoiceId = new Map(plan.allocations.map(({invoiceId, amount}) => [invoiceId, amount]));
   const problems = plan.payableInvoices.flatMap(invoice =>
-    listAllocationProblems(invoice, getAllocatedAmount(plan.allocations, invoice.id), input.method),
+    listAllocationProblems(invoice, amountsByInvoiceId.get(invoice.id) ?? '0.00', input.method),
   );
   if (isNegative(plan.excessAmount)) {
     const allocatedAmount = sumAllocations(plan.allocations);
