@@ -28,4 +28,6 @@ export const DOCUMENT_ACCESS_CASES: AccessCase[] = [
     },
     otherCompanyStatus: 404,
   },
+  {route: 'PUT /invoicing-lock', access: 'admin', otherCompanyStatus: 204},
+  {route: 'DELETE /invoicing-lock', access: 'admin', otherCompanyStatus: 204},
 ];

@@ -56,7 +56,7 @@ export class FakeBackend {
 
   private async createResponse(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
     const buildResponse = (status: number, body: unknown): AxiosResponse => {
-      const data = config.responseType === 'arraybuffer' && status < 400 ? body : JSON.stringify(body);
+      const data = config.responseType === 'arraybuffer' && status < 400 ? body : (JSON.stringify(body) ?? '');
       return {status, statusText: '', headers: {}, config, data};
     };
     if (typeof this.failure === 'number') {
@@ -117,6 +117,10 @@ export class FakeBackend {
         return store.pullChanges(actor, query.since ?? undefined);
       case 'POST /verifactu/submit':
         return store.submitRecords(parseInput(submitRequestSchema, body).records, this.recordOutcome);
+      case 'PUT /invoicing-lock':
+        return store.acquireInvoicingLock(installationId);
+      case 'DELETE /invoicing-lock':
+        return store.releaseInvoicingLock(installationId);
       default:
         throw new DomainError('notFound', `${route} has no handler in FakeBackend.routes`);
     }

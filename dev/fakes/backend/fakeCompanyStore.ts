@@ -1,5 +1,6 @@
 import {
   createId,
+  DomainError,
   encodeRowSet,
   groupByKey,
   indexById,
@@ -34,6 +35,7 @@ export class FakeCompanyStore {
   private readonly entriesByKey = new Map<string, Entry>();
   private readonly receipts = new Map<string, ItemReceipt>();
   private version = 0;
+  private lockingInstallationId: string | null = null;
 
   findRow<Table extends SyncedTable>(table: Table, id: string): StoredRow<Table> | undefined {
     return this.entriesByKey.get(`${table}/${id}`)?.row as StoredRow<Table> | undefined;
@@ -51,6 +53,20 @@ export class FakeCompanyStore {
       table,
       row: {...row, version: ++this.version, writerInstallationId: null},
     });
+  }
+
+  /** Unlike the server's lock, this one does not expire. */
+  acquireInvoicingLock(installationId: string): void {
+    this.lockingInstallationId ??= installationId;
+    if (this.lockingInstallationId !== installationId) {
+      throw new DomainError('invoicingLocked', `installation ${this.lockingInstallationId} holds the invoicing lock`);
+    }
+  }
+
+  releaseInvoicingLock(installationId: string): void {
+    if (this.lockingInstallationId === installationId) {
+      this.lockingInstallationId = null;
+    }
   }
 
   async pushItems(actor: Actor, {epoch, items}: PushRequest): Promise<PushResponse> {

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import type {ServerContext} from '../dependencies.ts';
 import {defineRoute} from '../http/route.ts';
 import {getDocumentRows} from './getDocumentRows.ts';
+import {acquireInvoicingLock, releaseInvoicingLock} from './invoicingLock.ts';
 import {searchArchive} from './searchArchive.ts';
 
 export const DOCUMENT_ROUTES = [
@@ -26,5 +27,19 @@ export const DOCUMENT_ROUTES = [
     response: archivedDocumentSchema,
     handle: ({database}: ServerContext, {actor, params}) =>
       getDocumentRows({database, companyId: actor.companyId}, params.documentId),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/invoicing-lock',
+    access: 'admin',
+    summary: 'Reserve grouped invoicing for this installation',
+    handle: (context: ServerContext, {actor}) => acquireInvoicingLock(context, actor),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/invoicing-lock',
+    access: 'admin',
+    summary: "End this installation's reservation of grouped invoicing",
+    handle: (context: ServerContext, {actor}) => releaseInvoicingLock(context, actor),
   }),
 ];

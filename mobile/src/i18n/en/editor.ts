@@ -130,6 +130,7 @@ export const editor = {
   },
   errors: {
     alreadyConfirmed: 'This document is already confirmed. You will find it in Documents.',
+    invoicingLocked: 'Another device is issuing the monthly invoices. Try again in a few minutes.',
     creditLimitExceeded:
       'This leaves the customer {{excess, amount}} over the credit limit of {{creditLimit, amount}}. Collect a payment or reduce the sale.',
     discountAboveLimit: 'The discount on {{description}} cannot exceed {{limit, percentage}}.',
@@ -158,6 +159,7 @@ export const editor = {
     noCameraHint: 'Type the code, or use a scanner in keyboard mode.',
     hint: 'Each scan adds one unit.',
     added: 'Added {{name}}: now {{qty, quantity}}.',
+    sameProduct: 'This line is already {{name}}. Type its quantity.',
     unknownBarcode: 'No product has the code {{barcode}}.',
   },
 };

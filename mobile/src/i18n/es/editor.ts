@@ -132,6 +132,7 @@ export const editor = {
   },
   errors: {
     alreadyConfirmed: 'Este documento ya está confirmado. Lo encontrarás en Documentos.',
+    invoicingLocked: 'Otro dispositivo está emitiendo las facturas mensuales. Vuelve a intentarlo en unos minutos.',
     creditLimitExceeded:
       'El cliente superaría en {{excess, amount}} su límite de crédito de {{creditLimit, amount}}. Registra un cobro o reduce la venta.',
     discountAboveLimit: 'El descuento de {{description}} no puede superar el {{limit, percentage}}.',
@@ -160,6 +161,7 @@ export const editor = {
     noCameraHint: 'Escribe el código o usa un lector en modo teclado.',
     hint: 'Cada lectura añade una unidad.',
     added: 'Añadido {{name}}: ahora {{qty, quantity}}.',
+    sameProduct: 'Esta línea ya es de {{name}}. Escribe su cantidad.',
     unknownBarcode: 'Ningún producto tiene el código {{barcode}}.',
   },
 };

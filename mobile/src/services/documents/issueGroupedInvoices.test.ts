@@ -1,3 +1,4 @@
+import {jest} from '@jest/globals';
 import {addCustomer, addProduct, confirmSale} from '../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
 import {issueGroupedInvoices} from './issueGroupedInvoices.ts';
@@ -86,14 +87,44 @@ test('finds nothing to invoice after another admin has invoiced the month', asyn
   expect((await invoiceDecember([customer], otherDevice)).invoices).toEqual([]);
 });
 
-test('raises an alert when two admins invoice one delivery note at once', async () => {
-  const deliveryNote = await deliverOn('2026-12-01');
+test('issues one invoice when two admins start a run at once', async () => {
+  await deliverOn('2026-12-01');
   await device.syncNow();
   const otherDevice = await company.addMember('admin');
 
-  await Promise.all([invoiceDecember(), invoiceDecember([customer], otherDevice)]);
+  await Promise.allSettled([invoiceDecember(), invoiceDecember([customer], otherDevice)]);
 
-  expect(company.store.listRows('alerts')).toMatchObject([{kind: 'duplicateConversion', subjectId: deliveryNote.id}]);
+  expect(company.store.listRows('documents').filter(({type}) => type === 'invoice')).toHaveLength(1);
+});
+
+test('refuses another admin while the invoices of a run have not reached the server', async () => {
+  await deliverOn('2026-12-01');
+  await device.syncNow();
+  const otherDevice = await company.addMember('admin');
+  const context = {...device.context, notifyLocalWrite: async () => device.setConnected(false)};
+
+  await issueGroupedInvoices(context, {month: '2026-12', customerIds: [customer.id]});
+
+  await expect(invoiceDecember([customer], otherDevice)).rejects.toMatchObject({code: 'invoicingLocked'});
+});
+
+test('stops a run that cannot renew its lock', async () => {
+  await deliverOn('2026-12-01');
+  async function syncAndSuspend() {
+    await device.syncNow();
+    if (device.context.api.request.mock.calls.some(([, {method}]) => method === 'PUT')) {
+      device.currentTime = new Date('2026-12-01T10:01:00Z');
+      device.setConnected(false);
+    }
+  }
+  jest.spyOn(device.context.api, 'request');
+
+  const {invoices, errorsByCustomerId} = await issueGroupedInvoices(
+    {...device.context, syncNow: syncAndSuspend},
+    {month: '2026-12', customerIds: [customer.id]},
+  );
+
+  expect([invoices, errorsByCustomerId.get(customer.id).code]).toEqual([[], 'offline']);
 });
 
 test('reports a run as not synced if the connection drops during it', async () => {

@@ -1,8 +1,12 @@
 import {createGroupedInvoices, DomainError, type SalesDocument} from '@trajin/domain';
+import {acquireInvoicingLock, releaseInvoicingLock} from '../../api/documentsApi.ts';
 import type {DeliveryGroup} from '../../database/repositories/monthlyDeliveries.ts';
 import {runWrite, type WriteContext} from '../runWrite.ts';
 import type {ServiceContext} from '../serviceContext.ts';
 import {storeConfirmedDocument} from './confirmDocument.ts';
+
+// The server's lock expires after 5 minutes.
+const LOCK_RENEWAL_INTERVAL_MS = 60_000;
 
 export interface GroupedInvoicingRequest {
   /** `YYYY-MM`. */
@@ -19,18 +23,42 @@ export interface GroupedInvoicingResult {
   isSynced: boolean;
 }
 
-/** Syncs before and after. Each customer has a transaction of its own, so that one customer's problem stops no other. */
+/** Holds the server's invoicing lock from before it reads the delivery notes until the server has the invoices. */
 export async function issueGroupedInvoices(
   context: ServiceContext,
-  {month, customerIds}: GroupedInvoicingRequest,
+  request: GroupedInvoicingRequest,
 ): Promise<GroupedInvoicingResult> {
-  const {rows, monthlyDeliveries} = context.database.repositories;
   await context.syncNow();
-  const {role} = await rows.getById('users', context.userId);
+  const {role} = await context.database.repositories.rows.getById('users', context.userId);
   if (role !== 'admin') {
     throw new DomainError('forbidden', `role must be admin for grouped invoicing, got ${role}`);
   }
 
+  const outcome = await invoiceCustomers(context, request);
+  const [closingSync] = await Promise.allSettled([context.syncNow()]);
+  const isSynced = closingSync.status === 'fulfilled';
+  if (isSynced) {
+    // If this request fails, the lock expires.
+    await Promise.allSettled([releaseInvoicingLock(context.api)]);
+  }
+  return {...outcome, isSynced};
+}
+
+/** Takes or renews the lock, and pulls the invoices of any earlier holder. Returns when to renew it, in epoch ms. */
+async function lockAndSync(context: ServiceContext): Promise<number> {
+  const renewalTimeMs = context.clock.getCurrentTime().getTime() + LOCK_RENEWAL_INTERVAL_MS;
+  await acquireInvoicingLock(context.api);
+  await context.syncNow();
+  return renewalTimeMs;
+}
+
+/** Each customer has a transaction of its own, so that one customer's problem stops no other. */
+async function invoiceCustomers(
+  context: ServiceContext,
+  {month, customerIds}: GroupedInvoicingRequest,
+): Promise<Omit<GroupedInvoicingResult, 'isSynced'>> {
+  const {monthlyDeliveries} = context.database.repositories;
+  let renewalTimeMs = await lockAndSync(context);
   const chosenIds = new Set(customerIds);
   const groups = (await monthlyDeliveries.listGroups()).filter(
     group => group.month === month && chosenIds.has(group.customerId),
@@ -39,7 +67,15 @@ export async function issueGroupedInvoices(
   const batchContext = {...context, notifyLocalWrite: async () => {}};
   const invoices: IssuedInvoice[] = [];
   const errorsByCustomerId = new Map<string, unknown>();
-  for (const group of groups) {
+  for (const [index, group] of groups.entries()) {
+    if (context.clock.getCurrentTime().getTime() >= renewalTimeMs) {
+      try {
+        renewalTimeMs = await lockAndSync(context);
+      } catch (error) {
+        groups.slice(index).forEach(({customerId}) => errorsByCustomerId.set(customerId, error));
+        break;
+      }
+    }
     try {
       invoices.push(...(await runWrite(batchContext, write => invoiceGroup(write, group))));
     } catch (error) {
@@ -47,8 +83,7 @@ export async function issueGroupedInvoices(
     }
   }
   await context.notifyLocalWrite();
-  const [closingSync] = await Promise.allSettled([context.syncNow()]);
-  return {invoices, errorsByCustomerId, isSynced: closingSync.status === 'fulfilled'};
+  return {invoices, errorsByCustomerId};
 }
 
 async function invoiceGroup(
