@@ -16,7 +16,7 @@ export interface AlertDetails {
   duplicateSettlement: {userName: string; date: string};
   /** The customer. */
   duplicateCustomerCode: {code: string; customerName: string};
-  /** The product. */
+  /** The product. `sku` is the repeated SKU or barcode: a device on 1.0.0 could not resolve an alert of a new kind. */
   duplicateSku: {sku: string; productName: string};
   /** The installation. */
   clonedInstallation: {subSeries: string};

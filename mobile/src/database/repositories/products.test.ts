@@ -56,3 +56,27 @@ test('does not find an inactive product by its code', async () => {
 test('lists the families of products that are not deleted', async () => {
   expect(await products.listFamilies()).toEqual(['Bebidas', 'Cafés']);
 });
+
+test.each([
+  ['a barcode', {barcode: '8410000000016'}, {barcode: '8410000000016'}, '8410000000016'],
+  ['a UPC-A code', {barcode: '036000291452'}, {barcode: '0036000291452'}, '036000291452'],
+  ['an SKU', {sku: 'T1'}, {sku: 'T1'}, 'T1'],
+  ['a code as barcode and SKU', {barcode: '1001'}, {sku: '1001'}, '1001'],
+])('refuses to choose between two products that share %s', async (_title, firstCodes, secondCodes, code) => {
+  const {device} = await createFakeCompany();
+  await addProduct(device, {name: 'Té rojo', sku: 'A1', ...firstCodes});
+  await addProduct(device, {name: 'Té verde', sku: 'B1', ...secondCodes});
+
+  await expect(device.repositories.products.findByBarcode(code)).rejects.toMatchObject({
+    code: 'ambiguousCode',
+    details: {code, names: 'Té rojo, Té verde'},
+  });
+});
+
+test('tells apart two SKUs that differ in letter case', async () => {
+  const {device} = await createFakeCompany();
+  await addProduct(device, {name: 'Té rojo', sku: 'T1'});
+  await addProduct(device, {name: 'Té verde', sku: 't1'});
+
+  expect((await device.repositories.products.findByBarcode('t1')).name).toBe('Té verde');
+});

@@ -1,8 +1,18 @@
-import {getStockLevelId, type PriceListItem, type Product, type Versioned} from '@trajin/domain';
+import {
+  DomainError,
+  getStockLevelId,
+  listBarcodeForms,
+  type PriceListItem,
+  type Product,
+  type Versioned,
+} from '@trajin/domain';
 import {sql, type RawBuilder} from 'kysely';
 import {matchSearchText, bindSqlList} from '../sqlFragments.ts';
 import type {PageRequest} from '../tables.ts';
 import {Repository} from './repository.ts';
+
+/** How many of the products that share a code an error names. */
+const MAX_NAMED_PRODUCT_COUNT = 3;
 
 export interface ProductFilter {
   /** Words of the name, SKU or barcode. */
@@ -16,12 +26,6 @@ export interface ProductFilter {
   heldInWarehouseId?: string | null;
 }
 
-/** iOS reports a 12-digit UPC-A code as the EAN-13 code with a leading zero, and Android does not. */
-function listBarcodeForms(barcode: string): string[] {
-  const upcDigits = /^0?(\d{12})$/.exec(barcode)?.[1];
-  return upcDigits ? [upcDigits, `0${upcDigits}`] : [barcode];
-}
-
 /** A level's primary key starts with its warehouse, so this reads one key range. */
 function selectHeldProductIds(warehouseId: string): RawBuilder<string> {
   const idPattern = getStockLevelId({warehouseId, productId: '*'});
@@ -30,45 +34,43 @@ function selectHeldProductIds(warehouseId: string): RawBuilder<string> {
 
 export class ProductRepository extends Repository {
   /** Sorted by name, without deleted products. */
-  searchProducts(
-    {
-      searchText = '',
-      family = null,
-      ids,
-      includeInactive = false,
-      stockedOnly = false,
-      heldInWarehouseId = null,
-    }: ProductFilter,
-    {offset, limit}: PageRequest,
-  ): Promise<Versioned<Product>[]> {
-    return this.executor
-      .selectFrom('products')
-      .selectAll()
-      .where('deleted', '=', false)
-      .where(matchSearchText('products', searchText))
-      .$if(family !== null, query => query.where('family', '=', family))
-      .$if(ids !== undefined, query => query.where('id', 'in', bindSqlList(ids!)))
-      .$if(!includeInactive, query => query.where('active', '=', true))
-      .$if(stockedOnly, query => query.where('tracksStock', '=', true))
-      .$if(heldInWarehouseId !== null, query => query.where('id', 'in', selectHeldProductIds(heldInWarehouseId!)))
-      .orderBy('sortKey')
-      .offset(offset)
-      .limit(limit)
-      .execute();
+  searchProducts(filter: ProductFilter, {offset, limit}: PageRequest): Promise<Versioned<Product>[]> {
+    return this.filterProducts(filter).selectAll().orderBy('sortKey').offset(offset).limit(limit).execute();
   }
 
-  /** Returns the active product with this barcode, or else with this SKU. */
+  /** Every match of searchProducts, in the same order. */
+  listProductLabels(filter: ProductFilter): Promise<ProductLabel[]> {
+    return this.filterProducts(filter).select(LABEL_COLUMNS).orderBy('sortKey').execute();
+  }
+
+  async countProducts(filter: ProductFilter): Promise<number> {
+    const {productCount} = await this.filterProducts(filter)
+      .select(({fn}) => fn.countAll<number>().as('productCount'))
+      .executeTakeFirstOrThrow();
+    return productCount;
+  }
+
+  /** Returns the active product with this barcode or SKU. Throws DomainError `ambiguousCode` if there are several. */
   async findByBarcode(barcode: string): Promise<Versioned<Product> | null> {
-    const product = await this.executor
+    const products = await this.executor
       .selectFrom('products')
       .selectAll()
       .where(({or, eb}) => or([eb('barcode', 'in', listBarcodeForms(barcode)), eb('sku', '=', barcode)]))
       .where('deleted', '=', false)
       .where('active', '=', true)
-      .orderBy(sql`sku = ${barcode}`)
-      .limit(1)
-      .executeTakeFirst();
-    return product ?? null;
+      .limit(MAX_NAMED_PRODUCT_COUNT)
+      .execute();
+    if (products.length > 1) {
+      const names = products
+        .map(product => product.name)
+        .sort()
+        .join(', ');
+      throw new DomainError('ambiguousCode', `barcode ${barcode} must match 1 product, got ${names}`, {
+        code: barcode,
+        names,
+      });
+    }
+    return products[0] ?? null;
   }
 
   /** Returns another product, active or not, with this SKU in any letter case or this barcode in any form. */
@@ -107,5 +109,24 @@ export class ProductRepository extends Repository {
       .where('deleted', '=', false)
       .execute();
     return rows.map(row => row.family!).sort((left, right) => left.localeCompare(right, 'es'));
+  }
+
+  private filterProducts({
+    searchText = '',
+    family = null,
+    ids,
+    includeInactive = false,
+    stockedOnly = false,
+    heldInWarehouseId = null,
+  }: ProductFilter): SelectQueryBuilder<Tables, 'products', object> {
+    return this.executor
+      .selectFrom('products')
+      .where('deleted', '=', false)
+      .where(matchSearchText('products', searchText))
+      .$if(family !== null, query => query.where('family', '=', family))
+      .$if(ids !== undefined, query => query.where('id', 'in', bindSqlList(ids!)))
+      .$if(!includeInactive, query => query.where('active', '=', true))
+      .$if(stockedOnly, query => query.where('tracksStock', '=', true))
+      .$if(heldInWarehouseId !== null, query => query.where('id', 'in', selectHeldProductIds(heldInWarehouseId!)));
   }
 }

@@ -65,6 +65,7 @@ export const products = {
   },
   errors: {
     skuInUse: '{{name}} already has this SKU.',
+    ambiguousCode: 'Several products have the code {{code}}: {{names}}. Choose one by name.',
     barcodeInUse: '{{name}} already has this barcode.',
   },
 };

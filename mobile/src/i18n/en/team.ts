@@ -108,9 +108,10 @@ export const team = {
         advice: 'Change one of the two codes. If they are the same customer, delete the one with no documents.',
       },
       duplicateSku: {
-        title: 'Repeated SKU',
-        summary: '{{productName}} shares the SKU {{sku}} with another product.',
-        advice: 'Change one of the two SKUs. If they are the same product, move the stock to one and delete the other.',
+        title: 'Repeated SKU or barcode',
+        summary: '{{productName}} shares the code {{sku}} with another product.',
+        advice:
+          'Change one of the two codes. If they are the same product, move the stock to one and delete the other.',
       },
       recoveredData: {
         title: 'Data recovered',

@@ -64,6 +64,7 @@ export const products = {
   },
   errors: {
     skuInUse: '{{name}} ya tiene esta referencia.',
+    ambiguousCode: 'Varios productos tienen el código {{code}}: {{names}}. Elige uno por su nombre.',
     barcodeInUse: '{{name}} ya tiene este código de barras.',
   },
 };

@@ -109,9 +109,9 @@ export const team = {
         advice: 'Cambia uno de los dos códigos. Si son el mismo cliente, elimina el que no tenga documentos.',
       },
       duplicateSku: {
-        title: 'Referencia repetida',
-        summary: '{{productName}} comparte la referencia {{sku}} con otro producto.',
-        advice: 'Cambia una de las dos referencias. Si son el mismo producto, pasa el stock a uno y elimina el otro.',
+        title: 'Referencia o código de barras repetido',
+        summary: '{{productName}} comparte el código {{sku}} con otro producto.',
+        advice: 'Cambia uno de los dos códigos. Si son el mismo producto, pasa el stock a uno y elimina el otro.',
       },
       recoveredData: {
         title: 'Datos recuperados',

@@ -69,3 +69,27 @@ test('alerts on the second of two products with one SKU', async () => {
     {kind: 'duplicateSku', subjectId: id, details: {sku: 'Q1', productName: 'Queso fresco'}},
   ]);
 });
+
+test.each([
+  ['SKUs that differ in letter case', {sku: 'Q1'}, {sku: 'q1'}, 'q1'],
+  ['one barcode', {barcode: '8410000000016'}, {barcode: '8410000000016'}, '8410000000016'],
+  ['the two forms of a UPC-A code', {barcode: '036000291452'}, {barcode: '0036000291452'}, '0036000291452'],
+])('alerts on the second of two products with %s', async (_title, firstCodes, secondCodes, expectedCode) => {
+  await addProduct(firstDevice, {sku: 'A1', ...firstCodes});
+  await firstDevice.syncNow();
+
+  const {id} = await addProduct(secondDevice, {sku: 'B1', ...secondCodes});
+  await secondDevice.syncNow();
+
+  expect(await listAlerts()).toMatchObject([{kind: 'duplicateSku', subjectId: id, details: {sku: expectedCode}}]);
+});
+
+test('does not alert on the codes of a deleted product', async () => {
+  await addProduct(firstDevice, {sku: 'Q1', barcode: '8410000000016', deleted: true});
+  await firstDevice.syncNow();
+
+  await addProduct(secondDevice, {sku: 'Q1', barcode: '8410000000016'});
+  await secondDevice.syncNow();
+
+  expect(await listAlerts()).toEqual([]);
+});
