@@ -16,6 +16,10 @@
       #root {
         display: flex;
       }
+      /* A native multiline TextInput grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

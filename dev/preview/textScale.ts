@@ -68,6 +68,8 @@ export function setTextScale(scale: number): void {
   scaledMetrics = new WeakMap();
   scaleListeners.forEach(listener => listener({window: Dimensions.get('window'), screen: Dimensions.get('screen')}));
   observer.observe(document.body, {subtree: true, childList: true, attributeFilter: ['class']});
+  // Typing can change the maxFontSizeMultiplier of a field.
+  document.addEventListener('input', scaleAllText);
   scaleAllText();
   // The render that follows can change maxFontSizeMultiplier without changing the DOM.
   requestIdleCallback(scaleAllText, {timeout: 100});

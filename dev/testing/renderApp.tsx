@@ -37,7 +37,7 @@ export async function renderApp(device: TestDevice, options: RenderOptions = {})
   // The sync engine and the queries update the screen at times that no test can wrap in act().
   Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
   const deviceState = createFakeDeviceState(options.deviceState);
-  const fakeServices = createFakeDeviceServices(deviceState);
+  const fakeServices = createFakeDeviceServices(deviceState, device.platform.httpAdapter!);
   await setViewport(options.viewport ?? 'phone', options.fontScale);
   await render(<App platformServices={{...device.platform, ...fakeServices}} />);
 
@@ -57,9 +57,9 @@ function assertNavigationReady(): void {
 }
 
 /** Renders one component, in English, with the theme but no session or navigation. */
-export async function renderComponent(element: ReactElement): Promise<void> {
+export async function renderComponent(element: ReactElement, {fontScale = 1} = {}): Promise<void> {
   await i18n.changeLanguage('en');
-  await setViewport('phone');
+  await setViewport('phone', fontScale);
   await render(element, {wrapper: UiProvider});
 }
 

@@ -6,7 +6,7 @@ import {useColors} from '../theme/useColors.ts';
 import {getFittingScale} from './fittingScale.ts';
 
 /** WCAG requires this scale, so up to it a long word may break. */
-const GUARANTEED_SCALE = 2;
+export const GUARANTEED_SCALE = 2;
 /** What the padding and icons of a row take from the window's width. */
 const ROW_INSET = 120;
 

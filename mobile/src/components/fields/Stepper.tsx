@@ -12,6 +12,7 @@ import {StyleSheet, View} from 'react-native';
 import {FONTS} from '../../constants/fonts.ts';
 import {TOUCH_TARGET} from '../../constants/spacing.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
+import {getFittingScale} from '../basics/fittingScale.ts';
 import {IconButton} from '../basics/IconButton.tsx';
 import {useLayout} from '../theme/useLayout.ts';
 import {useFieldBoxStyle} from './FieldFrame.tsx';
@@ -19,6 +20,8 @@ import {Input} from './Input.tsx';
 
 const PARTIAL_QUANTITY_PATTERN = /^\d{0,7}([.,]\d{0,3})?$/;
 const DIGIT_WIDTH = 9;
+/** The width between the buttons in a dialog on a small phone. */
+const MAX_TEXT_WIDTH = 200;
 
 export interface StepperProps {
   /** Not drawn. It names the input and, after "Increase" and "Decrease", the buttons. */
@@ -51,7 +54,8 @@ export function Stepper({
     typedText !== null && compareDecimals(parseDecimalInput(typedText) ?? '0', value) === 0
       ? typedText
       : formatDecimalInput(value);
-  const inputWidth = Math.max(TOUCH_TARGET + 2, (text.length + 1) * DIGIT_WIDTH * fontScale);
+  const maxTextScale = getFittingScale(text, 'strong', MAX_TEXT_WIDTH);
+  const inputWidth = Math.max(TOUCH_TARGET + 2, (text.length + 1) * DIGIT_WIDTH * Math.min(fontScale, maxTextScale));
 
   function changeValue(nextValue: string, nextText: string | null = null): void {
     setTypedText(nextText);
@@ -90,6 +94,7 @@ export function Stepper({
         value={text}
         onChangeText={changeText}
         onBlur={() => setTypedText(null)}
+        maxFontSizeMultiplier={maxTextScale}
         style={styles.input}
       />
       <IconButton

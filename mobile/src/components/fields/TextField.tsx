@@ -1,14 +1,18 @@
 import {useState, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {TEXT_VARIANTS} from '../../constants/fonts.ts';
 import {SPACING} from '../../constants/spacing.ts';
+import {getFittingScale} from '../basics/fittingScale.ts';
 import {IconButton, type IconButtonProps} from '../basics/IconButton.tsx';
-import {Text} from '../basics/Text.tsx';
+import {GUARANTEED_SCALE, Text} from '../basics/Text.tsx';
 import {useLayout} from '../theme/useLayout.ts';
 import {FieldFrame, useFieldBoxStyle, type FieldProps} from './FieldFrame.tsx';
 import {Input, type InputProps} from './Input.tsx';
 
 const MULTILINE_ROW_COUNT = 3;
+/** What the margins and padding of a field in a dialog take from the window's width. */
+const FIELD_INSET = 104;
+const NUMBER_INPUT_MODES: InputProps['inputMode'][] = ['decimal', 'numeric', 'tel'];
 
 export interface TextFieldProps extends FieldProps, Omit<InputProps, 'onChange' | 'style' | 'onFocus' | 'onBlur'> {
   value: string;
@@ -19,6 +23,7 @@ export interface TextFieldProps extends FieldProps, Omit<InputProps, 'onChange' 
   action?: IconButtonProps;
 }
 
+/** With large text no value is cut: text wraps, and a number stops growing where it fills the field. */
 export function TextField({
   label,
   error,
@@ -30,10 +35,23 @@ export function TextField({
   action,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const {fontScale} = useLayout();
+  const {fontScale, isLargeText} = useLayout();
+  const {width} = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({error, disabled}, isFocused);
   const multilineHeight = MULTILINE_ROW_COUNT * TEXT_VARIANTS.body.lineHeight * fontScale + SPACING.lg;
+
+  const {value, multiline, inputMode, secureTextEntry} = inputProps;
+  const isNumber = NUMBER_INPUT_MODES.includes(inputMode);
+  const maxTextScale = isNumber
+    ? Math.max(1, getFittingScale(`${value}${suffix ?? ''}`.replaceAll(' ', ''), 'body', width - FIELD_INSET))
+    : Math.max(GUARANTEED_SCALE, getFittingScale(value, 'body', width - FIELD_INSET));
+  const isWrapped = isLargeText && !multiline && !isNumber && !secureTextEntry;
+  const wrappingProps: InputProps = {
+    multiline: true,
+    submitBehavior: 'blurAndSubmit',
+    onChangeText: text => onChange(text.replace(/[\r\n]+/g, ' ')),
+  };
 
   function handleBlur(): void {
     setIsFocused(false);
@@ -50,11 +68,13 @@ export function TextField({
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={inputProps.multiline && [styles.multiline, {minHeight: multilineHeight}]}
+          maxFontSizeMultiplier={maxTextScale}
+          style={multiline && [styles.multiline, {minHeight: multilineHeight}]}
+          {...(isWrapped && wrappingProps)}
           {...inputProps}
         />
         {suffix ? (
-          <Text color="secondaryText" style={styles.suffix}>
+          <Text color="secondaryText" maxFontSizeMultiplier={maxTextScale} style={styles.suffix}>
             {suffix}
           </Text>
         ) : null}

@@ -7,6 +7,9 @@ import {Text} from '../basics/Text.tsx';
 import {Touchable} from '../basics/Touchable.tsx';
 import {useColors} from '../theme/useColors.ts';
 
+/** The row does not scroll, so a longer value grows less, to leave room for the content. */
+const LONG_VALUE_LENGTH = 48;
+
 export interface ContextRowProps {
   icon: IconName;
   /** Not drawn. The accessible name is `label: value`. */
@@ -18,6 +21,7 @@ export interface ContextRowProps {
 
 export function ContextRow({icon, label, value, onPress, trailingIcon = 'chevron-down'}: ContextRowProps): ReactNode {
   const colors = useColors();
+  const maxTextScale = value.length > LONG_VALUE_LENGTH ? MAX_TEXT_SCALE.topBar : MAX_TEXT_SCALE.pinned;
   const rowProps = {
     accessible: true,
     'aria-label': `${label}: ${value}`,
@@ -26,7 +30,7 @@ export function ContextRow({icon, label, value, onPress, trailingIcon = 'chevron
   const content = (
     <>
       <Icon name={icon} color="primary" size={20} />
-      <Text variant="medium" numberOfLines={2} maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned} style={styles.value}>
+      <Text variant="medium" maxFontSizeMultiplier={maxTextScale} style={styles.value}>
         {value}
       </Text>
       {onPress && <Icon name={trailingIcon} color="text" />}
