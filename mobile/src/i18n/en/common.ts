@@ -22,6 +22,7 @@ export const common = {
     scan: 'Scan barcode',
     search: 'Search',
     share: 'Share',
+    showMore: 'Show {{count}} more',
     signIn: 'Sign in',
     signOut: 'Sign out',
   },

@@ -96,7 +96,6 @@ export const customers = {
     visits: 'Visits',
     nothingOpen: 'Nothing to collect, deliver or invoice.',
     allDocuments: 'All documents',
-    showMore: 'Show {{count}} more',
     due: 'Due {{date, date}}',
     delivery: 'Delivery {{date, date}}',
     ofTotal: 'Total {{total, amount}}',

@@ -22,6 +22,7 @@ export const common = {
     scan: 'Escanear código de barras',
     search: 'Buscar',
     share: 'Compartir',
+    showMore: 'Ver {{count}} más',
     signIn: 'Iniciar sesión',
     signOut: 'Cerrar sesión',
   },

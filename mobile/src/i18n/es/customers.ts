@@ -97,7 +97,6 @@ export const customers = {
     visits: 'Visitas',
     nothingOpen: 'Nada por cobrar, entregar ni facturar.',
     allDocuments: 'Todos los documentos',
-    showMore: 'Ver {{count}} más',
     due: 'Vto. {{date, date}}',
     delivery: 'Entrega {{date, date}}',
     ofTotal: 'Total {{total, amount}}',

@@ -1,9 +1,7 @@
-import {useState, type ComponentType, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Button, SectionHeading, type IconName} from '../../components/index.ts';
+import type {ComponentType, ReactNode} from 'react';
+import {ExpandableList, SectionHeading, type IconName} from '../../components/index.ts';
 
 const INITIAL_ROW_COUNT = 4;
-const ROW_COUNT_STEP = 20;
 
 interface RowSectionProps<Row> {
   icon: IconName;
@@ -19,25 +17,17 @@ export function RowSection<Row extends {id: string}>({
   rows,
   RowComponent,
 }: RowSectionProps<Row>): ReactNode {
-  const {t} = useTranslation('customers');
-  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
   if (rows.length === 0) {
     return null;
   }
-  const nextCount = Math.min(rows.length - visibleCount, ROW_COUNT_STEP);
   return (
     <>
       <SectionHeading icon={icon} title={title} />
-      {rows.slice(0, visibleCount).map(row => (
-        <RowComponent key={row.id} row={row} />
-      ))}
-      {nextCount > 0 && (
-        <Button
-          variant="text"
-          label={t('detail.showMore', {count: nextCount})}
-          onPress={() => setVisibleCount(visibleCount + nextCount)}
-        />
-      )}
+      <ExpandableList
+        rows={rows}
+        initialRowCount={INITIAL_ROW_COUNT}
+        renderRow={row => <RowComponent key={row.id} row={row} />}
+      />
     </>
   );
 }

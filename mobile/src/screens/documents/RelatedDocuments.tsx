@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ListRow, SectionHeading} from '../../components/index.ts';
+import {ExpandableList, ListRow, SectionHeading} from '../../components/index.ts';
 import {getDocumentTitle} from '../../i18n/documentTexts.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
@@ -19,15 +19,18 @@ export function RelatedDocuments({detail: {document, derivedDocuments}}: Related
   return (
     <>
       {document.sources.length > 0 && <SectionHeading title={t('detail.sources')} icon="arrow-top-left" />}
-      {document.sources.map(({id, number, date, type}) => (
-        <ListRow
-          key={id}
-          title={number}
-          details={[formatDate(date), t(`common:documentTypes.${type}`)]}
-          hasChevron
-          onPress={() => navigation.push('DocumentDetail', {documentId: id})}
-        />
-      ))}
+      <ExpandableList
+        rows={document.sources}
+        renderRow={({id, number, date, type}) => (
+          <ListRow
+            key={id}
+            title={number}
+            details={[formatDate(date), t(`common:documentTypes.${type}`)]}
+            hasChevron
+            onPress={() => navigation.push('DocumentDetail', {documentId: id})}
+          />
+        )}
+      />
       {derivedDocuments.length > 0 && <SectionHeading title={t('detail.derivedDocuments')} icon="arrow-bottom-right" />}
       {derivedDocuments.map(summary => (
         <ListRow

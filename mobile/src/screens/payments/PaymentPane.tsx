@@ -14,6 +14,7 @@ import {
   ButtonRow,
   ContextRow,
   DetailRow,
+  ExpandableList,
   Footer,
   ListRow,
   Notice,
@@ -72,15 +73,18 @@ function Receipt({payment}: {payment: PaymentSummary}): ReactNode {
         )}
         <ReceiptFigures payment={payment} />
         {allocations.length > 0 && <SectionHeading icon="file-document-outline" title={t('detail.invoices')} />}
-        {allocations.map(({invoiceId, invoiceNumber, amount}) => (
-          <ListRow
-            key={invoiceId}
-            title={invoiceNumber}
-            amount={formatAmount(amount)}
-            hasChevron
-            onPress={() => navigation.navigate('DocumentDetail', {documentId: invoiceId})}
-          />
-        ))}
+        <ExpandableList
+          rows={allocations}
+          renderRow={({invoiceId, invoiceNumber, amount}) => (
+            <ListRow
+              key={invoiceId}
+              title={invoiceNumber}
+              amount={formatAmount(amount)}
+              hasChevron
+              onPress={() => navigation.navigate('DocumentDetail', {documentId: invoiceId})}
+            />
+          )}
+        />
         <Section>
           <ButtonRow>
             <Button

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {
   Columns,
   DetailRow,
+  ExpandableList,
   KeyFigure,
   Section,
   SectionHeading,
@@ -18,6 +19,7 @@ import type {ProductOverview} from '../../services/products/productOverview.ts';
 import {useStockTexts} from '../stock/useStockTexts.ts';
 
 const MIN_FIGURE_WIDTH = 96;
+const INITIAL_LEVEL_COUNT = 5;
 
 export function ProductLevels({overview, vanId}: {overview: ProductOverview; vanId: string | undefined}): ReactNode {
   const {t} = useTranslation('stock');
@@ -53,14 +55,18 @@ export function ProductLevels({overview, vanId}: {overview: ProductOverview; van
             {centralLevel && <LevelFigure figure="warehouseQty" product={product} qty={centralLevel.qty} />}
             <LevelFigure figure="reservedQty" product={product} qty={reservedQty} />
           </Columns>
-          {otherLevels.map(({warehouse, qty}) => (
-            <DetailRow
-              key={warehouse.id}
-              label={warehouse.name}
-              value={formatUnits(product, qty)}
-              valueColor={isNegative(qty) ? 'error' : undefined}
-            />
-          ))}
+          <ExpandableList
+            rows={otherLevels}
+            initialRowCount={INITIAL_LEVEL_COUNT}
+            renderRow={({warehouse, qty}) => (
+              <DetailRow
+                key={warehouse.id}
+                label={warehouse.name}
+                value={formatUnits(product, qty)}
+                valueColor={isNegative(qty) ? 'error' : undefined}
+              />
+            )}
+          />
         </Section>
       )}
     </>

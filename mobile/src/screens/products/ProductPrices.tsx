@@ -1,7 +1,7 @@
 import {getValidityStatus, TERRITORY_TAXES} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ListRow, SectionHeading} from '../../components/index.ts';
+import {ExpandableList, ListRow, SectionHeading} from '../../components/index.ts';
 import {useWorkspace} from '../../hooks/core/index.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
@@ -15,6 +15,7 @@ export function ProductPrices({overview: {product, priceListItems}}: {overview: 
   const {company, today} = useWorkspace();
   const taxName = t(`common:taxNames.${TERRITORY_TAXES[company.territory].taxName}`);
   const tax = product.exemptionCode === null ? `+ ${taxName} ${formatPercentage(product.vatRate)}` : t('form.exempt');
+  const unexpiredItems = priceListItems.filter(item => getValidityStatus(item, today) !== 'expired');
   return (
     <>
       <SectionHeading icon="tag-outline" title={t('detail.prices')} />
@@ -23,9 +24,9 @@ export function ProductPrices({overview: {product, priceListItems}}: {overview: 
         amount={formatUnitPrice(product.basePrice)}
         details={[t('detail.perUnit', {unit: product.unit}), tax]}
       />
-      {priceListItems
-        .filter(item => getValidityStatus(item, today) !== 'expired')
-        .map(item => (
+      <ExpandableList
+        rows={unexpiredItems}
+        renderRow={item => (
           <PriceRow
             key={item.id}
             title={item.priceListName}
@@ -33,7 +34,8 @@ export function ProductPrices({overview: {product, priceListItems}}: {overview: 
             unit={product.unit}
             onPress={() => navigation.push('PriceListDetail', {priceListId: item.priceListId, searchText: product.sku})}
           />
-        ))}
+        )}
+      />
     </>
   );
 }

@@ -1,14 +1,27 @@
 import {getCountDifference, isNegative, isZero, type StockCount} from '@trajin/domain';
-import type {ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice, Section, TableHeader, TableRow, type ButtonProps, type TableColumn} from '../../components/index.ts';
+import {
+  ExpandableList,
+  Notice,
+  Section,
+  TableHeader,
+  TableRow,
+  type ButtonProps,
+  type TableColumn,
+} from '../../components/index.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
+
+function hasDifference(count: StockCount): boolean {
+  // Most counts are unchanged, and comparing their text avoids the decimal arithmetic.
+  return count.countedQty !== count.expectedQty && !isZero(getCountDifference(count));
+}
 
 /** Sums up a van count, and lists the products that were not found as expected. */
 export function CountDifferences({counts, action}: {counts: StockCount[]; action?: ButtonProps}): ReactNode {
   const {t} = useTranslation('settlement');
   const {formatQuantity} = useFormat();
-  const differingCounts = counts.filter(count => !isZero(getCountDifference(count)));
+  const differingCounts = useMemo(() => counts.filter(hasDifference), [counts]);
   if (differingCounts.length === 0) {
     return (
       <Section>
@@ -38,9 +51,10 @@ export function CountDifferences({counts, action}: {counts: StockCount[]; action
         />
       </Section>
       <TableHeader columns={columns} />
-      {differingCounts.map(count => (
-        <TableRow key={count.productId} columns={columns} row={count} background="stockRow" />
-      ))}
+      <ExpandableList
+        rows={differingCounts}
+        renderRow={count => <TableRow key={count.productId} columns={columns} row={count} background="stockRow" />}
+      />
     </>
   );
 }

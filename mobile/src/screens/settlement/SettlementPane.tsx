@@ -1,17 +1,16 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {
   ContextRow,
   DetailRow,
   Footer,
+  NarrowColumn,
   Notice,
   PagedList,
   QueryState,
   Section,
   SectionHeading,
 } from '../../components/index.ts';
-import {FORM_MAX_WIDTH} from '../../constants/spacing.ts';
 import {usePaymentList} from '../../hooks/payments/usePayments.ts';
 import {useSettlement, type SettlementWithUser} from '../../hooks/settlement/useSettlements.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
@@ -40,7 +39,7 @@ function SettlementReport({settlement}: {settlement: SettlementWithUser}): React
         label={t('seller')}
         value={`${settlement.userName}, ${formatDateTime(settlement.at)}`}
       />
-      <View style={styles.column}>
+      <NarrowColumn>
         <PagedList
           query={paymentQuery}
           header={<SettlementFigures settlement={settlement} />}
@@ -48,7 +47,7 @@ function SettlementReport({settlement}: {settlement: SettlementWithUser}): React
           renderRow={payment => <PaymentRow payment={payment} />}
           empty={{icon: 'cash-multiple', title: t('detail.noPayments')}}
         />
-      </View>
+      </NarrowColumn>
       <Footer>
         <PrintButtons target={{kind: 'settlement', id: settlement.id}} />
       </Footer>
@@ -78,7 +77,3 @@ function SettlementFigures({settlement}: {settlement: SettlementWithUser}): Reac
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  column: {flex: 1, width: '100%', maxWidth: FORM_MAX_WIDTH, alignSelf: 'center'},
-});

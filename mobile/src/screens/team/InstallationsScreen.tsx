@@ -4,10 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   ListRow,
+  NarrowColumn,
   Notice,
+  PagedList,
   QueryState,
   Screen,
-  ScrollBody,
   Section,
   Text,
   useConfirm,
@@ -29,14 +30,20 @@ export function InstallationsScreen(): ReactNode {
       <AdminOnly>
         <QueryState query={query}>
           {installations => (
-            <ScrollBody isNarrow>
-              {installations.map(installation => (
-                <InstallationRow key={installation.id} installation={installation} />
-              ))}
-              <Section>
-                <Notice message={t('installations.introduction')} />
-              </Section>
-            </ScrollBody>
+            <NarrowColumn>
+              <PagedList
+                query={{rows: installations}}
+                getKey={({id}) => id}
+                // The key stops a recycled row from keeping the pending revocation of another installation.
+                renderRow={installation => <InstallationRow key={installation.id} installation={installation} />}
+                empty={{icon: 'tablet', title: t('common:picker.empty')}}
+                footer={
+                  <Section>
+                    <Notice message={t('installations.introduction')} />
+                  </Section>
+                }
+              />
+            </NarrowColumn>
           )}
         </QueryState>
       </AdminOnly>

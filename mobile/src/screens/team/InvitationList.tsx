@@ -1,7 +1,16 @@
 import type {Invitation, User} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton, ListRow, Notice, Section, SectionHeading, useConfirm, useSnackbar} from '../../components/index.ts';
+import {
+  ExpandableList,
+  IconButton,
+  ListRow,
+  Notice,
+  Section,
+  SectionHeading,
+  useConfirm,
+  useSnackbar,
+} from '../../components/index.ts';
 import {useInvitations, useWithdrawInvitation} from '../../hooks/team/useTeam.ts';
 import {translateError} from '../../i18n/translateError.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
@@ -47,23 +56,26 @@ export function InvitationList({users}: InvitationListProps): ReactNode {
           />
         </Section>
       )}
-      {invitations.map(invitation => (
-        <ListRow
-          key={invitation.id}
-          title={invitation.email}
-          details={[
-            t(`common:roles.${invitation.role}`),
-            t('invitations.expiry', {time: formatDateTime(invitation.expiresAt)}),
-          ]}
-          trailing={
-            <IconButton
-              icon="close"
-              label={t('invitations.withdrawLabel', {email: invitation.email})}
-              onPress={() => withdrawInvitation(invitation)}
-            />
-          }
-        />
-      ))}
+      <ExpandableList
+        rows={invitations}
+        renderRow={invitation => (
+          <ListRow
+            key={invitation.id}
+            title={invitation.email}
+            details={[
+              t(`common:roles.${invitation.role}`),
+              t('invitations.expiry', {time: formatDateTime(invitation.expiresAt)}),
+            ]}
+            trailing={
+              <IconButton
+                icon="close"
+                label={t('invitations.withdrawLabel', {email: invitation.email})}
+                onPress={() => withdrawInvitation(invitation)}
+              />
+            }
+          />
+        )}
+      />
     </>
   );
 }

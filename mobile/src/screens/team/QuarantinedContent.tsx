@@ -1,7 +1,16 @@
 import {DomainError} from '@trajin/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, DetailRow, Notice, QueryState, Section, SectionHeading, Text} from '../../components/index.ts';
+import {
+  Button,
+  DetailRow,
+  ExpandableList,
+  Notice,
+  QueryState,
+  Section,
+  SectionHeading,
+  Text,
+} from '../../components/index.ts';
 import {useQuarantinedItem, type ReviewedItem} from '../../hooks/team/useAlerts.ts';
 import {translateErrorCode} from '../../i18n/translateError.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
@@ -46,9 +55,12 @@ function ItemDetails({item}: {item: ReviewedItem}): ReactNode {
       <DetailRow label={t('quarantine.user')} value={item.userName} />
       <DetailRow label={t('quarantine.device')} value={item.subSeries} />
       <DetailRow label={t('quarantine.receivedAt')} value={formatDateTime(item.receivedAt)} />
-      {document?.lines?.map((line, index) => (
-        <DetailRow key={index} label={line.description} value={`× ${formatQuantity(line.qty)}`} />
-      ))}
+      <ExpandableList
+        rows={document?.lines ?? []}
+        renderRow={(line, index) => (
+          <DetailRow key={index} label={line.description} value={`× ${formatQuantity(line.qty)}`} />
+        )}
+      />
       <DetailRow isTotal label={t('quarantine.amount')} value={amount ? formatAmount(amount) : null} />
       {isPayloadShown ? (
         <Text selectable variant="caption" color="secondaryText">

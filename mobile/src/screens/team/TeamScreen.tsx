@@ -1,7 +1,17 @@
 import {isLastAdmin, type User, type Warehouse} from '@trajin/domain';
-import {useState, type ReactNode} from 'react';
+import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ListRow, QueryState, Screen, ScrollBody, SectionHeading, TwoPane, useLayout} from '../../components/index.ts';
+import {
+  ExpandableList,
+  ListRow,
+  PagedList,
+  QueryState,
+  Screen,
+  ScrollBody,
+  SectionHeading,
+  TwoPane,
+  useLayout,
+} from '../../components/index.ts';
 import {useWorkspace} from '../../hooks/core/index.ts';
 import {useTeamUsers} from '../../hooks/team/useTeam.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
@@ -34,11 +44,10 @@ export function TeamScreen(): ReactNode {
               <TwoPane
                 leftRatio={0.58}
                 left={
-                  <ScrollBody>
-                    <UserList users={users} onOpenDialog={setDialog} />
+                  <UserList users={users} onOpenDialog={setDialog}>
                     <InvitationList users={users} />
                     {!isTwoPane && <EquipmentList users={users} onOpenDialog={setDialog} />}
-                  </ScrollBody>
+                  </UserList>
                 }
                 right={
                   isTwoPane && (
@@ -65,19 +74,23 @@ export function TeamScreen(): ReactNode {
   );
 }
 
-function UserList({users, onOpenDialog}: TeamListProps): ReactNode {
+/** The children scroll below the users. */
+function UserList({users, onOpenDialog, children}: PropsWithChildren<TeamListProps>): ReactNode {
   const {t} = useTranslation(['team', 'common']);
   const {warehouses, user: currentUser} = useWorkspace();
   return (
-    <>
-      <SectionHeading
-        icon="account-group-outline"
-        title={t('users.heading')}
-        action={{icon: 'plus', label: t('invitations.invite'), onPress: () => onOpenDialog({kind: 'invitation'})}}
-      />
-      {users.map(user => (
+    <PagedList
+      query={{rows: users}}
+      getKey={user => user.id}
+      header={
+        <SectionHeading
+          icon="account-group-outline"
+          title={t('users.heading')}
+          action={{icon: 'plus', label: t('invitations.invite'), onPress: () => onOpenDialog({kind: 'invitation'})}}
+        />
+      }
+      renderRow={user => (
         <ListRow
-          key={user.id}
           title={user.id === currentUser.id ? t('users.currentUser', {name: user.name}) : user.name}
           details={[user.email, warehouses.find(({id}) => id === user.vanWarehouseId)?.name ?? t('users.noVan')]}
           badge={
@@ -88,8 +101,10 @@ function UserList({users, onOpenDialog}: TeamListProps): ReactNode {
           hasChevron
           onPress={() => onOpenDialog({kind: 'user', user})}
         />
-      ))}
-    </>
+      )}
+      empty={{icon: 'account-group-outline', title: t('common:picker.empty')}}
+      footer={<>{children}</>}
+    />
   );
 }
 
@@ -106,15 +121,18 @@ function EquipmentList({users, onOpenDialog}: TeamListProps): ReactNode {
         title={t('vans.heading')}
         action={{icon: 'plus', label: t('vans.add'), onPress: () => onOpenDialog({kind: 'van', van: null})}}
       />
-      {vans.map(van => (
-        <ListRow
-          key={van.id}
-          title={van.name}
-          details={[listDriverNames(van).join(', ') || t('vans.unassigned')]}
-          hasChevron
-          onPress={() => onOpenDialog({kind: 'van', van})}
-        />
-      ))}
+      <ExpandableList
+        rows={vans}
+        renderRow={van => (
+          <ListRow
+            key={van.id}
+            title={van.name}
+            details={[listDriverNames(van).join(', ') || t('vans.unassigned')]}
+            hasChevron
+            onPress={() => onOpenDialog({kind: 'van', van})}
+          />
+        )}
+      />
       <SectionHeading icon="tablet-cellphone" title={t('installations.title')} />
       <ListRow
         title={t('installations.link')}

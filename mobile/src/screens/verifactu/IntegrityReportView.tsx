@@ -1,7 +1,7 @@
 import type {IntegrityReport} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ListRow, Notice, SectionHeading, type StatusBadgeProps} from '../../components/index.ts';
+import {ExpandableList, ListRow, Notice, SectionHeading, type StatusBadgeProps} from '../../components/index.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
 
 export interface IntegrityReportViewProps {
@@ -35,33 +35,42 @@ export function IntegrityReportView({report: {chains, series, breaks}}: Integrit
           message={t(series.length > 0 ? 'integrity.noBreaks' : 'integrity.noDocuments')}
         />
       )}
-      {breaks.map(({kind, documentId, number}, index) => (
-        <ListRow
-          key={index}
-          title={number}
-          details={[t(`integrity.breaks.${kind}`)]}
-          hasChevron
-          onPress={() => navigation.navigate('DocumentDetail', {documentId})}
-        />
-      ))}
+      <ExpandableList
+        rows={breaks}
+        renderRow={({kind, documentId, number}, index) => (
+          <ListRow
+            key={index}
+            title={number}
+            details={[t(`integrity.breaks.${kind}`)]}
+            hasChevron
+            onPress={() => navigation.navigate('DocumentDetail', {documentId})}
+          />
+        )}
+      />
       {chains.length > 0 && <SectionHeading title={t('integrity.chains')} icon="link-variant" />}
-      {chains.map(chain => (
-        <ListRow
-          key={chain.subSeries + chain.issuerTaxId}
-          title={`${chain.subSeries} · ${chain.deviceName}`}
-          details={[chain.issuerTaxId, t('integrity.recordCount', {count: chain.recordCount})]}
-          badge={getBadge(chain.breakCount)}
-        />
-      ))}
+      <ExpandableList
+        rows={chains}
+        renderRow={chain => (
+          <ListRow
+            key={chain.subSeries + chain.issuerTaxId}
+            title={`${chain.subSeries} · ${chain.deviceName}`}
+            details={[chain.issuerTaxId, t('integrity.recordCount', {count: chain.recordCount})]}
+            badge={getBadge(chain.breakCount)}
+          />
+        )}
+      />
       {series.length > 0 && <SectionHeading title={t('integrity.series')} icon="format-list-numbered" />}
-      {series.map(row => (
-        <ListRow
-          key={`${row.series}-${row.year}`}
-          title={`${row.series}-${row.year}`}
-          details={[t('integrity.documentCount', {count: row.documentCount})]}
-          badge={getBadge(row.breakCount)}
-        />
-      ))}
+      <ExpandableList
+        rows={series}
+        renderRow={row => (
+          <ListRow
+            key={`${row.series}-${row.year}`}
+            title={`${row.series}-${row.year}`}
+            details={[t('integrity.documentCount', {count: row.documentCount})]}
+            badge={getBadge(row.breakCount)}
+          />
+        )}
+      />
     </>
   );
 }

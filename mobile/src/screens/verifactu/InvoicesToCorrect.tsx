@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ListRow, SectionHeading, Text} from '../../components/index.ts';
+import {ExpandableList, ListRow, SectionHeading, Text} from '../../components/index.ts';
 import {useInvoicesToCorrect} from '../../hooks/verifactu/useRecords.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
@@ -17,21 +17,24 @@ export function InvoicesToCorrect(): ReactNode {
   return (
     <>
       <SectionHeading title={t('settings.invoicesToCorrect')} />
-      {invoices.map(({document: invoice, problem: {cause, record}}) => (
-        <ListRow
-          key={invoice.id}
-          title={invoice.recipient?.name ?? t('common:walkInCustomer')}
-          amount={formatAmount(invoice.grossTotal)}
-          details={[formatDate(invoice.date), invoice.number]}
-          badge={{
-            label: t(`common:submitStatuses.${record.submitStatus}`),
-            tone: SUBMIT_STATUS_TONES[record.submitStatus],
-          }}
-          hasChevron
-          onPress={() => navigation.navigate('RecordCorrection', {invoiceId: invoice.id})}>
-          <Text variant="caption">{t(`problems.${cause}.title`)}</Text>
-        </ListRow>
-      ))}
+      <ExpandableList
+        rows={invoices}
+        renderRow={({document: invoice, problem: {cause, record}}) => (
+          <ListRow
+            key={invoice.id}
+            title={invoice.recipient?.name ?? t('common:walkInCustomer')}
+            amount={formatAmount(invoice.grossTotal)}
+            details={[formatDate(invoice.date), invoice.number]}
+            badge={{
+              label: t(`common:submitStatuses.${record.submitStatus}`),
+              tone: SUBMIT_STATUS_TONES[record.submitStatus],
+            }}
+            hasChevron
+            onPress={() => navigation.navigate('RecordCorrection', {invoiceId: invoice.id})}>
+            <Text variant="caption">{t(`problems.${cause}.title`)}</Text>
+          </ListRow>
+        )}
+      />
     </>
   );
 }

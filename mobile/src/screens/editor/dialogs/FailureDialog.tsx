@@ -1,7 +1,7 @@
 import {InsufficientStockError} from '@trajin/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Dialog, ErrorNotice, StatusCard} from '../../../components/index.ts';
+import {Dialog, ErrorNotice, ExpandableList, StatusCard} from '../../../components/index.ts';
 import type {DismissProps} from './dialogRequest.ts';
 
 export interface FailureDialogProps extends DismissProps {
@@ -17,17 +17,20 @@ export function FailureDialog({title, error, onDismiss}: FailureDialogProps): Re
       title={shortItems.length > 0 ? t('line.short') : title}
       onDismiss={onDismiss}
       actions={[{label: t('common:form.keepEditing'), onPress: onDismiss}]}>
-      {shortItems.map(({productId, description, sku, unit, requiredQty, availableQty}) => (
-        <StatusCard
-          key={productId}
-          title={description}
-          details={[
-            sku,
-            t('shortItem.required', {qty: requiredQty, unit}),
-            t('shortItem.available', {qty: availableQty, unit}),
-          ]}
-        />
-      ))}
+      <ExpandableList
+        rows={shortItems}
+        renderRow={({productId, description, sku, unit, requiredQty, availableQty}) => (
+          <StatusCard
+            key={productId}
+            title={description}
+            details={[
+              sku,
+              t('shortItem.required', {qty: requiredQty, unit}),
+              t('shortItem.available', {qty: availableQty, unit}),
+            ]}
+          />
+        )}
+      />
       <ErrorNotice error={error} />
     </Dialog>
   );

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   CheckboxRow,
+  ExpandableList,
   Notice,
   NumberField,
   Section,
@@ -22,7 +23,14 @@ import type {PaymentFormState} from './usePaymentForm.ts';
 const MIN_CHECKBOX_WIDTH = 180;
 const FIELD_WIDTH = 116;
 
-export function AllocationList({form, payer}: {form: PaymentFormState; payer: Payer}): ReactNode {
+interface AllocationListProps {
+  form: PaymentFormState;
+  payer: Payer;
+  /** The invoice that the screen was opened for. It is listed first, so that it shows without expanding the list. */
+  invoiceId: string | undefined;
+}
+
+export function AllocationList({form, payer, invoiceId}: AllocationListProps): ReactNode {
   const {t} = useTranslation('payments');
   const {openInvoices} = payer;
   if (openInvoices.length === 0) {
@@ -44,6 +52,10 @@ export function AllocationList({form, payer}: {form: PaymentFormState; payer: Pa
     return {label: t('entry.selectAll'), onPress: () => form.setValues({invoiceIds})};
   }
 
+  const listedInvoices = [
+    ...openInvoices.filter(({id}) => id === invoiceId),
+    ...openInvoices.filter(({id}) => id !== invoiceId),
+  ];
   return (
     <>
       <SectionHeading
@@ -51,9 +63,10 @@ export function AllocationList({form, payer}: {form: PaymentFormState; payer: Pa
         title={t('entry.invoices')}
         action={openInvoices.length > 1 ? getHeadingAction() : undefined}
       />
-      {openInvoices.map(invoice => (
-        <AllocationRow key={invoice.id} form={form} invoice={invoice} />
-      ))}
+      <ExpandableList
+        rows={listedInvoices}
+        renderRow={invoice => <AllocationRow key={invoice.id} form={form} invoice={invoice} />}
+      />
     </>
   );
 }

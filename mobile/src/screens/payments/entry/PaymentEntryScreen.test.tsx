@@ -135,3 +135,11 @@ test('a payment started from the customer ends at its receipt', async () => {
 
   expect(await screen.findByLabelText('Added to credit: €50.00')).toBeVisible();
 });
+
+test('lists the invoice that it was opened for before the older ones', async () => {
+  await issueInvoice(device, customer, '10.00');
+
+  await renderEntry(await issueInvoice(device, customer, '20.00'));
+
+  expect(screen.getAllByRole('checkbox')[0]).toBeChecked();
+});

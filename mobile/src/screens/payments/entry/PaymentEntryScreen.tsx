@@ -65,7 +65,7 @@ function PaymentForm({payer, invoiceId}: {payer: Payer; invoiceId: string | unde
         <Columns minColumnWidth={MIN_COLUMN_WIDTH}>
           <AmountFields form={form} payer={payer} />
           <View>
-            <AllocationList form={form} payer={payer} />
+            <AllocationList form={form} payer={payer} invoiceId={invoiceId} />
             <Section>
               <TextField
                 label={t('fields.note')}
