@@ -1,5 +1,5 @@
 import {foldText} from '@trajin/domain';
-import {useState, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {DialogFrame} from '../dialogs/DialogFrame.tsx';
 import {ScrollBody} from '../layout/ScrollBody.tsx';
 import {ListRow, type ListRowProps} from '../rows/ListRow.tsx';
@@ -29,6 +29,8 @@ export function OptionPicker<Value>({
   onDismiss,
 }: ChoiceProps<Value> & {onDismiss(): void}): ReactNode {
   const [searchText, setSearchText] = useState('');
+  const foldedLabels = useMemo(() => options.map(option => foldText(option.label)), [options]);
+  const foldedSearchText = foldText(searchText).trim();
 
   function getRowProps(option: Option<Value>): ListRowProps {
     const isSelected = option.value === value;
@@ -51,7 +53,7 @@ export function OptionPicker<Value>({
         title={label}
         searchText={searchText}
         onSearchTextChange={setSearchText}
-        query={{rows: options.filter(option => foldText(option.label).includes(foldText(searchText).trim()))}}
+        query={{rows: options.filter((_option, index) => foldedLabels[index].includes(foldedSearchText))}}
         getKey={option => String(option.value)}
         getRowProps={getRowProps}
         onSelect={selectOption}

@@ -1,5 +1,5 @@
 import type {DocumentType} from '@trajin/domain';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Columns, ListRow, Notice, QueryState, ScrollBody, SectionHeading} from '../../components/index.ts';
@@ -23,7 +23,10 @@ interface CustomerPaneProps {
   hasTitle?: boolean;
 }
 
-export function CustomerPane({customerId, hasTitle = false}: CustomerPaneProps): ReactNode {
+/** Memoized, so that typing in the search field beside it does not render it again. */
+export const CustomerPane = memo(CustomerPaneContent);
+
+function CustomerPaneContent({customerId, hasTitle = false}: CustomerPaneProps): ReactNode {
   const {t} = useTranslation('customers');
   return (
     <QueryState query={useCustomerOverview(customerId)}>

@@ -3,6 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice, PickerDialog} from '../../components/index.ts';
 import {useArchiveSearch} from '../../hooks/documents/useDocumentList.ts';
+import {useDebouncedText} from '../../hooks/useDebouncedText.ts';
 import {useDocumentRows} from './useDocumentRows.ts';
 
 export interface ArchiveDialogProps {
@@ -16,7 +17,7 @@ export function ArchiveDialog({filter, ...dialogProps}: ArchiveDialogProps): Rea
   const {t} = useTranslation('documents');
   const {getRowProps} = useDocumentRows();
   const [searchText, setSearchText] = useState(filter.searchText ?? '');
-  const query = useArchiveSearch({...filter, searchText});
+  const query = useArchiveSearch({...filter, searchText: useDebouncedText(searchText)});
   return (
     <PickerDialog<DocumentSummary>
       {...dialogProps}

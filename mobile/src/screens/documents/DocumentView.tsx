@@ -1,5 +1,5 @@
 import {getDisplayName, type SalesDocument} from '@trajin/domain';
-import {useState, type ReactNode} from 'react';
+import {memo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -26,7 +26,10 @@ export interface DocumentViewProps {
   isWide: boolean;
 }
 
-export function DocumentView({documentId, isWide}: DocumentViewProps): ReactNode {
+/** Memoized, so that typing in the search field beside it does not render it again. */
+export const DocumentView = memo(DocumentViewContent);
+
+function DocumentViewContent({documentId, isWide}: DocumentViewProps): ReactNode {
   const query = useDocumentDetail(documentId);
   return (
     <QueryState query={query}>

@@ -114,6 +114,10 @@ function VanFields({form, van}: {form: Form<ClosingValues>; van: VanInventory}):
   const {t} = useTranslation('settlement');
   const [isCounting, setIsCounting] = useState(false);
   const {countsVan, countedProducts} = form.values;
+  const counts = useMemo(
+    () => listStockCounts(van.expectedStock, countedProducts),
+    [van.expectedStock, countedProducts],
+  );
 
   function toggleCount(isEnabled: boolean): void {
     form.setValues({countsVan: isEnabled});
@@ -138,13 +142,13 @@ function VanFields({form, van}: {form: Form<ClosingValues>; van: VanInventory}):
       </Section>
       {countsVan && (
         <CountDifferences
-          counts={listStockCounts(van.expectedStock, countedProducts)}
+          counts={counts}
           action={{label: t('closing.editCount'), onPress: () => setIsCounting(true)}}
         />
       )}
       {isCounting && (
         <VanCountDialog
-          expectedStock={van.expectedStock}
+          counts={counts}
           countedProducts={countedProducts}
           onChange={products => form.setValues({countedProducts: products})}
           onDismiss={() => setIsCounting(false)}

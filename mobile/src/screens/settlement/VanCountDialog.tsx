@@ -1,32 +1,25 @@
-import {
-  getCountDifference,
-  isZero,
-  listStockCounts,
-  type CountedProduct,
-  type ExpectedStock,
-  type StockCount,
-} from '@trajin/domain';
-import {useState, type ReactNode} from 'react';
+import {getCountDifference, isZero, type CountedProduct, type StockCount} from '@trajin/domain';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, DialogFrame, Footer, ListRow, PagedList, SearchField, Stepper} from '../../components/index.ts';
 import {useProductSearch} from '../../hooks/catalog/useProductSearch.ts';
 
 interface VanCountDialogProps {
-  expectedStock: ExpectedStock[];
+  counts: StockCount[];
   countedProducts: CountedProduct[];
   onChange(countedProducts: CountedProduct[]): void;
   onDismiss(): void;
 }
 
 /** Starts from the expected quantities. The search covers the whole catalogue, for goods that should not be in the van. */
-export function VanCountDialog({expectedStock, countedProducts, onChange, onDismiss}: VanCountDialogProps): ReactNode {
+export function VanCountDialog({counts, countedProducts, onChange, onDismiss}: VanCountDialogProps): ReactNode {
   const {t} = useTranslation(['settlement', 'common']);
   const [searchText, setSearchText] = useState('');
   const search = useProductSearch({searchText, stockedOnly: true, includeInactive: true});
-  const counts = listStockCounts(expectedStock, countedProducts);
+  const countsByProductId = useMemo(() => new Map(counts.map(count => [count.productId, count])), [counts]);
   const matchingCounts = search.rows.map(
     ({id: productId, name: description, unit}): StockCount =>
-      counts.find(count => count.productId === productId) ?? {
+      countsByProductId.get(productId) ?? {
         productId,
         description,
         unit,
