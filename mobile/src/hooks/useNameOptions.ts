@@ -8,10 +8,7 @@ interface NameOption {
 /** The rows of a small table as picker options, by name, without the deleted ones. Empty while they load. */
 export function useNameOptions(table: 'priceLists' | 'routes' | 'users'): NameOption[] {
   const {data} = useLocalQuery(['nameOptions', table], async ({rows}) =>
-    (await rows.listAll(table))
-      .filter(row => !('deleted' in row && row.deleted))
-      .map(row => ({value: row.id, label: row.name}))
-      .sort((left, right) => left.label.localeCompare(right.label)),
+    (await rows.listNames(table)).map(({id, name}) => ({value: id, label: name})),
   );
   return data ?? [];
 }

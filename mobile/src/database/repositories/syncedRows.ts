@@ -9,6 +9,7 @@ import {
 } from '@trajin/domain';
 import {sql} from 'kysely';
 import {insertRowSet, type UpdatedColumns} from '../bulkInsert.ts';
+import {sortByName} from '../sortByName.ts';
 import {bindSqlList} from '../sqlFragments.ts';
 import {Repository} from './repository.ts';
 
@@ -62,6 +63,15 @@ export class SyncedRowRepository extends Repository {
     table: Table,
   ): Promise<Versioned<SyncedRows[Table]>[]> {
     return (await sql<Versioned<SyncedRows[Table]>>`SELECT * FROM ${sql.table(table)}`.execute(this.executor)).rows;
+  }
+
+  /** Sorted by name, without tombstones. */
+  async listNames(table: 'priceLists' | 'routes' | 'users'): Promise<{id: string; name: string}[]> {
+    const query = this.executor
+      .selectFrom(table)
+      .select(['id', 'name'])
+      .$if(table !== 'users', builder => builder.where('deleted', '=', false));
+    return sortByName(await query.execute());
   }
 
   /** Writes rows without queueing them. Use cases call saveMasterRows or recordTransaction instead. */

@@ -1,7 +1,9 @@
 import {indexById, listStopCustomerIds, type Customer, type Route, type User, type Versioned} from '@trajin/domain';
 import type {Repositories} from '../../database/repositories/index.ts';
+import type {RouteSummary} from '../../database/repositories/routes.ts';
+import {sortByName} from '../../database/sortByName.ts';
 
-export interface AssignedRoute extends Versioned<Route> {
+export interface AssignedRoute extends RouteSummary {
   user: User | null;
 }
 
@@ -9,17 +11,17 @@ export interface RouteListEntry extends AssignedRoute {
   stopCount: number;
 }
 
-export interface RouteOverview extends AssignedRoute {
+export interface RouteOverview extends AssignedRoute, Versioned<Route> {
   customers: Customer[];
 }
 
-/** By name, without the deleted ones. */
-export async function listAssignedRoutes({rows}: Repositories): Promise<AssignedRoute[]> {
-  const users = await rows.listAll('users');
-  return (await rows.listAll('routes'))
-    .filter(route => !route.deleted)
-    .map(route => ({...route, user: users.find(user => user.id === route.userId) ?? null}))
-    .sort((left, right) => left.name.localeCompare(right.name));
+/** Unsorted, without the deleted ones. */
+export async function listAssignedRoutes({rows, routes}: Repositories): Promise<AssignedRoute[]> {
+  const users = indexById(await rows.listAll('users'));
+  return (await routes.listSummaries()).map(route => ({
+    ...route,
+    user: route.userId === null ? null : (users.get(route.userId) ?? null),
+  }));
 }
 
 /** Returns the customers of `routes` in visiting order. A deleted customer is no longer a stop. */
@@ -32,7 +34,7 @@ export async function listStopCustomers({rows}: Repositories, routes: readonly R
 /** The routes of `userId` come first. */
 export async function listRouteEntries(repositories: Repositories, userId: string): Promise<RouteListEntry[]> {
   const stopCounts = await repositories.routes.countStops();
-  return (await listAssignedRoutes(repositories))
+  return sortByName(await listAssignedRoutes(repositories))
     .map(route => ({...route, stopCount: stopCounts.get(route.id) ?? 0}))
     .sort((left, right) => Number(right.userId === userId) - Number(left.userId === userId));
 }

@@ -2,6 +2,7 @@ import {getWeekday, isRouteScheduled, listStopCustomerIds, type Route} from '@tr
 import type {DeliveryScope, DueDelivery} from '../../database/repositories/deliveries.ts';
 import type {Repositories} from '../../database/repositories/index.ts';
 import type {Workday} from '../../database/repositories/workday.ts';
+import {sortByName} from '../../database/sortByName.ts';
 import type {PageRequest} from '../../database/tables.ts';
 import {listAssignedRoutes} from '../routes/routeOverview.ts';
 
@@ -16,10 +17,11 @@ interface WorkdayPlan {
  */
 export async function getWorkdayPlan(repositories: Repositories, {userId, date}: Workday): Promise<WorkdayPlan> {
   const weekday = getWeekday(date);
-  const scheduledRoutes = (await listAssignedRoutes(repositories)).filter(
-    route => route.user?.active && isRouteScheduled(route, weekday),
-  );
-  const routes = scheduledRoutes.filter(route => route.userId === userId);
+  const scheduledRouteIds = (await listAssignedRoutes(repositories))
+    .filter(route => route.user?.active && isRouteScheduled(route, weekday))
+    .map(route => route.id);
+  const scheduledRoutes = await repositories.rows.findByIds('routes', scheduledRouteIds);
+  const routes = sortByName(scheduledRoutes.filter(route => route.userId === userId));
   return {
     routes,
     deliveryScope: {
