@@ -10,11 +10,20 @@ export interface DeliveryGroupRowProps {
   group: DeliveryGroup;
   /** Why the last attempt failed. With one, the row opens the customer's form instead of its documents. */
   error: unknown;
+  isSelected: boolean;
   canInvoice: boolean;
+  onOpen(): void;
   onInvoice(): void;
 }
 
-export function DeliveryGroupRow({group, error, canInvoice, onInvoice}: DeliveryGroupRowProps): ReactNode {
+export function DeliveryGroupRow({
+  group,
+  error,
+  isSelected,
+  canInvoice,
+  onOpen,
+  onInvoice,
+}: DeliveryGroupRowProps): ReactNode {
   const {t} = useTranslation('documents');
   const {formatAmount} = useFormat();
   const navigation = useAppNavigation();
@@ -24,7 +33,8 @@ export function DeliveryGroupRow({group, error, canInvoice, onInvoice}: Delivery
       title={customerName}
       amount={formatAmount(openTotal)}
       details={[t('grouping.deliveryNoteCount', {count: deliveryNoteIds.length})]}
-      onPress={() => navigation.push(error ? 'CustomerForm' : 'DocumentList', {customerId})}
+      isSelected={isSelected}
+      onPress={error ? () => navigation.push('CustomerForm', {customerId}) : onOpen}
       trailing={
         <Button
           variant="text"

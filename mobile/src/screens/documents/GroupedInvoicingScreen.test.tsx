@@ -63,3 +63,14 @@ test('is disabled offline', async () => {
 
   expect(await screen.findByRole('button', {name: 'Invoice all'})).toBeDisabled();
 });
+
+test('shows the delivery notes of the chosen customer on a tablet', async () => {
+  await deliverToNewCustomer({name: 'Hotel Luna'});
+  await deliverToNewCustomer({name: 'Hotel Sol'});
+  await renderApp(device, {screen: 'GroupedInvoicing', viewport: 'tablet'});
+
+  await pressButton(/^Hotel Sol/);
+
+  expect(await screen.findByText('A1A-2027-000002')).toBeVisible();
+  expect(screen.queryByText('A1A-2027-000001')).toBeNull();
+});

@@ -13,12 +13,16 @@ import {
   Screen,
   SelectRow,
   SummaryStrip,
+  TwoPane,
   useConfirm,
+  useLayout,
 } from '../../components/index.ts';
 import type {DeliveryGroup} from '../../database/repositories/monthlyDeliveries.ts';
 import {useIsOffline, useWorkspace} from '../../hooks/core/index.ts';
 import {useDeliveryGroups, useIssueGroupedInvoices} from '../../hooks/documents/useGroupedInvoicing.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
+import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
+import {DeliveryGroupPane} from './DeliveryGroupPane.tsx';
 import {DeliveryGroupRow} from './DeliveryGroupRow.tsx';
 import {GroupedInvoicingOutcome} from './GroupedInvoicingOutcome.tsx';
 
@@ -41,15 +45,27 @@ function MonthlyDeliveries({allGroups}: {allGroups: DeliveryGroup[]}): ReactNode
   const {t} = useTranslation('documents');
   const {formatAmount} = useFormat();
   const {today} = useWorkspace();
+  const {isTwoPane} = useLayout();
+  const navigation = useAppNavigation();
   const isOffline = useIsOffline();
   const confirm = useConfirm();
   const invoicing = useIssueGroupedInvoices();
   const [chosenMonth, setChosenMonth] = useState('');
+  const [selectedCustomerId, setSelectedCustomerId] = useState<string | null>(null);
 
   const months = listDistinct(allGroups.map(group => group.month));
   const month = months.includes(chosenMonth) ? chosenMonth : months[0];
   const groups = allGroups.filter(group => group.month === month);
   const hasGroups = groups.length > 0;
+  const selectedGroup = groups.find(group => group.customerId === selectedCustomerId) ?? groups.at(0);
+
+  function openGroup({customerId}: DeliveryGroup): void {
+    if (isTwoPane) {
+      setSelectedCustomerId(customerId);
+    } else {
+      navigation.push('DocumentList', {customerId});
+    }
+  }
 
   function formatMonth(value: string): string {
     const [year, monthNumber] = value.split('-');
@@ -68,7 +84,7 @@ function MonthlyDeliveries({allGroups}: {allGroups: DeliveryGroup[]}): ReactNode
     }
   }
 
-  return (
+  const list = (
     <>
       {hasGroups && (
         <SelectRow
@@ -86,7 +102,9 @@ function MonthlyDeliveries({allGroups}: {allGroups: DeliveryGroup[]}): ReactNode
           <DeliveryGroupRow
             group={group}
             error={invoicing.data?.errorsByCustomerId.get(group.customerId)}
+            isSelected={isTwoPane && group === selectedGroup}
             canInvoice={!isOffline && !invoicing.isPending}
+            onOpen={() => openGroup(group)}
             onInvoice={() => invoiceGroups([group])}
           />
         )}
@@ -118,6 +136,11 @@ function MonthlyDeliveries({allGroups}: {allGroups: DeliveryGroup[]}): ReactNode
       )}
     </>
   );
+  if (!selectedGroup) {
+    return list;
+  }
+  const detail = isTwoPane && <DeliveryGroupPane key={`${month}:${selectedGroup.customerId}`} group={selectedGroup} />;
+  return <TwoPane leftRatio={0.5} left={list} right={detail} />;
 }
 
 function sumOpenTotals(groups: DeliveryGroup[]): string {

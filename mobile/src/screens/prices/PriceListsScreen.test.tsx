@@ -101,3 +101,13 @@ test('is read-only in ERP mode', async () => {
 
   expect(screen.queryByRole('button', {name: EDITING_BUTTON_PATTERN})).toBeNull();
 });
+
+test('shows the other lists beside a list that was opened directly on a tablet', async () => {
+  const [priceList] = await company.device.repositories.rows.listAll('priceLists');
+  await company.device.repositories.rows.upsertRows('priceLists', [{...priceList, id: 'other', name: 'Tiendas'}]);
+  await renderApp(company.device, {screen: 'PriceListDetail', params: {priceListId: priceList.id}, viewport: 'tablet'});
+
+  await pressButton(/Tiendas/);
+
+  expect(await screen.findByRole('heading', {name: 'Tiendas'})).toBeVisible();
+});

@@ -1,12 +1,13 @@
 import {canCreateRow} from '@trajin/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, ListRow, PagedList, Screen, TwoPane, useLayout} from '../../components/index.ts';
+import {EmptyState, PagedList, Screen, TwoPane, useLayout} from '../../components/index.ts';
 import {useSession, useWorkspace} from '../../hooks/core/index.ts';
 import {usePriceLists} from '../../hooks/prices/usePrices.ts';
 import type {ScreenProps} from '../../navigation/types.ts';
 import {PriceListDialog} from './PriceListDialog.tsx';
 import {PriceListPane} from './PriceListPane.tsx';
+import {PriceListRow} from './PriceListRow.tsx';
 
 export function PriceListsScreen({navigation}: ScreenProps<'PriceLists'>): ReactNode {
   const {t} = useTranslation(['prices', 'common']);
@@ -38,17 +39,12 @@ export function PriceListsScreen({navigation}: ScreenProps<'PriceLists'>): React
           <PagedList
             query={{rows: priceLists, isPending, error, refetch}}
             getKey={({id}) => id}
-            renderRow={({id, name, productCount, customerCount}) => (
-              <ListRow
-                icon="tag-outline"
-                title={name}
-                details={[
-                  t('lists.productCount', {count: productCount}),
-                  t('lists.customerCount', {count: customerCount}),
-                ]}
+            renderRow={priceList => (
+              <PriceListRow
+                priceList={priceList}
                 hasChevron={!isTwoPane}
-                isSelected={isTwoPane && id === selectedId}
-                onPress={() => openPriceList(id)}
+                isSelected={isTwoPane && priceList === selectedList}
+                onPress={() => openPriceList(priceList.id)}
               />
             )}
             empty={{

@@ -1,5 +1,5 @@
 import {isPositive, type Product} from '@trajin/domain';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   DetailList,
@@ -8,14 +8,17 @@ import {
   Notice,
   PagedList,
   QueryState,
+  ScrollBody,
   SectionHeading,
   Text,
+  TwoPane,
 } from '../../components/index.ts';
 import {PaneHeader} from '../../components/layout/PaneHeader.tsx';
 import type {MoveSummary} from '../../database/repositories/inventory.ts';
 import {useProductMoves, useProductOverview} from '../../hooks/products/useProducts.ts';
 import {useFormat} from '../../i18n/useFormat.ts';
 import {useAppNavigation} from '../../navigation/useAppNavigation.ts';
+import type {ProductOverview} from '../../services/products/productOverview.ts';
 import {useStockTexts} from '../stock/useStockTexts.ts';
 import {ProductLevels} from './ProductLevels.tsx';
 import {ProductPrices} from './ProductPrices.tsx';
@@ -27,36 +30,49 @@ interface ProductPaneProps {
   vanId?: string;
   /** Draws the name and its action, where the top bar belongs to the list. */
   hasTitle?: boolean;
+  /** Shows the stock moves beside the levels and prices. Otherwise they follow them. */
+  isWide?: boolean;
 }
 
-export function ProductPane({productId, vanId, hasTitle = false}: ProductPaneProps): ReactNode {
+/** Memoized, so that typing in the search field beside it does not render it again. */
+export const ProductPane = memo(ProductPaneContent);
+
+function ProductPaneContent({productId, vanId, hasTitle = false, isWide = false}: ProductPaneProps): ReactNode {
   const {t} = useTranslation('products');
   const overviewQuery = useProductOverview(productId);
   const movesQuery = useProductMoves(productId);
-  return (
-    <QueryState query={overviewQuery}>
-      {overview => (
-        <PagedList
-          query={movesQuery}
-          getKey={move => String(move.rowId)}
-          renderRow={move => <MoveRow move={move} product={overview.product} />}
-          header={
-            <>
-              <ProductHeader product={overview.product} hasTitle={hasTitle} />
-              {overview.product.tracksStock && <ProductLevels overview={overview} vanId={vanId} />}
-              <ProductPrices overview={overview} />
-              {overview.product.tracksStock && <SectionHeading icon="swap-vertical" title={t('detail.moves')} />}
-            </>
-          }
-          empty={
-            overview.product.tracksStock
-              ? {icon: 'swap-vertical', title: t('detail.noMoves'), message: t('detail.noMovesHint')}
-              : {icon: 'wrench-outline', title: t('list.service'), message: t('detail.serviceHint')}
-          }
-        />
-      )}
-    </QueryState>
-  );
+
+  function renderOverview(overview: ProductOverview): ReactNode {
+    const {product} = overview;
+    const summary = (
+      <>
+        <ProductHeader product={product} hasTitle={hasTitle} />
+        {product.tracksStock && <ProductLevels overview={overview} vanId={vanId} />}
+        <ProductPrices overview={overview} />
+      </>
+    );
+    const moveList = (
+      <PagedList
+        query={movesQuery}
+        getKey={move => String(move.rowId)}
+        renderRow={move => <MoveRow move={move} product={product} />}
+        header={
+          <>
+            {!isWide && summary}
+            {product.tracksStock && <SectionHeading icon="swap-vertical" title={t('detail.moves')} />}
+          </>
+        }
+        empty={
+          product.tracksStock
+            ? {icon: 'swap-vertical', title: t('detail.noMoves'), message: t('detail.noMovesHint')}
+            : {icon: 'wrench-outline', title: t('list.service'), message: t('detail.serviceHint')}
+        }
+      />
+    );
+    return isWide ? <TwoPane leftRatio={0.5} left={<ScrollBody>{summary}</ScrollBody>} right={moveList} /> : moveList;
+  }
+
+  return <QueryState query={overviewQuery}>{renderOverview}</QueryState>;
 }
 
 interface SelectedProductPaneProps extends Pick<ProductPaneProps, 'vanId'> {
