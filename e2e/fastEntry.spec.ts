@@ -63,6 +63,31 @@ test('takes consecutive codes from a keyboard-mode scanner on a phone', async ({
   ]);
 });
 
+test('takes keyboard-mode scans while a typed quantity has the focus', async ({
+  app,
+  page,
+  openEditorOffline,
+  confirmAndSync,
+}) => {
+  // Unlike keyboard.type, a scanner does not wait for the app to handle each key.
+  const scanCode = code => Promise.all([...code, 'Enter'].map(key => page.keyboard.press(key)));
+  await openEditorOffline();
+  await app.getField('Agua mineral').fill('8');
+  await app.getField('quantity of Agua mineral').click();
+  // A person takes longer than the 150 ms that separate two bursts of keys.
+  await page.waitForTimeout(300);
+
+  await scanCode('8410000000016');
+  await app.getText('Added Café molido: now 1.').waitFor();
+  await scanCode('8410000000016');
+  await app.getText('Added Café molido: now 2.').waitFor();
+
+  expect((await confirmAndSync('28.60')).lines).toMatchObject([
+    {sku: 'AGU1', qty: '8'},
+    {sku: 'CAF1', qty: '2'},
+  ]);
+});
+
 test('takes a keyboard-mode scan without a tap in the sale after a scanned one', async ({
   page,
   openEditorOffline,

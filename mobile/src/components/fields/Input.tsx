@@ -4,15 +4,19 @@ import {StyleSheet, TextInput, type TextInputInstance, type TextInputProps} from
 import {FONTS, TEXT_VARIANTS} from '../../constants/fonts.ts';
 import {SPACING, TOUCH_TARGET} from '../../constants/spacing.ts';
 import {useColors} from '../theme/useColors.ts';
+import {useScanDetection, type ScanHandler} from './useScanDetection.ts';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInputInstance>;
+  /** For a number field: takes the codes of a keyboard-mode scanner, which would otherwise become its value. */
+  scanHandler?: ScanHandler;
 }
 
 /** A themed TextInput. The box around it draws the border and the focus state. */
-export function Input({style, ...inputProps}: InputProps): ReactNode {
+export function Input({style, scanHandler, ...inputProps}: InputProps): ReactNode {
   const {t} = useTranslation();
   const colors = useColors();
+  const scanProps = useScanDetection(inputProps, scanHandler);
   return (
     <TextInput
       placeholderTextColor={colors.secondaryText}
@@ -21,6 +25,7 @@ export function Input({style, ...inputProps}: InputProps): ReactNode {
       inputAccessoryViewButtonLabel={t('actions.done')}
       style={[styles.input, {color: colors.text}, style]}
       {...inputProps}
+      {...scanProps}
     />
   );
 }

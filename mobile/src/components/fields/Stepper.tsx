@@ -16,14 +16,14 @@ import {getFittingScale} from '../basics/fittingScale.ts';
 import {IconButton} from '../basics/IconButton.tsx';
 import {useLayout} from '../theme/useLayout.ts';
 import {useFieldBoxStyle} from './FieldFrame.tsx';
-import {Input} from './Input.tsx';
+import {Input, type InputProps} from './Input.tsx';
 
 const PARTIAL_QUANTITY_PATTERN = /^\d{0,7}([.,]\d{0,3})?$/;
 const DIGIT_WIDTH = 9;
 /** The width between the buttons in a dialog on a small phone. */
 const MAX_TEXT_WIDTH = 200;
 
-export interface StepperProps {
+export interface StepperProps extends Pick<InputProps, 'scanHandler'> {
   /** Not drawn. It names the input and, after "Increase" and "Decrease", the buttons. */
   label: string;
   /** A non-negative decimal string. */
@@ -43,6 +43,7 @@ export function Stepper({
   onRemove,
   maximum = '9999999.999',
   disabled,
+  scanHandler,
 }: StepperProps): ReactNode {
   const {t} = useTranslation();
   const {formatDecimalInput} = useFormat();
@@ -93,6 +94,7 @@ export function Stepper({
         editable={!disabled}
         value={text}
         onChangeText={changeText}
+        scanHandler={scanHandler}
         onBlur={() => setTypedText(null)}
         maxFontSizeMultiplier={maxTextScale}
         style={styles.input}

@@ -192,3 +192,27 @@ describe('unsaved work', () => {
     expect(editor.state.hasAutosaveFailed).toBe(true);
   });
 });
+
+describe('a checkpoint', () => {
+  test('restores a removed line with its typed price', async () => {
+    await editor.addByBarcode('CER1');
+    const [line] = editor.state.content.lines;
+    editor.saveLine({...line, unitPrice: '0.5', priceSource: 'manual'});
+    const restoreCheckpoint = editor.createCheckpoint();
+    editor.removeLine(line.id);
+
+    restoreCheckpoint();
+
+    expect(editor.state.content.lines).toMatchObject([{qty: '1', unitPrice: '0.5'}]);
+  });
+
+  test('keeps a scan whose lookup ended after it', async () => {
+    const scan = editor.addByBarcode('CER1');
+    const restoreCheckpoint = editor.createCheckpoint();
+    await scan;
+
+    restoreCheckpoint();
+
+    expect(editor.state.content.lines).toMatchObject([{sku: 'CER1', qty: '1'}]);
+  });
+});

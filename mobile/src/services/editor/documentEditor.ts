@@ -43,6 +43,7 @@ export interface EditorState extends InitialState {
 export class DocumentEditor {
   readonly store: StoreApi<EditorState>;
   private readonly context: ServiceContext;
+  private readonly scannedItems: CatalogItem[] = [];
 
   constructor(context: ServiceContext, initialState: InitialState) {
     this.context = context;
@@ -86,9 +87,18 @@ export class DocumentEditor {
       return null;
     }
     const [item] = await loadCatalogItems(this.context, this.state.content, [product]);
-    const qty = sumQuantities([getProductQty(this.state.content.lines, product.id), '1']);
-    this.setProductQty(item, qty);
-    return {product, qty};
+    this.scannedItems.push(item);
+    return {product, qty: this.addUnit(item)};
+  }
+
+  /** Returns the function that undoes later edits. It keeps scanned units, whose lookup can end at any time. */
+  createCheckpoint(): () => void {
+    const {content} = this.state;
+    const scanCount = this.scannedItems.length;
+    return () => {
+      this.applyEdit(priceContent(content, content.lines, this.state.data));
+      this.scannedItems.slice(scanCount).forEach(item => this.addUnit(item));
+    };
   }
 
   setDetails(details: Partial<Pick<DocumentContent, 'deliveryDate' | 'notes' | 'signature'>>): void {
@@ -132,6 +142,13 @@ export class DocumentEditor {
 
   discardChanges(): Promise<void> {
     return this.closeAfter(content => discardUnsavedDocument(this.context, content.id));
+  }
+
+  /** Returns the product's resulting quantity. */
+  private addUnit(item: CatalogItem): string {
+    const qty = sumQuantities([getProductQty(this.state.content.lines, item.product.id), '1']);
+    this.setProductQty(item, qty);
+    return qty;
   }
 
   private editLines(lines: DraftLine[], addedItems: readonly CatalogItem[] = []): void {

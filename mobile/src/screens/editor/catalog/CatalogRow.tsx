@@ -6,6 +6,7 @@ import type {CatalogEntry} from '../../../hooks/editor/useCatalog.ts';
 import {useEditor, useEditorState} from '../../../hooks/editor/useEditor.ts';
 import {useOpenDialog} from '../dialogs/dialogRequest.ts';
 import {useLineTexts} from '../useLineTexts.ts';
+import {useQuantityScanHandler} from '../useScanning.ts';
 
 export const CatalogRow = memo(CatalogRowContent);
 
@@ -14,6 +15,7 @@ function CatalogRowContent({entry}: {entry: CatalogEntry}): ReactNode {
   const {formatPacks, formatPrice, formatStock} = useLineTexts();
   const editor = useEditor();
   const openDialog = useOpenDialog();
+  const scanHandler = useQuantityScanHandler();
   const {product, lastPurchase} = entry;
   const qty = useEditorState(state => getProductQty(state.content.lines, product.id));
   const date = useEditorState(state => state.data.date);
@@ -49,6 +51,7 @@ function CatalogRowContent({entry}: {entry: CatalogEntry}): ReactNode {
           label={product.name}
           value={qty}
           onChange={nextQty => editor.setProductQty(entry, nextQty)}
+          scanHandler={scanHandler}
         />
       }>
       {lastPurchase && (

@@ -16,6 +16,7 @@ import {
   Columns,
   DetailRow,
   FormDialog,
+  Notice,
   NumberField,
   parseAmount,
   SelectField,
@@ -28,6 +29,7 @@ import type {CatalogItem} from '../../../services/editor/catalogItems.ts';
 import {useLineTexts} from '../useLineTexts.ts';
 import type {DismissProps} from './dialogRequest.ts';
 import {useLineForm} from './useLineForm.ts';
+import {useLineScanning} from './useLineScanning.ts';
 
 export interface LineDialogProps extends DismissProps {
   /** A line of the document, or a new line that saving adds. */
@@ -44,6 +46,7 @@ export function LineDialog({line, item, onDismiss}: LineDialogProps): ReactNode 
   const editor = useEditor();
   const isNew = useEditorState(state => state.content.lines.every(({id}) => id !== line.id));
   const {form, defaultPricing, preview} = useLineForm(line, item, onDismiss);
+  const {scanHandler, scanNotice} = useLineScanning(line, form);
 
   const {unit, packSize} = line;
   const isFreeText = line.productId === null && line.source === null;
@@ -62,18 +65,21 @@ export function LineDialog({line, item, onDismiss}: LineDialogProps): ReactNode 
       form={form}
       submitLabel={isNew ? t('common:actions.add') : undefined}
       onDismiss={onDismiss}>
+      {scanNotice && <Notice {...scanNotice} />}
       {isFreeText && <TextField label={t('line.description')} autoFocus={isNew} {...form.bindField('description')} />}
       <Columns>
         {packSize !== null && (
           <NumberField
             label={t('line.boxes')}
             suffix={`× ${formatQuantity(packSize)}`}
+            scanHandler={scanHandler}
             {...form.bindField('packCount')}
           />
         )}
         <NumberField
           label={packSize === null ? t('line.quantity') : t('line.looseUnits')}
           suffix={unit}
+          scanHandler={scanHandler}
           {...form.bindField('qty')}
         />
         {isFreeText && (
@@ -94,6 +100,7 @@ export function LineDialog({line, item, onDismiss}: LineDialogProps): ReactNode 
           value={form.values.unitPrice ?? formatDecimalInput(parseAmount(defaultPricing.unitPrice))}
           label={t('line.unitPrice')}
           suffix="€"
+          scanHandler={scanHandler}
           disabled={!canChangePrices(workspace)}
           hint={isFreeText ? undefined : t(`priceSources.${isPriceTyped ? 'manual' : defaultPricing.priceSource}`)}
         />
@@ -102,6 +109,7 @@ export function LineDialog({line, item, onDismiss}: LineDialogProps): ReactNode 
           value={form.values.discountPct ?? formatDecimalInput(defaultPricing.discountPct)}
           label={t('line.discount')}
           suffix="%"
+          scanHandler={scanHandler}
           hint={
             compareDecimals(maximumDiscountPct, '100') < 0
               ? t('line.discountLimit', {limit: maximumDiscountPct})

@@ -17,6 +17,7 @@ import {useCanEditLines, useEditor, useEditorState} from '../../../hooks/editor/
 import {useFormat} from '../../../i18n/useFormat.ts';
 import {useOpenDialog} from '../dialogs/dialogRequest.ts';
 import {useLineTexts} from '../useLineTexts.ts';
+import {useQuantityScanHandler} from '../useScanning.ts';
 import {FreeGoodsWarning} from './FreeGoodsWarning.tsx';
 
 const OFFER_SOURCES: PriceSource[] = ['quantityTier', 'promotion', 'freeGoods'];
@@ -31,6 +32,7 @@ function LineRowContent({lineId}: {lineId: string}): ReactNode {
   const {allowNegativeStock} = useWorkspace().config;
   const editor = useEditor();
   const openDialog = useOpenDialog();
+  const scanHandler = useQuantityScanHandler();
   const canEditLines = useCanEditLines();
   const row = useEditorState(({content, data}) => {
     const line = content.lines.find(({id}) => id === lineId);
@@ -72,6 +74,7 @@ function LineRowContent({lineId}: {lineId: string}): ReactNode {
               maximum={maximumQty ?? undefined}
               onChange={qty => editor.saveLine({...line, qty})}
               onRemove={() => editor.removeLine(line.id)}
+              scanHandler={scanHandler}
             />
           )}
         </View>
