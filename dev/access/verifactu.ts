@@ -37,6 +37,12 @@ export const VERIFACTU_ACCESS_CASES: AccessCase[] = [
     otherCompanyStatus: 200,
   },
   {
+    route: 'GET /accounting/invoice-book.xlsx',
+    access: 'admin',
+    prepareRequest: () => ({path: '/accounting/invoice-book.xlsx?startDate=2027-01-01&endDate=2027-03-31'}),
+    otherCompanyStatus: 200,
+  },
+  {
     route: 'GET /accounting/integrity',
     access: 'admin',
     async prepareRequest(admin, server) {

@@ -1,9 +1,10 @@
+import {pipeline} from 'node:stream/promises';
 import {promisify} from 'node:util';
 import {DomainError, parseInput, PROTOCOL_VERSION_HEADER} from '@trajin/domain';
 import express, {Router, type Request, type RequestHandler, type Response} from 'express';
 import {authenticateRequest} from '../auth/authenticateRequest.ts';
 import type {ServerContext} from '../dependencies.ts';
-import {binarySchema, FileDownload, SerializedJson, type Route} from './route.ts';
+import {binarySchema, FileDownload, SerializedJson, StreamedResponse, type Route} from './route.ts';
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
 const MIN_PROTOCOL_VERSION = 1;
@@ -36,7 +37,7 @@ function createRequestHandler<Context extends ServerContext>(context: Context, r
       query: route.query && parseInput(route.query, request.query),
       body: route.body && parseInput(route.body, request.body),
     });
-    sendResult(response, result);
+    await sendResult(response, result);
   };
 }
 
@@ -50,14 +51,26 @@ function assertSupportedProtocol(request: Request): void {
   }
 }
 
-function sendResult(response: Response, result: unknown): void {
+async function sendResult(response: Response, result: unknown): Promise<void> {
   if (result === undefined) {
     response.status(204).end();
   } else if (result instanceof FileDownload) {
     response.attachment(result.fileName).send(result.content);
   } else if (result instanceof SerializedJson) {
     response.type('json').send(result.text);
+  } else if (result instanceof StreamedResponse) {
+    await sendStream(response, result);
   } else {
     response.json(result);
+  }
+}
+
+async function sendStream(response: Response, {contentType, body}: StreamedResponse): Promise<void> {
+  try {
+    await pipeline(body, response.type(contentType));
+  } catch (error) {
+    // No error response can follow. pipeline leaves `body` open if the client disconnected before it started.
+    body.destroy();
+    response.log.warn({err: error}, 'response stream ended early');
   }
 }

@@ -1,3 +1,4 @@
+import type {Readable} from 'node:stream';
 import * as v from 'valibot';
 import type {AccountActor, Actor} from './actor.ts';
 
@@ -9,7 +10,7 @@ export interface ActorByAccess {
 }
 export type Access = keyof ActorByAccess;
 
-/** As a route's `body`, makes it the request's bytes. As its `response`, documents a FileDownload. */
+/** As a route's `body`, makes it the request's bytes. As its `response`, documents a file. */
 export const binarySchema = v.custom<Buffer>(Buffer.isBuffer, 'required');
 
 /** A handler's result that is sent as an attachment. The extension of `fileName` selects the content type. */
@@ -32,6 +33,17 @@ export class SerializedJson {
   }
 }
 
+/** A handler's result that is too large to hold in memory. */
+export class StreamedResponse {
+  readonly contentType: string;
+  readonly body: Readable;
+
+  constructor(contentType: string, body: Readable) {
+    this.contentType = contentType;
+    this.body = body;
+  }
+}
+
 type Schema<Output> = v.GenericSchema<unknown, Output>;
 
 export interface Route<Context, Level extends Access = Access, Params = unknown, Query = unknown, Body = unknown> {
@@ -47,7 +59,7 @@ export interface Route<Context, Level extends Access = Access, Params = unknown,
   response?: v.GenericSchema;
   /** Defaults to 64 KiB. */
   bodyLimitBytes?: number;
-  /** Returns a value to send as JSON, a FileDownload, a SerializedJson, or undefined for 204. */
+  /** Returns a value to send as JSON, a FileDownload, a SerializedJson, a StreamedResponse, or undefined for 204. */
   handle: (
     context: Context,
     request: {actor: ActorByAccess[Level]; params: Params; query: Query; body: Body},

@@ -3,6 +3,7 @@ import readExcelFile from 'read-excel-file/node';
 import {createTestIssuer} from '../../../../dev/aeat/testIssuer.ts';
 import {attachInitialState, buildCustomer, TEST_IDS, TEST_TIME} from '../../../../dev/testing/builders.ts';
 import {startTestServer} from '../../../../dev/testing/testServer.ts';
+import {assertBookRowCount} from './bookInvoices.ts';
 
 let server;
 let issuer;
@@ -39,8 +40,8 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 async function fetchSheets(query, admin = issuer.member) {
-  const {body} = await admin.sendRequest('get', `/accounting/invoice-book?${query}`);
-  const workbook = await readExcelFile(Buffer.from(body.base64, 'base64'));
+  const {body} = await admin.sendRequest('get', `/accounting/invoice-book.xlsx?${query}`);
+  const workbook = await readExcelFile(body);
   return Object.fromEntries(workbook.map(({sheet, data}) => [sheet, data]));
 }
 
@@ -91,6 +92,30 @@ test('totals each tax ID of the company by itself', async () => {
   expect(Resumen.filter(row => row[0] === 'Total').map(row => row.at(-1))).toEqual([12.1, 12.1]);
 });
 
+test('lists and totals the invoices of several pages', async () => {
+  const otherIssuer = await createTestIssuer(server);
+  for (let batchIndex = 0; batchIndex < 3; batchIndex += 1) {
+    await otherIssuer.pushTransactions(Array.from({length: 90}, () => otherIssuer.issueInvoice()));
+  }
+
+  const otherSheets = await fetchSheets('startDate=2027-01-01&endDate=2027-03-31', otherIssuer.member);
+
+  expect(otherSheets['Facturas expedidas'].slice(1)).toHaveLength(270);
+  expect(otherSheets.Resumen.at(-1)).toEqual(['Total', null, null, null, 2700, 567, 0, 3267]);
+});
+
+test('sends the same book as base64 in JSON', async () => {
+  const {body} = await issuer.member.sendRequest(
+    'get',
+    '/accounting/invoice-book?startDate=2027-01-01&endDate=2027-03-31',
+  );
+
+  const [{data}] = await readExcelFile(Buffer.from(body.base64, 'base64'));
+
+  expect(body.mimeType).toBe('application/vnd.openxmlformats-officedocument.spreadsheetml.sheet');
+  expect(data).toEqual(sheets['Facturas expedidas']);
+});
+
 test('keeps a name that looks like a formula as text', async () => {
   const decemberSheets = await fetchSheets('startDate=2026-12-01&endDate=2026-12-31');
 
@@ -116,4 +141,23 @@ test('refuses a period that ends before it starts', async () => {
   );
 
   expect(response).toMatchObject({status: 400, body: {details: {field: 'endDate'}}});
+});
+
+describe('a book of 6 invoices in 7 rows', () => {
+  function checkRowCount(maxRowCount) {
+    const scope = {database: server.context.database, companyId: issuer.member.companyId};
+    return assertBookRowCount(
+      scope,
+      {startDate: '2027-01-01', endDate: '2027-03-31', environment: 'test'},
+      maxRowCount,
+    );
+  }
+
+  test('is accepted by a limit of 7 rows', async () => {
+    await expect(checkRowCount(7)).resolves.toBeUndefined();
+  });
+
+  test('is refused by a limit of 6 rows', async () => {
+    await expect(checkRowCount(6)).rejects.toMatchObject({code: 'periodTooLarge', details: {limit: 6}});
+  });
 });
