@@ -24,18 +24,11 @@ export type CustomerSales = Sales & {customerId: string | null; customerName: st
 
 export type LoggedVisit = Visit & {customerName: string; userName: string | null};
 
-const DOCUMENT_COLUMNS = [
-  'number',
-  'invoiceType',
-  'recipient',
-  'netTotal',
-  'vatTotal',
-  'surchargeTotal',
-  'grossTotal',
-] as const;
+const DOCUMENT_COLUMNS = ['number', 'invoiceType', 'netTotal', 'vatTotal', 'surchargeTotal', 'grossTotal'] as const;
 
 export type DocumentSales = Pick<SalesDocument, (typeof DOCUMENT_COLUMNS)[number]> &
-  Pick<DocumentState, 'type' | 'date' | 'status' | 'salesTotal'> & {userName: string | null};
+  Pick<DocumentState, 'type' | 'date' | 'status' | 'salesTotal'> &
+  Record<'userName' | 'recipientName' | 'recipientTaxId', string | null>;
 
 const SALES_COLUMNS = [
   sumCents('salesTotal').as('cents'),
@@ -90,6 +83,15 @@ export class ActivityRepository extends Repository {
     return rows.map(({cents, ...row}) => ({...row, salesTotal: convertFromCents(cents)}));
   }
 
+  async countDocuments(filter: ActivityFilter): Promise<number> {
+    const {documentCount} = await this.executor
+      .selectFrom('documentStates')
+      .select(({fn}) => fn.countAll<number>().as('documentCount'))
+      .where(matchFilter('documentStates', filter))
+      .executeTakeFirstOrThrow();
+    return documentCount;
+  }
+
   /** Oldest first. */
   listDocumentSales(filter: ActivityFilter): Promise<DocumentSales[]> {
     return this.executor
@@ -97,6 +99,8 @@ export class ActivityRepository extends Repository {
       .innerJoin('documents', 'documents.id', 'documentStates.id')
       .leftJoin('users', 'users.id', 'documentStates.userId')
       .select(DOCUMENT_COLUMNS)
+      .select(sql<string | null>`recipient ->> 'name'`.as('recipientName'))
+      .select(sql<string | null>`recipient ->> 'taxId'`.as('recipientTaxId'))
       .select(['documentStates.type', 'documentStates.date', 'status', 'salesTotal', 'users.name as userName'])
       .where(matchFilter('documentStates', filter))
       .orderBy('documentStates.date')

@@ -6,13 +6,17 @@ import {
   type Product,
   type Versioned,
 } from '@trajin/domain';
-import {sql, type RawBuilder} from 'kysely';
+import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
 import {matchSearchText, bindSqlList} from '../sqlFragments.ts';
-import type {PageRequest} from '../tables.ts';
+import type {PageRequest, Tables} from '../tables.ts';
 import {Repository} from './repository.ts';
 
 /** How many of the products that share a code an error names. */
 const MAX_NAMED_PRODUCT_COUNT = 3;
+
+const LABEL_COLUMNS = ['id', 'sku', 'name', 'family', 'unit'] as const;
+
+export type ProductLabel = Pick<Product, (typeof LABEL_COLUMNS)[number]>;
 
 export interface ProductFilter {
   /** Words of the name, SKU or barcode. */

@@ -42,4 +42,7 @@ export const activity = {
     tax: 'Tax',
     saleCount: 'Number of sales',
   },
+  errors: {
+    salesExportTooLarge: 'You can export up to {{limit, quantity}} documents. Choose a shorter period or one seller.',
+  },
 };

@@ -92,6 +92,8 @@ export const stock = {
   },
   errors: {
     insufficientStock: 'Nothing was recorded. Reduce these quantities, or correct the stock first.',
+    stockExportTooLarge:
+      'You can export up to {{limit, quantity}} products. Search first, or show only those in the van.',
     stockUnchanged: 'This leaves the stock as it is.',
   },
 };

@@ -43,4 +43,8 @@ export const activity = {
     tax: 'Impuesto',
     saleCount: 'Número de ventas',
   },
+  errors: {
+    salesExportTooLarge:
+      'Puedes exportar hasta {{limit, quantity}} documentos. Elige un periodo más corto o un solo vendedor.',
+  },
 };

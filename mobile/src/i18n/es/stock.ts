@@ -96,6 +96,8 @@ export const stock = {
   },
   errors: {
     insufficientStock: 'No se ha registrado nada. Reduce estas cantidades o corrige antes el stock.',
+    stockExportTooLarge:
+      'Puedes exportar hasta {{limit, quantity}} productos. Haz antes una búsqueda o muestra solo los de la furgoneta.',
     stockUnchanged: 'Así el stock se queda igual.',
   },
 };

@@ -147,3 +147,19 @@ test('the export sums the sales of each customer', async () => {
     {Customer: 'Mesón Norte', 'Number of sales': 2, Sales: 24.2},
   ]);
 });
+
+test('refuses to export more than 30,000 documents', async () => {
+  device.repositories.activity.countDocuments = async () => 30_001;
+
+  await expect(loadSalesSpreadsheet(device.repositories, JANUARY, 'en')).rejects.toMatchObject({
+    code: 'salesExportTooLarge',
+    details: {limit: 30_000},
+  });
+});
+
+test('counts only the documents of the period', async () => {
+  await confirmSaleOn('2027-01-04');
+  await confirmSaleOn('2027-02-01');
+
+  expect(await device.repositories.activity.countDocuments(JANUARY)).toBe(1);
+});

@@ -9,7 +9,7 @@ import type {
 import type {Repositories} from '../../database/repositories/index.ts';
 import {ALL_ROWS} from '../../database/tables.ts';
 import {i18n} from '../../i18n/i18n.ts';
-import {buildSheet, type SheetColumn, type Spreadsheet} from '../spreadsheets/spreadsheetFile.ts';
+import {assertRowCount, buildSheet, type SheetColumn, type Spreadsheet} from '../spreadsheets/spreadsheetFile.ts';
 import {limitToHistory} from './activityReport.ts';
 
 /** Documents, days and customers. The column `Sales` has the same sum on all three sheets. */
@@ -21,6 +21,7 @@ export async function loadSalesSpreadsheet(
   const t = i18n.getFixedT(language, ['activity', 'common']);
   const {activity} = repositories;
   const filter = await limitToHistory(repositories, requestedFilter);
+  assertRowCount(await activity.countDocuments(filter), 'salesExportTooLarge');
   const typeNames = t('common:documentTypes', {returnObjects: true});
   const invoiceTypeNames = t('common:invoiceTypes', {returnObjects: true});
   const statusNames = t('common:documentStatuses', {returnObjects: true});
@@ -46,8 +47,8 @@ export async function loadSalesSpreadsheet(
     },
     {title: t('export.number'), type: 'text', getValue: row => row.number, width: 20},
     {title: t('export.status'), type: 'text', getValue: row => statusNames[row.status]},
-    {...customerColumn, getValue: row => row.recipient?.name ?? t('common:walkInCustomer')},
-    {title: t('export.taxId'), type: 'text', getValue: row => row.recipient?.taxId ?? null},
+    {...customerColumn, getValue: row => row.recipientName ?? t('common:walkInCustomer')},
+    {title: t('export.taxId'), type: 'text', getValue: row => row.recipientTaxId},
     {title: t('seller'), type: 'text', getValue: row => row.userName},
     {title: t('common:totals.net'), type: 'amount', getValue: row => row.netTotal},
     {title: t('export.tax'), type: 'amount', getValue: row => row.vatTotal},

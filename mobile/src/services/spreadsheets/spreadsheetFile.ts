@@ -1,7 +1,15 @@
-import {convertToExcelSerial, EXCEL_AMOUNT_FORMAT, EXCEL_DATE_FORMAT, XLSX_MIME_TYPE} from '@trajin/domain';
+import {
+  convertToExcelSerial,
+  DomainError,
+  EXCEL_AMOUNT_FORMAT,
+  EXCEL_DATE_FORMAT,
+  XLSX_MIME_TYPE,
+} from '@trajin/domain';
 import type {CellObject} from 'xlsx';
 import type {FileContent} from '../../platform/types.ts';
 
+/** xlsx holds every cell and the whole file in memory, and blocks the JavaScript thread while it writes. */
+const MAX_ROWS_PER_SHEET = 30_000;
 const DEFAULT_COLUMN_WIDTH = 16;
 const NUMBER_FORMATS = {
   number: 'General',
@@ -43,6 +51,14 @@ function createCell(type: CellType, value: string | null): CellObject | null {
   }
   const number = type === 'date' ? convertToExcelSerial(value) : Number(value);
   return {t: 'n', v: number, z: NUMBER_FORMATS[type]};
+}
+
+/** Call it before loading the rows. The translation of `errorCode` says how to narrow that export. */
+export function assertRowCount(rowCount: number, errorCode: string): void {
+  if (rowCount > MAX_ROWS_PER_SHEET) {
+    const message = `rowCount must be at most ${MAX_ROWS_PER_SHEET}, got ${rowCount}`;
+    throw new DomainError(errorCode, message, {limit: MAX_ROWS_PER_SHEET});
+  }
 }
 
 /** Excel limits `name` to 31 characters without `\ / ? * [ ] :`, so it must not be a user's text. */

@@ -1,5 +1,6 @@
 // Import this module dynamically: evaluating xlsx would delay the start of the app.
 import {utils, write} from 'xlsx';
+import {encodeBase64} from '../encodeBase64.ts';
 import type {Sheet} from './spreadsheetFile.ts';
 
 /** Returns the xlsx file as base64. */
@@ -13,5 +14,7 @@ export function writeWorkbook(sheets: readonly Sheet[]): string {
     utils.book_append_sheet(workbook, worksheet, name);
   }
   // The library advises a shared string table (`bookSST`) for Numbers on iOS.
-  return write(workbook, {type: 'base64', bookType: 'xlsx', bookSST: true, compression: true});
+  // Its `compression` and its base64 output are left out: in an interpreter, they take longer than all the rest.
+  const bytes: Uint8Array = write(workbook, {type: 'buffer', bookType: 'xlsx', bookSST: true});
+  return encodeBase64(bytes);
 }

@@ -3,15 +3,15 @@ import type {Repositories} from '../../database/repositories/index.ts';
 import type {Workspace} from '../workspace.ts';
 
 /** A quantity that is outside the scope is `0`. */
-export interface ProductStock extends Record<StockFigure, string> {
-  product: Product;
+export interface ProductStock<Item = Product> extends Record<StockFigure, string> {
+  product: Item;
 }
 
-export async function attachStock(
+export async function attachStock<Item extends Pick<Product, 'id'>>(
   {stock}: Repositories,
-  products: readonly Product[],
+  products: readonly Item[],
   {vanId, centralWarehouseId}: StockScope,
-): Promise<ProductStock[]> {
+): Promise<ProductStock<Item>[]> {
   const productIds = products.map(product => product.id);
   const vanQuantities = vanId === null ? null : await stock.getQuantities(vanId, productIds);
   const warehouseQuantities =
