@@ -29,6 +29,7 @@ function downloadFile({fileName, mimeType, base64}: FileContent): void {
 export function addBrowserFiles({files, share}: FileServices, state: FakeDeviceState): FileServices {
   return {
     files: {
+      ...files,
       async pickFile(options) {
         state.pickedFile ??= await chooseFile();
         return files.pickFile(options).finally(() => {
@@ -36,14 +37,14 @@ export function addBrowserFiles({files, share}: FileServices, state: FakeDeviceS
         });
       },
       saveFile(file) {
-        downloadFile(file);
+        downloadFile(file as FileContent);
         return files.saveFile(file);
       },
     },
     share: {
       shareFile(file) {
         if (state.canShare) {
-          downloadFile(file);
+          downloadFile(file as FileContent);
         }
         return share.shareFile(file);
       },

@@ -22,7 +22,7 @@ import {PREVIEW_PATHS} from './paths.ts';
 import {preloadModules} from './preloadModules.ts';
 
 const deviceState = createFakeDeviceState();
-const fakeServices = createFakeDeviceServices(deviceState);
+const fakeServices = createFakeDeviceServices(deviceState, browserHttpAdapter);
 const controls: PreviewControls = {
   deviceState,
   nextTokens: null,

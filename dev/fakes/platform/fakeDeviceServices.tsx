@@ -1,13 +1,16 @@
 import {DomainError} from '@trajin/domain';
+import type {AxiosAdapter} from 'axios';
 import {assertFileSize} from '../../../mobile/src/platform/files/fileSize.ts';
 import type {
   CorePlatformServices,
+  FileContent,
   FileService,
   PlatformServices,
   PrinterService,
 } from '../../../mobile/src/platform/types.ts';
 import type {FakeDeviceState} from './deviceState.ts';
 import {FakeDatePicker} from './FakeDatePicker.tsx';
+import {createFakeDownloadAdapter} from './fakeDownloadAdapter.ts';
 import {FakeMapView} from './FakeMapView.tsx';
 import {FakePdfView} from './FakePdfView.tsx';
 import {FakeScannerView} from './FakeScannerView.tsx';
@@ -17,14 +20,15 @@ interface FakeDeviceServices extends Omit<PlatformServices, keyof CorePlatformSe
   runBackgroundTask(): Promise<void>;
 }
 
-function createFakeFiles(state: FakeDeviceState): FileService {
+function createFakeFiles(state: FakeDeviceState, httpAdapter: AxiosAdapter): FileService {
   return {
+    createDownloadAdapter: file => createFakeDownloadAdapter(httpAdapter, file),
     async pickFile({maxBytes}) {
       assertFileSize(atob(state.pickedFile?.base64 ?? '').length, maxBytes);
       return state.pickedFile;
     },
     async saveFile(file) {
-      state.savedFiles.push(file);
+      state.savedFiles.push(file as FileContent);
       return 'saved';
     },
   };
@@ -51,7 +55,7 @@ function createFakePrinter(state: FakeDeviceState): PrinterService {
 }
 
 /** Stand-ins for the device features. They use only React Native primitives, so they run in Jest and in the preview. */
-export function createFakeDeviceServices(state: FakeDeviceState): FakeDeviceServices {
+export function createFakeDeviceServices(state: FakeDeviceState, httpAdapter: AxiosAdapter): FakeDeviceServices {
   let backgroundTask: (() => Promise<void>) | undefined;
   return {
     runBackgroundTask: async () => backgroundTask?.(),
@@ -67,13 +71,13 @@ export function createFakeDeviceServices(state: FakeDeviceState): FakeDeviceServ
         return state.hasNavigationApp;
       },
     },
-    files: createFakeFiles(state),
+    files: createFakeFiles(state, httpAdapter),
     share: {
       async shareFile(file) {
         if (!state.canShare) {
           return 'unavailable';
         }
-        state.sharedFiles.push(file);
+        state.sharedFiles.push(file as FileContent);
         return 'shared';
       },
     },

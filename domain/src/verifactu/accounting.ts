@@ -13,7 +13,6 @@ export const invoiceBookQuerySchema = v.pipe(
 export type InvoiceBookQuery = v.InferOutput<typeof invoiceBookQuerySchema>;
 
 export const invoiceBookFileSchema = v.object({mimeType: v.string(), base64: v.string()});
-export type InvoiceBookFile = v.InferOutput<typeof invoiceBookFileSchema>;
 
 const integrityBreakSchema = v.object({
   kind: v.picklist(['alteredRecord', 'brokenLink', 'forkedChain', 'missingRecord', 'numberGap', 'duplicateNumber']),

@@ -1,20 +1,24 @@
 import {
   declarationSchema,
   integrityReportSchema,
-  invoiceBookFileSchema,
   submissionStatusSchema,
   type CertificateUpload,
   type Declaration,
   type IntegrityReport,
-  type InvoiceBookFile,
   type InvoiceBookQuery,
   type SubmissionStatus,
 } from '@trajin/domain';
+import type {AxiosAdapter} from 'axios';
 import * as v from 'valibot';
+import type {ExportedFile} from '../platform/types.ts';
 import type {ApiClient} from './client.ts';
 
 /** Decrypting a certificate, or reading all of a large company's invoices, can exceed the client's default timeout. */
 const SLOW_REQUEST_TIMEOUT_MS = 120_000;
+/** The server sends nothing until the book is complete, and it may write other books first. */
+const INVOICE_BOOK_TIMEOUT_MS = 300_000;
+
+const downloadedFileSchema = v.custom<ExportedFile>(file => file !== null);
 
 export function fetchSubmissionStatus(api: ApiClient): Promise<SubmissionStatus> {
   return api.request(submissionStatusSchema, {method: 'GET', url: '/verifactu/status'});
@@ -41,12 +45,18 @@ export function fetchDeclaration(api: ApiClient): Promise<Declaration> {
   return api.request(declarationSchema, {method: 'GET', url: '/verifactu/declaration'});
 }
 
-export function fetchInvoiceBook(api: ApiClient, query: InvoiceBookQuery): Promise<InvoiceBookFile> {
-  return api.request(invoiceBookFileSchema, {
+/** `adapter` comes from FileService.createDownloadAdapter. */
+export function downloadInvoiceBook(
+  api: ApiClient,
+  query: InvoiceBookQuery,
+  adapter: AxiosAdapter,
+): Promise<ExportedFile> {
+  return api.request(downloadedFileSchema, {
     method: 'GET',
-    url: '/accounting/invoice-book',
+    url: '/accounting/invoice-book.xlsx',
     params: query,
-    timeout: SLOW_REQUEST_TIMEOUT_MS,
+    timeout: INVOICE_BOOK_TIMEOUT_MS,
+    adapter,
   });
 }
 

@@ -113,11 +113,21 @@ export interface ScannerViewProps {
   onUnavailable(reason: 'denied' | 'noCamera'): void;
 }
 
-export interface FileContent {
+export interface FileDescription {
   fileName: string;
   mimeType: string;
+}
+
+export interface FileContent extends FileDescription {
   base64: string;
 }
+
+/** A download that is in the device's cache directory under its `fileName`. */
+export interface DownloadedFile extends FileDescription {
+  isDownloaded: true;
+}
+
+export type ExportedFile = FileContent | DownloadedFile;
 
 export type FileKind = 'spreadsheet' | 'certificate' | 'image';
 
@@ -125,12 +135,14 @@ export interface FileService {
   /** Resolves to null if the user cancels. Throws DomainError `fileTooLarge`, before reading, past `maxBytes`. */
   pickFile(options: {kind: FileKind; maxBytes: number}): Promise<FileContent | null>;
   /** Writes `file` where the user's file manager shows it. */
-  saveFile(file: FileContent): Promise<'saved' | 'cancelled'>;
+  saveFile(file: ExportedFile): Promise<'saved' | 'cancelled'>;
+  /** For a response that is too large for memory. The adapter stores it as `file`; its data is the ExportedFile. */
+  createDownloadAdapter(file: FileDescription): AxiosAdapter;
 }
 
 export interface ShareService {
   /** Opens the system share sheet, which also holds the system's print target. */
-  shareFile(file: FileContent): Promise<'shared' | 'cancelled' | 'unavailable'>;
+  shareFile(file: ExportedFile): Promise<'shared' | 'cancelled' | 'unavailable'>;
 }
 
 export interface PrinterDevice {

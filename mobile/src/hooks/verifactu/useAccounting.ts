@@ -1,6 +1,6 @@
 import type {UseMutationResult} from '@tanstack/react-query';
-import type {IntegrityReport, InvoiceBookQuery} from '@trajin/domain';
-import {fetchIntegrityReport, fetchInvoiceBook} from '../../api/verifactuApi.ts';
+import {XLSX_MIME_TYPE, type IntegrityReport, type InvoiceBookQuery} from '@trajin/domain';
+import {downloadInvoiceBook, fetchIntegrityReport} from '../../api/verifactuApi.ts';
 import {shareOrSaveFile, type ShareOutcome} from '../../services/shareFile.ts';
 import {usePlatform, useServiceMutation} from '../core/index.ts';
 
@@ -11,7 +11,8 @@ export function useExportInvoiceBook(): UseMutationResult<ShareOutcome, Error, I
   const platform = usePlatform();
   return useServiceMutation(async (context, {fileName, ...query}: InvoiceBookExport) => {
     await context.syncNow();
-    return shareOrSaveFile(platform, {fileName, ...(await fetchInvoiceBook(context.api, query))});
+    const adapter = platform.files.createDownloadAdapter({fileName, mimeType: XLSX_MIME_TYPE});
+    return shareOrSaveFile(platform, await downloadInvoiceBook(context.api, query, adapter));
   });
 }
 

@@ -211,7 +211,8 @@ export const verifactu = {
     certificateUnreadable: 'This file cannot be used. Choose a certificate in .p12 or .pfx format.',
     certificateWithoutKey: 'This file has no private key. Export the certificate again and include the key.',
     certificateExpired: 'This certificate has expired. Renew it and upload the new file.',
-    periodTooLarge: 'The period has more than {{limit, quantity}} invoices. Export it in shorter periods.',
+    periodTooLarge:
+      'The book would have more than {{limit, quantity}} rows, too many for a spreadsheet. Export it in shorter periods.',
     differentIssuer: '{{number}} was issued under tax ID {{taxId}}, and cannot be rectified or replaced under another.',
     differentEnvironment:
       '{{number}} cannot be rectified or replaced here: test invoices and real ones are kept apart.',

@@ -215,7 +215,8 @@ export const verifactu = {
     certificateUnreadable: 'Este archivo no se puede usar. Elige un certificado en formato .p12 o .pfx.',
     certificateWithoutKey: 'Este archivo no tiene la clave privada. Exporta de nuevo el certificado e inclúyela.',
     certificateExpired: 'Este certificado ha caducado. Renuévalo y sube el archivo nuevo.',
-    periodTooLarge: 'El periodo tiene más de {{limit, quantity}} facturas. Expórtalo en periodos más cortos.',
+    periodTooLarge:
+      'El libro tendría más de {{limit, quantity}} filas, demasiadas para una hoja de cálculo. Expórtalo en periodos más cortos.',
     differentIssuer: '{{number}} se emitió con el NIF {{taxId}} y no se puede rectificar ni sustituir con otro.',
     differentEnvironment:
       '{{number}} no se puede rectificar ni sustituir aquí: las facturas de prueba y las reales no se mezclan.',

@@ -1,6 +1,9 @@
 import {CachesDirectoryPath, mkdir, unlink, writeFile} from '@dr.pogodin/react-native-fs';
 
+import type {ExportedFile} from '../types.ts';
+
 export interface CacheFile {
+  path: string;
   /** A percent-encoded `file://` URI. */
   uri: string;
   remove(): Promise<void>;
@@ -8,13 +11,22 @@ export interface CacheFile {
 
 const RESERVED_FILE_NAME_CHARACTERS = /[/\\:*?"<>|]/g;
 
-/** Writes to the cache directory: the only app directory that react-native-share's FileProvider exposes. */
-export async function writeCacheFile(fileName: string, base64: string): Promise<CacheFile> {
+/** Returns a location in the cache directory: the only app directory that react-native-share's FileProvider exposes. */
+export async function prepareCacheFile(fileName: string): Promise<CacheFile> {
   const directory = `${CachesDirectoryPath}/exports`;
   const safeFileName = fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '-');
-  const filePath = `${directory}/${safeFileName}`;
+  const path = `${directory}/${safeFileName}`;
 
   await mkdir(directory);
-  await writeFile(filePath, base64, 'base64');
-  return {uri: `file://${encodeURI(directory)}/${encodeURIComponent(safeFileName)}`, remove: () => unlink(filePath)};
+  return {path, uri: `file://${encodeURI(directory)}/${encodeURIComponent(safeFileName)}`, remove: () => unlink(path)};
+}
+
+export async function writeCacheFile(fileName: string, base64: string): Promise<CacheFile> {
+  const cacheFile = await prepareCacheFile(fileName);
+  await writeFile(cacheFile.path, base64, 'base64');
+  return cacheFile;
+}
+
+export function cacheExportedFile(file: ExportedFile): Promise<CacheFile> {
+  return 'isDownloaded' in file ? prepareCacheFile(file.fileName) : writeCacheFile(file.fileName, file.base64);
 }

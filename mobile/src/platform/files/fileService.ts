@@ -3,7 +3,8 @@ import {errorCodes, isErrorWithCode, keepLocalCopy, pick, saveDocuments, types} 
 import {Platform} from 'react-native';
 
 import type {FileKind, FileService} from '../types.ts';
-import {writeCacheFile} from './cacheFile.ts';
+import {cacheExportedFile} from './cacheFile.ts';
+import {createDownloadAdapter} from './downloadAdapter.ts';
 import {assertFileSize} from './fileSize.ts';
 
 const BINARY_MIME_TYPE = 'application/octet-stream';
@@ -41,6 +42,8 @@ async function readPickedFile(uri: string, maxBytes: number): Promise<string> {
 }
 
 export const fileService: FileService = {
+  createDownloadAdapter,
+
   async pickFile({kind, maxBytes}) {
     const pickedFiles = await pick({type: PICKER_TYPES[kind]}).catch(ignoreCancellation);
     if (!pickedFiles) {
@@ -53,8 +56,9 @@ export const fileService: FileService = {
     return {fileName: name ?? kind, mimeType: type ?? BINARY_MIME_TYPE, base64: await readPickedFile(uri, maxBytes)};
   },
 
-  async saveFile({fileName, mimeType, base64}) {
-    const cacheFile = await writeCacheFile(fileName, base64);
+  async saveFile(file) {
+    const {fileName, mimeType} = file;
+    const cacheFile = await cacheExportedFile(file);
     const savedFiles = await saveDocuments({sourceUris: [cacheFile.uri], fileName, mimeType, copy: true})
       .catch(ignoreCancellation)
       .finally(cacheFile.remove);

@@ -1,3 +1,4 @@
+import {writeFile} from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 
 import {shareService} from './shareService.ts';
@@ -20,6 +21,16 @@ test('shares a single file from the cache directory', async () => {
     type: 'application/pdf',
     failOnCancel: false,
   });
+});
+
+test('shares a downloaded file without overwriting it', async () => {
+  Share.open.mockResolvedValue({success: true});
+  writeFile.mockClear();
+
+  await shareService.shareFile({fileName: 'book.xlsx', mimeType: 'application/zip', isDownloaded: true});
+
+  expect(Share.open.mock.lastCall[0].url).toBe('file:///cache/exports/book.xlsx');
+  expect(writeFile).not.toHaveBeenCalled();
 });
 
 test('reports a dismissed share sheet as cancelled', async () => {

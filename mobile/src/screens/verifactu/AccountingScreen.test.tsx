@@ -12,10 +12,7 @@ async function renderAccounting(routes, deviceState) {
 }
 
 test('saves the book of the chosen period if the device cannot share it', async () => {
-  await renderAccounting(
-    {'GET /accounting/invoice-book': () => ({mimeType: 'application/zip', base64: 'UEs='})},
-    {canShare: false},
-  );
+  await renderAccounting({'GET /accounting/invoice-book.xlsx': () => new Uint8Array([80, 75])}, {canShare: false});
 
   await pressButton('Period: This quarter');
   await pressButton('Last quarter');
@@ -26,13 +23,14 @@ test('saves the book of the chosen period if the device cannot share it', async 
 
 test('asks for a shorter period if the book would be too large', async () => {
   await renderAccounting({
-    'GET /accounting/invoice-book': () => Promise.reject(new DomainError('periodTooLarge', '', {limit: 60_000})),
+    'GET /accounting/invoice-book.xlsx': () =>
+      Promise.reject(new DomainError('periodTooLarge', '', {limit: 1_000_000})),
   });
 
   await pressButton('Export book');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
-    'The period has more than 60,000 invoices. Export it in shorter periods.',
+    'The book would have more than 1,000,000 rows, too many for a spreadsheet. Export it in shorter periods.',
   );
 });
 
