@@ -31,12 +31,6 @@ export const VERIFACTU_ACCESS_CASES: AccessCase[] = [
   {route: 'GET /verifactu/declaration', access: 'member', otherCompanyStatus: 200},
   {
     // The file is compressed, so invoiceBook.test.ts checks that it holds no other company's invoices.
-    route: 'GET /accounting/invoice-book',
-    access: 'admin',
-    prepareRequest: () => ({path: '/accounting/invoice-book?startDate=2027-01-01&endDate=2027-03-31'}),
-    otherCompanyStatus: 200,
-  },
-  {
     route: 'GET /accounting/invoice-book.xlsx',
     access: 'admin',
     prepareRequest: () => ({path: '/accounting/invoice-book.xlsx?startDate=2027-01-01&endDate=2027-03-31'}),

@@ -12,8 +12,6 @@ export const invoiceBookQuerySchema = v.pipe(
 );
 export type InvoiceBookQuery = v.InferOutput<typeof invoiceBookQuerySchema>;
 
-export const invoiceBookFileSchema = v.object({mimeType: v.string(), base64: v.string()});
-
 const integrityBreakSchema = v.object({
   kind: v.picklist(['alteredRecord', 'brokenLink', 'forkedChain', 'missingRecord', 'numberGap', 'duplicateNumber']),
   /** The document at the break. For `numberGap`, the first document after the gap. */

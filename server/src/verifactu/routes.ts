@@ -1,21 +1,18 @@
-import type {Readable} from 'node:stream';
 import {
   certificateUploadSchema,
   declarationSchema,
   integrityReportSchema,
-  invoiceBookFileSchema,
   invoiceBookQuerySchema,
   MAX_CERTIFICATE_BYTES,
   submissionStatusSchema,
   DomainError,
   XLSX_MIME_TYPE,
   type Declaration,
-  type InvoiceBookQuery,
 } from '@trajin/domain';
 import {findRows} from '../database/syncedRows.ts';
 import {consumeRateLimit} from '../http/rateLimit.ts';
 import {binarySchema, defineRoute, StreamedResponse} from '../http/route.ts';
-import {encodeBookAsJson, exportInvoiceBook} from './accounting/invoiceBook.ts';
+import {exportInvoiceBook} from './accounting/invoiceBook.ts';
 import {verifyIntegrity} from './accounting/verifyIntegrity.ts';
 import {deleteCertificate, saveCertificate} from './certificates/companyCertificate.ts';
 import type {VerifactuContext} from './context.ts';
@@ -31,15 +28,6 @@ async function getDeclaration({database, aeat}: VerifactuContext, companyId: str
     throw new DomainError('notFound', 'no declaration applies while company.verifactu is false');
   }
   return {producer: aeat.producer};
-}
-
-async function getInvoiceBook(
-  context: VerifactuContext,
-  companyId: string,
-  query: InvoiceBookQuery,
-): Promise<Readable> {
-  await consumeRateLimit(context, SLOW_ROUTE_LIMIT, companyId);
-  return exportInvoiceBook(context, companyId, query);
 }
 
 export const VERIFACTU_ROUTES = [
@@ -93,18 +81,10 @@ export const VERIFACTU_ROUTES = [
     summary: 'Download the book of issued invoices of a period as xlsx',
     query: invoiceBookQuerySchema,
     response: binarySchema,
-    handle: async (context: VerifactuContext, {actor, query}) =>
-      new StreamedResponse(XLSX_MIME_TYPE, await getInvoiceBook(context, actor.companyId, query)),
-  }),
-  defineRoute({
-    method: 'get',
-    path: '/accounting/invoice-book',
-    access: 'admin',
-    summary: 'Get the book of issued invoices of a period as base64 xlsx in JSON, as version 1.0.0 of the app does',
-    query: invoiceBookQuerySchema,
-    response: invoiceBookFileSchema,
-    handle: async (context: VerifactuContext, {actor, query}) =>
-      new StreamedResponse('application/json', encodeBookAsJson(await getInvoiceBook(context, actor.companyId, query))),
+    handle: async (context: VerifactuContext, {actor, query}) => {
+      await consumeRateLimit(context, SLOW_ROUTE_LIMIT, actor.companyId);
+      return new StreamedResponse(XLSX_MIME_TYPE, await exportInvoiceBook(context, actor.companyId, query));
+    },
   }),
   defineRoute({
     method: 'get',

@@ -104,18 +104,6 @@ test('lists and totals the invoices of several pages', async () => {
   expect(otherSheets.Resumen.at(-1)).toEqual(['Total', null, null, null, 2700, 567, 0, 3267]);
 });
 
-test('sends the same book as base64 in JSON', async () => {
-  const {body} = await issuer.member.sendRequest(
-    'get',
-    '/accounting/invoice-book?startDate=2027-01-01&endDate=2027-03-31',
-  );
-
-  const [{data}] = await readExcelFile(Buffer.from(body.base64, 'base64'));
-
-  expect(body.mimeType).toBe('application/vnd.openxmlformats-officedocument.spreadsheetml.sheet');
-  expect(data).toEqual(sheets['Facturas expedidas']);
-});
-
 test('keeps a name that looks like a formula as text', async () => {
   const decemberSheets = await fetchSheets('startDate=2026-12-01&endDate=2026-12-31');
 
@@ -137,7 +125,7 @@ test("holds no other company's invoices", async () => {
 test('refuses a period that ends before it starts', async () => {
   const response = await issuer.member.sendRequest(
     'get',
-    '/accounting/invoice-book?startDate=2027-02-01&endDate=2027-01-01',
+    '/accounting/invoice-book.xlsx?startDate=2027-02-01&endDate=2027-01-01',
   );
 
   expect(response).toMatchObject({status: 400, body: {details: {field: 'endDate'}}});

@@ -2,9 +2,9 @@ import {on} from 'node:events';
 import {mkdtemp, open, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {Readable} from 'node:stream';
+import type {Readable} from 'node:stream';
 import {Worker} from 'node:worker_threads';
-import {XLSX_MIME_TYPE, type InvoiceBookQuery} from '@trajin/domain';
+import type {InvoiceBookQuery} from '@trajin/domain';
 import pLimit from 'p-limit';
 import {Transaction} from 'sequelize';
 import type {CompanyScope} from '../../database/companyScope.ts';
@@ -44,16 +44,6 @@ export async function exportInvoiceBook(
       ),
     ),
   );
-}
-
-/** Returns the JSON text that invoiceBookFileSchema describes. */
-export function encodeBookAsJson(bookFile: Readable): Readable {
-  async function* generateJson(): AsyncGenerator<string> {
-    yield `{"mimeType":"${XLSX_MIME_TYPE}","base64":"`;
-    yield* bookFile.setEncoding('base64');
-    yield '"}';
-  }
-  return Readable.from(generateJson()).on('close', () => bookFile.destroy());
 }
 
 async function streamTemporaryFile(writeFile: (outputPath: string) => Promise<void>): Promise<Readable> {
