@@ -1,12 +1,14 @@
 import Big from 'big.js';
 
+const ZERO = new Big(0);
+
 /** Rounds half away from zero to two decimals. Never returns `-0.00`. */
 export function roundAmount(value: Big.BigSource): string {
   return new Big(value).round(2, Big.roundHalfUp).toFixed(2);
 }
 
 function sumDecimals(values: readonly string[]): Big {
-  return values.reduce((sum, value) => sum.plus(value), new Big(0));
+  return values.reduce((sum, value) => sum.plus(value), ZERO);
 }
 
 export function sumAmounts(amounts: readonly string[]): string {
@@ -30,7 +32,7 @@ export function subtractQuantities(minuend: string, subtrahend: string): string 
 }
 
 export function negateQuantity(qty: string): string {
-  return subtractQuantities('0', qty);
+  return new Big(qty).neg().toFixed();
 }
 
 /** Removes trailing zeros: `21.00` becomes `21`. */
@@ -51,15 +53,15 @@ export function getMaximum(left: string, right: string): string {
 }
 
 export function isPositive(value: string): boolean {
-  return compareDecimals(value, '0') > 0;
+  return new Big(value).gt(ZERO);
 }
 
 export function isNegative(value: string): boolean {
-  return compareDecimals(value, '0') < 0;
+  return new Big(value).lt(ZERO);
 }
 
 export function isZero(value: string): boolean {
-  return compareDecimals(value, '0') === 0;
+  return new Big(value).eq(ZERO);
 }
 
 /** Reads a typed number with `,` or `.` as its decimal separator and no grouping. Returns null for other text. */

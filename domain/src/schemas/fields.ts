@@ -56,12 +56,15 @@ export function createIntegerSchema(minimum: number, maximum: number): v.Generic
 export const counterSchema = createIntegerSchema(0, 2 ** 31 - 1);
 
 function createDecimalSchema(integerDigitCount: number, decimalCount: number): StringSchema {
-  return v.pipe(
-    v.string('required'),
-    v.regex(/^-?(0|[1-9]\d*)(\.\d+)?$/, 'invalidNumber'),
-    v.regex(new RegExp(`^-?\\d{1,${integerDigitCount}}(\\.|$)`), 'tooLarge'),
-    v.regex(new RegExp(`^[^.]*(\\.\\d{1,${decimalCount}})?$`), 'tooManyDecimals'),
-  );
+  function getErrorCode({input}: {input: string}): string {
+    const integerDigits = /^-?(0|[1-9]\d*)(\.\d+)?$/.exec(input)?.[1];
+    if (integerDigits === undefined) {
+      return 'invalidNumber';
+    }
+    return integerDigits.length > integerDigitCount ? 'tooLarge' : 'tooManyDecimals';
+  }
+  const pattern = new RegExp(`^-?(?:0|[1-9]\\d{0,${integerDigitCount - 1}})(?:\\.\\d{1,${decimalCount}})?$`);
+  return v.pipe(v.string('required'), v.regex(pattern, getErrorCode));
 }
 
 const notNegative = v.regex<string, string>(/^[^-]/, 'negative');
