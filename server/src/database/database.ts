@@ -1,3 +1,4 @@
+import type {Client} from 'pg';
 import {Sequelize} from 'sequelize';
 import {createKeyedLimiter, type KeyedLimiter} from './keyedLimiter.ts';
 import {defineAccountModels, type AccountModels} from './models/accountModels.ts';
@@ -11,6 +12,9 @@ import {defineVerifactuModels, type VerifactuModels} from './models/verifactuMod
 const POOL_SIZE = 15;
 /** One writer holds the company's version lock and the next waits for it. */
 const WRITERS_PER_COMPANY = 2;
+// PostgreSQL's defaults suit long queries on rotating disks. To read a few hundred rows by key, they scan the whole
+// table and start parallel workers, which takes several times as long as the index lookups.
+const PLANNER_SETTINGS_SQL = 'SET random_page_cost = 1.1; SET max_parallel_workers_per_gather = 0; SET jit = off';
 
 export interface Database extends SyncStateModels, AccountModels, ErpModels, ImportModels, VerifactuModels {
   sequelize: Sequelize;
@@ -25,6 +29,11 @@ export function createDatabase(databaseUrl: string): Database {
     logging: false,
     pool: {max: POOL_SIZE},
     define: {underscored: true, timestamps: false},
+    hooks: {
+      async afterConnect(connection) {
+        await (connection as Client).query(PLANNER_SETTINGS_SQL);
+      },
+    },
   });
   return {
     sequelize,
