@@ -20,6 +20,7 @@ import type {WorkingSet} from '../workingSet.ts';
 import type {ItemContext} from './checkTransaction.ts';
 import type {ParsedItem} from './parseItem.ts';
 import {updateQuarantineAlert} from './quarantine.ts';
+import type {StoredReceipt} from './receipts.ts';
 import {CONFLICT_CODES, listMasterKeys, receiveMasterChange} from './receiveMasterChange.ts';
 import {receiveTransaction} from './receiveTransaction.ts';
 
@@ -32,7 +33,7 @@ export interface UploadContext {
 
 export interface BatchContext extends UploadContext {
   /** The stored receipts of the batch's items, by item ID. */
-  receipts: Map<string, ItemReceipt>;
+  receipts: Map<string, StoredReceipt>;
   hasProductionRecords: boolean;
 }
 
@@ -76,7 +77,8 @@ export function listAccessKeys({companyId}: Actor, authorIds: string[]): RowKey[
 }
 
 function loadBatchRows({workingSet, actor, receipts}: BatchContext, items: readonly ParsedItem[]): Promise<void> {
-  const changes = items.flatMap(({change}) => (change instanceof DomainError ? [] : [change]));
+  const unsentItems = items.filter(item => receipts.get(item.id)?.status !== 'sent');
+  const changes = unsentItems.flatMap(({change}) => (change instanceof DomainError ? [] : [change]));
   const transactions = changes.flatMap(change => (isMasterChange(change) ? [] : [change.payload]));
   const authorIds = items.map(item => item.userId);
   const quarantineAlertIds = [...receipts.values()]
@@ -162,7 +164,7 @@ function tryApplyChange(context: BatchContext, item: ParsedItem, change: Change)
 function buildResult(
   {workingSet, actor}: UploadContext,
   {id, userId, change}: ParsedItem,
-  receipt: ItemReceipt,
+  receipt: StoredReceipt,
 ): ItemResult {
   if (receipt.status === 'sent') {
     return {id, status: 'sent', commitVersion: receipt.commitVersion};

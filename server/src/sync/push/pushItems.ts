@@ -1,18 +1,15 @@
 import {
   DomainError,
-  groupByKey,
   indexById,
   listDistinct,
   type Company,
   type Installation,
   type PushRequest,
   type PushResponse,
-  type SyncItem,
 } from '@trajin/domain';
-import {DatabaseError, Op, ValidationError} from 'sequelize';
+import {DatabaseError, ValidationError} from 'sequelize';
 import type {TableInsert} from '../../database/bulkInsert.ts';
 import {runCompanyTransaction, type WriteScope} from '../../database/companyScope.ts';
-import type {ItemReceipt} from '../../database/models/syncStateModels.ts';
 import {findRows} from '../../database/syncedRows.ts';
 import type {ServerContext} from '../../dependencies.ts';
 import type {Actor} from '../../http/actor.ts';
@@ -22,6 +19,7 @@ import {createWorkingSet, saveWorkingSet} from '../workingSetStorage.ts';
 import {raiseDuplicateAlerts} from './duplicateAlerts.ts';
 import {evaluateBatch} from './evaluateBatch.ts';
 import {parseItem, type ParsedItem} from './parseItem.ts';
+import {findReceipts, listClonedInstallationIds} from './receipts.ts';
 
 /** Runs inside the push transaction, after its rows are saved, to queue the jobs that follow from them. */
 export type PushListener = (scope: WriteScope, changedRows: ChangedRows, company: Company) => Promise<void>;
@@ -118,31 +116,4 @@ export async function findInstallations(
 ): Promise<Map<string, Installation>> {
   const id = listDistinct(rows.map(row => row.installationId));
   return indexById(await database.installations.findAll({where: {companyId, id}, raw: true, transaction}));
-}
-
-/** Returns the receipts that have the ID or the installation and sequence of one of `items`. */
-function findReceipts(
-  {database, companyId, transaction}: WriteScope,
-  items: readonly SyncItem[],
-): Promise<ItemReceipt[]> {
-  const sequenceConditions = [...groupByKey(items, item => item.installationId)].map(
-    ([installationId, installationItems]) => ({
-      installationId,
-      sequence: installationItems.map(item => item.sequence),
-    }),
-  );
-  return database.syncItems.findAll({
-    where: {companyId, [Op.or]: [{id: items.map(item => item.id)}, ...sequenceConditions]},
-    raw: true,
-    transaction,
-  });
-}
-
-/** An item that shares its sequence with another comes from a copy of the installation. A replay reports it again. */
-function listClonedInstallationIds(items: readonly SyncItem[], receipts: readonly ItemReceipt[]): string[] {
-  const receiptsBySequence = groupByKey(receipts, receipt => `${receipt.installationId}/${receipt.sequence}`);
-  const collidingItems = items.filter(item =>
-    receiptsBySequence.get(`${item.installationId}/${item.sequence}`)?.some(receipt => receipt.id !== item.id),
-  );
-  return listDistinct(collidingItems.map(item => item.installationId));
 }
