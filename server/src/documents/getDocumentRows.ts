@@ -5,12 +5,18 @@ import {selectWireRows, serializeRowSets} from '../sync/pull/wireRows.ts';
 
 /** Throws DomainError `notFound` unless the company has the document. */
 export async function getDocumentRows(scope: CompanyScope, id: string): Promise<SerializedJson> {
-  const documents = await selectWireRows(scope, {documents: 'id = $id'}, {id});
-  if (documents.length === 0) {
+  const rows = await selectWireRows(
+    scope,
+    [
+      {table: 'documents', clauses: 'id = $id'},
+      {table: 'documentStates', clauses: 'id = $id'},
+      {table: 'invoiceRecords', clauses: 'invoice_id = $id'},
+      {table: 'cancellations', clauses: 'id = $cancellationId'},
+    ],
+    {id, cancellationId: getCancellationId(id)},
+  );
+  if (rows.length === 0) {
     throw new DomainError('notFound', `documents has no row with id ${id}`);
   }
-  const states = await selectWireRows(scope, {documentStates: 'id = $id'}, {id});
-  const records = await selectWireRows(scope, {invoiceRecords: 'invoice_id = $id'}, {id});
-  const cancellations = await selectWireRows(scope, {cancellations: 'id = $id'}, {id: getCancellationId(id)});
-  return new SerializedJson(`{"rowSets":${serializeRowSets([...documents, ...states, ...records, ...cancellations])}}`);
+  return new SerializedJson(`{"rowSets":${serializeRowSets(rows)}}`);
 }

@@ -105,6 +105,18 @@ test('sends an old invoice in a first pull only while it is open', async () => {
   expect(listPulledRows(pages, 'documents').map(invoice => invoice.id)).toEqual([openInvoice.id]);
 });
 
+test("sends a new invoice's record once", async () => {
+  const admin = await server.createCompany();
+  const device = await signInDevice(server, admin.account.id);
+  const {cursor} = await pullPage(admin);
+  const invoice = await confirmSale(device, {customer: await addCustomer(device), product: await addProduct(device)});
+  await device.syncNow();
+
+  const pages = await pullAllPages(admin, cursor);
+
+  expect(listPulledRows(pages, 'invoiceRecords').map(record => record.invoiceId)).toEqual([invoice.id]);
+});
+
 describe('an interrupted first pull', () => {
   /** The first page holds an open invoice that is older than the history. The invoice is then paid. */
   async function payInvoiceAfterFirstPage() {

@@ -1,9 +1,8 @@
-import {groupByKey} from '@trajin/domain';
 import {selectRows, type CompanyScope} from '../../database/companyScope.ts';
 import type {Actor} from '../../http/actor.ts';
 import type {Cursor, Pass} from './cursor.ts';
 import {FIRST_PULL_STEPS, type PullStep} from './steps.ts';
-import {selectWireRows, type WireRow} from './wireRows.ts';
+import {selectWireRows, type Selection, type WireRow} from './wireRows.ts';
 
 export interface PassContext {
   scope: CompanyScope;
@@ -49,41 +48,38 @@ export async function readChunks(
   pass: Pass,
   steps: PullStep[],
 ): Promise<Map<PullStep, RowGroup[]>> {
-  const parameters = getParameters(context, pass);
-  const clauses = steps.map(step => [
-    step.table,
-    `${buildClauses(context.cursor, pass, step)} LIMIT ${step.chunkSize}`,
-  ]);
-  const rows = steps.length > 0 ? await selectWireRows(context.scope, Object.fromEntries(clauses), parameters) : [];
-  const chunks = new Map<PullStep, RowGroup[]>();
-  for (const step of steps) {
-    const stepRows = rows.filter(row => row.table === step.table);
-    const hasAttachments = step.table === 'documentStates' && stepRows.length > 0;
-    chunks.set(
-      step,
-      hasAttachments ? await attachDocuments(context, stepRows, parameters) : stepRows.map(row => [row]),
-    );
-  }
-  return chunks;
+  const selections = steps.flatMap(step => listSelections(context.cursor, pass, step));
+  const rows = steps.length > 0 ? await selectWireRows(context.scope, selections, getParameters(context, pass)) : [];
+  const rowsByParentId = Map.groupBy(rows, row => row.parentId);
+  const listGroups = ({table}: PullStep): RowGroup[] =>
+    (rowsByParentId.get(null) ?? [])
+      .filter(row => row.table === table)
+      .map(row => (table === 'documentStates' ? [row, ...(rowsByParentId.get(row.id) ?? [])] : [row]));
+  return new Map(steps.map(step => [step, listGroups(step)]));
 }
 
 /** A state travels with its document and records if the device may lack them: they are new, or older than its history. */
-async function attachDocuments(
-  {scope}: PassContext,
-  states: WireRow[],
-  parameters: Record<string, unknown>,
-): Promise<RowGroup[]> {
-  const isAttached = 'id = ANY($ids) AND (version > $sinceVersion OR date < $historyStartDate)';
-  const rows = await selectWireRows(
-    scope,
+function listSelections(cursor: Cursor, pass: Pass, step: PullStep): Selection[] {
+  const {table, chunkSize} = step;
+  const clauses = `${buildClauses(cursor, pass, step)} LIMIT ${chunkSize}`;
+  if (table !== 'documentStates') {
+    return [{table, clauses}];
+  }
+  const isAttached = `id = ${matchAnyId('document_states', clauses)} AND (version > $sinceVersion OR date < $historyStartDate)`;
+  return [
+    {table, clauses},
+    {table: 'documents', clauses: isAttached, parentIdColumn: 'id'},
     {
-      documents: isAttached,
-      invoiceRecords: `invoice_id = ANY(ARRAY(SELECT id FROM documents WHERE company_id = $companyId AND ${isAttached}))`,
+      table: 'invoiceRecords',
+      clauses: `invoice_id = ${matchAnyId('documents', isAttached)}`,
+      parentIdColumn: 'invoice_id',
     },
-    {...parameters, ids: states.map(state => state.id)},
-  );
-  const attachments = groupByKey(rows, row => row.invoiceId ?? row.id);
-  return states.map(state => [state, ...(attachments.get(state.id) ?? [])]);
+  ];
+}
+
+/** With an array in place of a join, PostgreSQL looks each ID up in an index. */
+function matchAnyId(tableName: string, clauses: string): string {
+  return `ANY(ARRAY(SELECT id FROM ${tableName} AS source WHERE company_id = $companyId AND ${clauses}))`;
 }
 
 /** False if the step's table has no row past the cursor. A table that get_table_versions omits is always read. */
