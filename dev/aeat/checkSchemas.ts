@@ -67,7 +67,10 @@ async function collectMessages(fakeAeat: FakeAeat): Promise<XMLFileInfo[]> {
   }
 
   async function submitEntries(name: string, entries: OutgoingRecord[], isIncident = false): Promise<void> {
-    await client.postEnvelope(buildSubmissionRequest({entries, producer: SAMPLE_PRODUCER, isIncident}), certificate);
+    await client.postEnvelope(
+      await buildSubmissionRequest({entries, producer: SAMPLE_PRODUCER, isIncident}),
+      certificate,
+    );
     collectExchanges(name);
   }
 

@@ -19,12 +19,16 @@ function buildXml(name, options) {
   return buildSubmissionRequest({entries, producer: SAMPLE_PRODUCER, isIncident: false});
 }
 
-function submitXml(xml) {
-  return parseSubmissionResponse(handleRequest(xml, call)).lines[0].outcome;
+async function submitXml(xml) {
+  return (await parseSubmissionResponse(handleRequest(xml, call))).lines[0].outcome;
 }
 
-test.each(Object.keys(invoices))('accepts the %s invoice', name => {
-  expect(submitXml(buildXml(name))).toEqual({submitStatus: 'accepted', responseCode: null, responseMessage: null});
+test.each(Object.keys(invoices))('accepts the %s invoice', async name => {
+  expect(await submitXml(await buildXml(name))).toEqual({
+    submitStatus: 'accepted',
+    responseCode: null,
+    responseMessage: null,
+  });
 });
 
 test.each([
@@ -42,8 +46,11 @@ test.each([
   ['1199', 'exempt', '<ClaveRegimen>02', '<ClaveRegimen>01'],
   ['1245', 'ipsi', '<ClaveRegimen>01</ClaveRegimen>', ''],
   ['1289', 'exempt', '>E1<', '>E5<'],
-])('rejects with %s the %s invoice in which %s becomes "%s"', (responseCode, name, text, replacement) => {
-  expect(submitXml(buildXml(name).replace(text, replacement))).toMatchObject({submitStatus: 'rejected', responseCode});
+])('rejects with %s the %s invoice in which %s becomes "%s"', async (responseCode, name, text, replacement) => {
+  expect(await submitXml((await buildXml(name)).replace(text, replacement))).toMatchObject({
+    submitStatus: 'rejected',
+    responseCode,
+  });
 });
 
 test.each([
@@ -51,8 +58,8 @@ test.each([
   ['2000', 'simplified', '<ImporteTotal>12.10', '<ImporteTotal>12.1'],
   ['2005', 'exempt', 'NoSujeto>10.00', 'NoSujeto>30.00'],
   ['2006', 'surcharge', 'Equivalencia>5.20', 'Equivalencia>25.20'],
-])('accepts with error %s the %s invoice in which %s becomes %s', (responseCode, name, text, replacement) => {
-  expect(submitXml(buildXml(name).replace(text, replacement))).toMatchObject({
+])('accepts with error %s the %s invoice in which %s becomes %s', async (responseCode, name, text, replacement) => {
+  expect(await submitXml((await buildXml(name)).replace(text, replacement))).toMatchObject({
     submitStatus: 'acceptedWithErrors',
     responseCode,
   });
@@ -64,29 +71,29 @@ test.each([
   ['a bare ampersand', 'Bar Ejemplo', 'Bar & Ejemplo', '4103'],
   ['a control character', 'Bar Ejemplo', 'Bar\u0007', '4103'],
   ['a name of 121 characters', 'Bar Ejemplo', 'x'.repeat(121), '1100'],
-])('refuses the whole request for %s', (_description, text, replacement, code) => {
-  expect(() => submitXml(buildXml('full').replace(text, replacement))).toThrow(`Codigo[${code}]`);
+])('refuses the whole request for %s', async (_description, text, replacement, code) => {
+  await expect(submitXml((await buildXml('full')).replace(text, replacement))).rejects.toThrow(`Codigo[${code}]`);
 });
 
-test('reports 2004 for a late record without Incidencia', () => {
+test('reports 2004 for a late record without Incidencia', async () => {
   call.now = new Date('2027-01-08T09:04:01Z');
 
-  expect(submitXml(buildXml('full')).responseCode).toBe('2004');
+  expect((await submitXml(await buildXml('full'))).responseCode).toBe('2004');
 });
 
-test('reports 2007 for a second first record of an installation', () => {
-  submitXml(buildXml('full'));
+test('reports 2007 for a second first record of an installation', async () => {
+  await submitXml(await buildXml('full'));
 
-  expect(submitXml(buildXml('simplified')).responseCode).toBe('2007');
+  expect((await submitXml(await buildXml('simplified'))).responseCode).toBe('2007');
 });
 
-test.each(['amendment', 'cancellation'])('rejects with 3002 the %s of an invoice that it does not hold', kind => {
-  expect(submitXml(buildXml('full', {kind})).responseCode).toBe('3002');
+test.each(['amendment', 'cancellation'])('rejects with 3002 the %s of an invoice that it does not hold', async kind => {
+  expect((await submitXml(await buildXml('full', {kind}))).responseCode).toBe('3002');
 });
 
-test('refuses a request that comes before the wait time has passed', () => {
+test('refuses a request that comes before the wait time has passed', async () => {
   call.behavior.waitSeconds = 60;
-  submitXml(buildXml('full'));
+  await submitXml(await buildXml('full'));
 
-  expect(() => submitXml(buildXml('simplified'))).toThrow('tiempo de espera');
+  await expect(submitXml(await buildXml('simplified'))).rejects.toThrow('tiempo de espera');
 });

@@ -44,8 +44,8 @@ export async function queryStoredRecords(
   const aeatRecords: AeatStoredRecord[] = [];
   let pageKey: XmlContent | undefined;
   do {
-    const xml = await client.postEnvelope(buildQueryRequest(query, pageKey), certificate);
-    const page = parseEnvelope(responseSchema, xml).RespuestaConsultaFactuSistemaFacturacion;
+    const xml = await client.postEnvelope(await buildQueryRequest(query, pageKey), certificate);
+    const page = (await parseEnvelope(responseSchema, xml)).RespuestaConsultaFactuSistemaFacturacion;
     for (const {
       IDFactura: key,
       DatosRegistroFacturacion: data,
@@ -57,7 +57,7 @@ export async function queryStoredRecords(
   return aeatRecords;
 }
 
-function buildQueryRequest({issuer, issueDate, period}: RecordQuery, pageKey: XmlContent | undefined): string {
+function buildQueryRequest({issuer, issueDate, period}: RecordQuery, pageKey: XmlContent | undefined): Promise<string> {
   const [year, month] = period.split('-');
   return buildEnvelope('ConsultaLR', {
     'request:ConsultaFactuSistemaFacturacion': {

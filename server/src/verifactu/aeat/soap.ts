@@ -1,12 +1,11 @@
 import type {WaitReason} from '@trajin/domain';
-import XmlBuilder from 'fast-xml-builder';
-import {XMLParser} from 'fast-xml-parser';
+import {Tinypool} from 'tinypool';
 import * as v from 'valibot';
 
 const SOAP_NAMESPACE = 'http://schemas.xmlsoap.org/soap/envelope/';
 const SCHEMA_BASE_URL =
   'https://www2.agenciatributaria.gob.es/static_files/common/internet/dep/aplicaciones/es/aeat/tike/cont/ws';
-const REPEATED_ELEMENTS = ['RespuestaLinea', 'RegistroRespuestaConsultaFactuSistemaFacturacion'];
+const WORKER_IDLE_TIMEOUT_MS = 120_000;
 
 /** Child elements in schema order. An array repeats its element, and `undefined` omits it. */
 export interface XmlContent {
@@ -29,18 +28,19 @@ export class AeatRequestError extends Error {
   }
 }
 
-const builder = new XmlBuilder({ignoreAttributes: false, attributeNamePrefix: '@'});
-const parser = new XMLParser({
-  removeNSPrefix: true,
-  parseTagValue: false,
-  isArray: name => REPEATED_ELEMENTS.includes(name),
+// The XML of a full batch takes over 100 ms, during which the main thread would serve no request.
+const xmlWorker = new Tinypool({
+  filename: new URL('./xmlWorker.ts', import.meta.url).href,
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: WORKER_IDLE_TIMEOUT_MS,
 });
 
 const faultSchema = v.object({Fault: v.object({faultcode: v.string(), faultstring: v.string()})});
 
 /** In `body`, the prefix `request` stands for the namespace of `schemaName`. The default is that of the shared types. */
-export function buildEnvelope(schemaName: 'SuministroLR' | 'ConsultaLR', body: XmlContent): string {
-  return builder.build({
+export function buildEnvelope(schemaName: 'SuministroLR' | 'ConsultaLR', body: XmlContent): Promise<string> {
+  const content = {
     '?xml': {'@version': '1.0', '@encoding': 'UTF-8'},
     'soap:Envelope': {
       '@xmlns:soap': SOAP_NAMESPACE,
@@ -48,12 +48,18 @@ export function buildEnvelope(schemaName: 'SuministroLR' | 'ConsultaLR', body: X
       '@xmlns': `${SCHEMA_BASE_URL}/SuministroInformacion.xsd`,
       'soap:Body': body,
     },
-  });
+  };
+  return xmlWorker.run(content, {name: 'buildXml'});
 }
 
 /** Returns the SOAP body of `xml`. Throws AeatRequestError for a fault or a body that does not fit `bodySchema`. */
-export function parseEnvelope<Schema extends v.GenericSchema>(bodySchema: Schema, xml: string): v.InferOutput<Schema> {
-  const body = readBody(xml);
+export async function parseEnvelope<Schema extends v.GenericSchema>(
+  bodySchema: Schema,
+  xml: string,
+): Promise<v.InferOutput<Schema>> {
+  const body: unknown = await xmlWorker.run(xml, {name: 'parseSoapBody'}).catch(error => {
+    throw new AeatRequestError('serviceUnavailable', `The response is not XML: ${error}`);
+  });
   if (v.is(faultSchema, body)) {
     const isClientFault = /(^|:)Client/.test(body.Fault.faultcode);
     throw new AeatRequestError(isClientFault ? 'requestRefused' : 'serviceUnavailable', body.Fault.faultstring);
@@ -63,12 +69,4 @@ export function parseEnvelope<Schema extends v.GenericSchema>(bodySchema: Schema
     throw new AeatRequestError('serviceUnavailable', `The response body is unexpected: ${v.summarize(result.issues)}`);
   }
   return result.output;
-}
-
-function readBody(xml: string): unknown {
-  try {
-    return parser.parse(xml).Envelope?.Body;
-  } catch (error) {
-    throw new AeatRequestError('serviceUnavailable', `The response is not XML: ${error}`);
-  }
 }

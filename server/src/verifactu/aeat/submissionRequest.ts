@@ -37,7 +37,7 @@ interface SubmissionRequest {
   isIncident: boolean;
 }
 
-export function buildSubmissionRequest({entries, producer, isIncident}: SubmissionRequest): string {
+export function buildSubmissionRequest({entries, producer, isIncident}: SubmissionRequest): Promise<string> {
   const {issuer} = entries[entries.length - 1].invoice;
   return buildEnvelope('SuministroLR', {
     'request:RegFactuSistemaFacturacion': {

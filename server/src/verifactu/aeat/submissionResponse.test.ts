@@ -29,8 +29,8 @@ function buildFault(faultCode) {
   );
 }
 
-test('reads a response with one line, whatever its namespace prefixes', () => {
-  expect(parseSubmissionResponse(buildResponse('120'))).toEqual({
+test('reads a response with one line, whatever its namespace prefixes', async () => {
+  expect(await parseSubmissionResponse(buildResponse('120'))).toEqual({
     receiptCode: 'A-00000000001E10',
     waitSeconds: 120,
     lines: [
@@ -43,23 +43,23 @@ test('reads a response with one line, whatever its namespace prefixes', () => {
   });
 });
 
-test('takes an empty TiempoEsperaEnvio as 60 seconds', () => {
-  expect(parseSubmissionResponse(buildResponse('')).waitSeconds).toBe(60);
+test('takes an empty TiempoEsperaEnvio as 60 seconds', async () => {
+  expect((await parseSubmissionResponse(buildResponse(''))).waitSeconds).toBe(60);
 });
 
 test.each([
   ['env:Client', 'requestRefused'],
   ['soapenv:Client', 'requestRefused'],
   ['env:Server', 'serviceUnavailable'],
-])('reports the fault %s as %s', (faultCode, reason) => {
-  expect(() => parseSubmissionResponse(buildFault(faultCode))).toThrow(
+])('reports the fault %s as %s', async (faultCode, reason) => {
+  await expect(parseSubmissionResponse(buildFault(faultCode))).rejects.toThrow(
     expect.objectContaining({reason, faultCode: '4104'}),
   );
 });
 
 test.each(['', '<html><body>Mantenimiento</body></html>', buildResponse('60').slice(0, 300)])(
   'treats the unexpected body %# as an unknown outcome',
-  xml => {
-    expect(() => parseSubmissionResponse(xml)).toThrow(expect.objectContaining({reason: 'serviceUnavailable'}));
+  async xml => {
+    await expect(parseSubmissionResponse(xml)).rejects.toThrow(expect.objectContaining({reason: 'serviceUnavailable'}));
   },
 );

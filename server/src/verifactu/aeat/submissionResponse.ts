@@ -52,8 +52,8 @@ export interface SubmissionResponse {
 }
 
 /** Throws AeatRequestError for a SOAP fault or an unexpected body. */
-export function parseSubmissionResponse(xml: string): SubmissionResponse {
-  const response = parseEnvelope(responseSchema, xml).RespuestaRegFactuSistemaFacturacion;
+export async function parseSubmissionResponse(xml: string): Promise<SubmissionResponse> {
+  const response = (await parseEnvelope(responseSchema, xml)).RespuestaRegFactuSistemaFacturacion;
   return {
     receiptCode: response.CSV || null,
     waitSeconds: Number(response.TiempoEsperaEnvio || DEFAULT_WAIT_SECONDS),

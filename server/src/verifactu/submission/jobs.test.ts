@@ -51,6 +51,27 @@ test('a full batch is submitted during the wait time', async () => {
   expect(server.aeat.listStoredInvoices(issuer.member.companyId)).toHaveLength(1001);
 });
 
+test('a push during a backoff queues its submission for the end of the backoff', async () => {
+  const {jobs} = server.context;
+  const listJobs = () => jobs.findJobs('aeat-submission', {data: {companyId: issuer.member.companyId}});
+  const waitUntilCompleted = async expectedCount => {
+    while ((await listJobs()).filter(job => job.state === 'completed').length < expectedCount) {
+      await sleep(100);
+    }
+  };
+  server.aeat.disruptions.push({kind: 'errorPage'});
+  await issuer.pushInvoices(1);
+  await waitUntilCompleted(1);
+  await jobs.deleteQueuedJobs('aeat-submission');
+
+  await issuer.pushInvoices(1);
+  await waitUntilCompleted(2);
+
+  const {retryAt} = await server.context.database.aeatIssuers.findOne({where: {companyId: issuer.member.companyId}});
+  const queuedJobs = (await listJobs()).filter(job => job.state === 'created');
+  expect(queuedJobs.map(job => job.startAfter >= retryAt)).toEqual([true]);
+});
+
 test("a slow response for one company does not hold back another company's records", async () => {
   const {promise, resolve: releaseResponse} = Promise.withResolvers();
   server.aeat.disruptions.push({kind: 'delay', until: promise});

@@ -1,3 +1,4 @@
+import {setTimeout} from 'node:timers/promises';
 import {listDistinct} from '@trajin/domain';
 import type {PgBoss} from 'pg-boss';
 import {QueryTypes} from 'sequelize';
@@ -12,18 +13,25 @@ const SUBMISSION_QUEUE = 'aeat-submission';
 const SWEEP_QUEUE = 'aeat-sweep';
 const SWEEP_CRON = '*/5 * * * *';
 const WORK_OPTIONS = {pollingIntervalSeconds: 1, batchSize: 25, burstWhenBatchFull: true, localConcurrency: 2};
+const MAX_START_INTERVAL_MS = 250;
+const MAX_JITTER_SECONDS = 15;
 
-// The companies whose pending records wait only for the end of AEAT's wait time.
+// The companies whose pending records wait only for the end of a lease, a backoff or AEAT's wait time.
 const WAITING_COMPANIES_SQL = `
-  SELECT record.company_id AS "companyId", min(issuer.wait_until) AS "dueAt"
+  SELECT record.company_id AS "companyId", min(greatest(leased_until, retry_at, wait_until)) AS "dueAt"
   FROM invoice_records record
   LEFT JOIN aeat_issuers issuer ON (issuer.company_id, issuer.tax_id) = (record.company_id, record.issuer_tax_id)
   WHERE record.company_id = ANY($companyIds) AND record.submit_status = 'pending'
   GROUP BY record.company_id
-  HAVING count(*) < ${MAX_BATCH_SIZE} AND every((issuer.wait_until > $now AND issuer.failure_count = 0) IS TRUE)`;
+  HAVING every((greatest(leased_until, retry_at) > $now) IS TRUE)
+    OR (count(*) < ${MAX_BATCH_SIZE} AND every((wait_until > $now AND failure_count = 0) IS TRUE))`;
 
 interface SubmissionJob {
   companyId: string;
+}
+
+interface DeferredSubmission extends SubmissionJob {
+  dueAt: Date;
 }
 
 export async function createSubmissionQueues(jobs: PgBoss): Promise<void> {
@@ -58,8 +66,10 @@ export async function retrySubmission({database, jobs, clock}: VerifactuContext,
 export async function startSubmissionWorkers(context: VerifactuContext): Promise<void> {
   await context.jobs.work<SubmissionJob>(SUBMISSION_QUEUE, WORK_OPTIONS, async jobs => {
     const companyIds = listDistinct(jobs.map(job => job.data.companyId));
-    const waitEnds = await findWaitEnds(context, companyIds);
-    await Promise.all(companyIds.map(companyId => runSubmissionJob(context, companyId, waitEnds.get(companyId))));
+    const waitingSubmissions = await findWaitingSubmissions(context, companyIds);
+    await deferSubmissions(context, waitingSubmissions);
+    const dueCompanyIds = companyIds.filter(id => !waitingSubmissions.some(({companyId}) => companyId === id));
+    await runStaggeredSubmissions(context, dueCompanyIds);
   });
   await context.jobs.work(SWEEP_QUEUE, {pollingIntervalSeconds: 30}, () => queuePendingCompanies(context));
   await context.jobs.schedule(SWEEP_QUEUE, SWEEP_CRON);
@@ -67,21 +77,53 @@ export async function startSubmissionWorkers(context: VerifactuContext): Promise
 }
 
 /** Most pushes of a busy company arrive during its wait time. One query spares each of them a submission attempt. */
-async function findWaitEnds({database, clock}: VerifactuContext, companyIds: string[]): Promise<Map<string, Date>> {
-  const rows = await database.sequelize.query<{companyId: string; dueAt: Date}>(WAITING_COMPANIES_SQL, {
+function findWaitingSubmissions(
+  {database, clock}: VerifactuContext,
+  companyIds: string[],
+): Promise<DeferredSubmission[]> {
+  return database.sequelize.query<DeferredSubmission>(WAITING_COMPANIES_SQL, {
     bind: {companyIds, now: clock.getCurrentTime()},
     type: QueryTypes.SELECT,
   });
-  return new Map(rows.map(row => [row.companyId, row.dueAt]));
 }
 
-async function runSubmissionJob(context: VerifactuContext, companyId: string, waitEnd?: Date): Promise<void> {
+async function deferSubmissions({jobs, clock}: VerifactuContext, submissions: DeferredSubmission[]): Promise<void> {
+  const now = clock.getCurrentTime();
+  await jobs.insert(
+    SUBMISSION_QUEUE,
+    submissions.map(({companyId, dueAt}) => ({
+      data: {companyId},
+      singletonKey: `${companyId}/${dueAt.toISOString()}`,
+      startAfter: getDelaySeconds(now, dueAt),
+    })),
+  );
+}
+
+/** The jitter separates companies whose wait times started together, as they do after an outage. */
+function getDelaySeconds(now: Date, dueAt: Date): number {
+  const seconds = Math.max(Math.ceil((dueAt.getTime() - now.getTime()) / 1000), 1);
+  return seconds + Math.floor(Math.random() * Math.min(seconds, MAX_JITTER_SECONDS));
+}
+
+/**
+ * Submissions that start together take the event loop and every pooled connection, which stalls the devices' syncs.
+ * Each therefore starts when the previous one ends, or after MAX_START_INTERVAL_MS if that one waits for AEAT.
+ */
+async function runStaggeredSubmissions(context: VerifactuContext, companyIds: string[]): Promise<void> {
+  const submissions: Promise<void>[] = [];
+  for (const companyId of companyIds) {
+    const submission = runSubmission(context, companyId);
+    submissions.push(submission);
+    await Promise.race([submission, setTimeout(MAX_START_INTERVAL_MS)]);
+  }
+  await Promise.all(submissions);
+}
+
+async function runSubmission(context: VerifactuContext, companyId: string): Promise<void> {
   try {
-    const dueAt = waitEnd ?? (await submitCompanyRecords(context, companyId));
+    const dueAt = await submitCompanyRecords(context, companyId);
     if (dueAt) {
-      const delaySeconds = Math.ceil((dueAt.getTime() - context.clock.getCurrentTime().getTime()) / 1000);
-      const singletonKey = `${companyId}/${dueAt.toISOString()}`;
-      await context.jobs.send(SUBMISSION_QUEUE, {companyId}, {singletonKey, startAfter: Math.max(delaySeconds, 1)});
+      await deferSubmissions(context, [{companyId, dueAt}]);
     }
   } catch (error) {
     // Rethrowing would fail the jobs of the other companies in the batch. The next sweep retries this one.

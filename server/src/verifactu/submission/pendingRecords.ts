@@ -26,7 +26,7 @@ const BATCH_SQL = `
   )
   SELECT id FROM ordered WHERE NOT is_blocked ORDER BY installation_id, chain_index, id LIMIT $batchSize`;
 
-interface BatchPlan {
+export interface BatchPlan {
   state: IssuerState;
   recordIds: string[];
   dueAt: Date;

@@ -31,12 +31,12 @@ export async function sendBatch(
 ): Promise<IssuerState> {
   let {waitSeconds} = state;
   try {
-    const xml = buildSubmissionRequest({
+    const xml = await buildSubmissionRequest({
       entries,
       producer: sender.producer,
       isIncident: entries.some(({record}) => isLate(record, context.clock.getCurrentTime())),
     });
-    const response = parseSubmissionResponse(await context.aeat.client.postEnvelope(xml, sender.certificate));
+    const response = await parseSubmissionResponse(await context.aeat.client.postEnvelope(xml, sender.certificate));
     waitSeconds = response.waitSeconds;
     await saveResults(context, sender, entries, response);
     // A reduced batch size stays until the refused record is found or no record is left.

@@ -1,10 +1,11 @@
 import {createAlert, getAlertId, LIMITS, needsIntervention, type SubmissionStatus} from '@trajin/domain';
-import {runCompanyTransaction} from '../../database/companyScope.ts';
+import {literal} from 'sequelize';
+import {runCompanyTransaction, type WriteScope} from '../../database/companyScope.ts';
 import {findRow, saveRows} from '../../database/syncedRows.ts';
 import type {VerifactuContext} from '../context.ts';
 import {acquireLease, saveIssuerState} from './issuerState.ts';
-import {listPendingIssuers, loadEntries, planBatch} from './pendingRecords.ts';
-import {sendBatch, type Batch} from './sendBatch.ts';
+import {listPendingIssuers, loadEntries, planBatch, type BatchPlan} from './pendingRecords.ts';
+import {sendBatch} from './sendBatch.ts';
 import {loadSender, type Sender} from './sender.ts';
 import {findWait} from './submissionStatus.ts';
 import {findUnsendableRecords, rejectUnsendableRecords} from './unsendableRecords.ts';
@@ -35,8 +36,9 @@ async function sendDueBatches(context: VerifactuContext, sender: Sender): Promis
   const scope = {database: context.database, companyId: sender.companyId};
   let plan = await planBatch(scope, context.environment, sender.taxId);
   while (plan && plan.dueAt <= context.clock.getCurrentTime()) {
-    const batch = await leaseBatch(context, sender);
-    if (batch) {
+    const leasedPlan = await leaseBatch(context, sender);
+    if (leasedPlan) {
+      const batch = {state: leasedPlan.state, entries: await loadEntries(scope, leasedPlan.recordIds)};
       await saveIssuerState(scope, await sendBatch(context, sender, batch));
     }
     plan = await planBatch(scope, context.environment, sender.taxId);
@@ -45,7 +47,7 @@ async function sendDueBatches(context: VerifactuContext, sender: Sender): Promis
 }
 
 /** Plans again under the company's lock, so that one process gets the batch. Returns null if another was first. */
-function leaseBatch(context: VerifactuContext, {companyId, taxId}: Sender): Promise<Batch | null> {
+function leaseBatch(context: VerifactuContext, {companyId, taxId}: Sender): Promise<BatchPlan | null> {
   return runCompanyTransaction(context, companyId, async scope => {
     // The previous batch can have revealed a repeated number.
     await rejectUnsendableRecords(scope, context.environment);
@@ -53,20 +55,21 @@ function leaseBatch(context: VerifactuContext, {companyId, taxId}: Sender): Prom
     if (!plan || plan.dueAt > scope.now) {
       return null;
     }
-    const storedEntries = await loadEntries(scope, plan.recordIds);
     // Counted before sending, so that an attempt survives a crash.
-    const entries = storedEntries.map(entry => ({
-      ...entry,
-      record: {...entry.record, attempts: entry.record.attempts + 1},
-    }));
-    await saveRows(
-      scope,
-      'invoiceRecords',
-      entries.map(entry => entry.record),
-    );
+    await incrementAttempts(scope, plan.recordIds);
     await saveIssuerState(scope, acquireLease(plan.state, scope.now));
-    return {state: plan.state, entries};
+    return plan;
   });
+}
+
+async function incrementAttempts(
+  {database, companyId, transaction, version}: WriteScope,
+  recordIds: string[],
+): Promise<void> {
+  await database.syncedModels.invoiceRecords.update(
+    {attempts: literal('attempts + 1'), version},
+    {where: {companyId, id: recordIds}, transaction},
+  );
 }
 
 /** Keeps the company's alert open for as long as its records wait for someone to act. */
