@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import {splitIntoWords} from '@trajin/domain';
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
+import type {Tables} from './tables.ts';
 
 const MAX_COMMON_PREFIX_LENGTH = 3;
 
@@ -9,6 +10,21 @@ type SearchedTable = 'customers' | 'products' | 'documents';
 /** The right side of `IN` for any number of values, bound as one parameter. */
 export function bindSqlList(values: readonly string[]): RawBuilder<string> {
   return sql<string>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
+/**
+ * A subquery of the distinct non-null values of `column`, named `value`. An index must start with that column.
+ * It seeks once for each value, where SELECT DISTINCT would scan every row.
+ */
+export function selectDistinctValues(table: keyof Tables, column: string): RawBuilder<{value: string}> {
+  const selectMaximum = sql`SELECT max(${sql.ref(column)}) FROM ${sql.table(table)} WHERE ${sql.ref(column)}`;
+  return sql`(
+    WITH RECURSIVE descendingValues (value) AS (
+      ${selectMaximum} IS NOT NULL
+      UNION ALL
+      SELECT (${selectMaximum} < value) FROM descendingValues WHERE value IS NOT NULL
+    )
+    SELECT value FROM descendingValues WHERE value IS NOT NULL)`;
 }
 
 /** Selects the rowids that matchSearchText accepts. Returns null if `searchText` has no word. */

@@ -1,6 +1,13 @@
-import type {DateRange, DocumentState, SalesDocument, Visit} from '@trajin/domain';
+import {
+  countDaysBetween,
+  HISTORY_DAYS,
+  type DateRange,
+  type DocumentState,
+  type SalesDocument,
+  type Visit,
+} from '@trajin/domain';
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
-import {convertFromCents, selectCents, sumCents} from '../sqlFragments.ts';
+import {convertFromCents, selectCents, selectDistinctValues, sumCents} from '../sqlFragments.ts';
 import type {PageRequest} from '../tables.ts';
 import {TAKINGS_USER_ID} from './payments.ts';
 import {Repository} from './repository.ts';
@@ -35,16 +42,20 @@ const SALES_COLUMNS = [
   sql<number>`sum(${selectCents('salesTotal')} > 0)`.as('saleCount'),
 ] as const;
 
-// Only a reversal needs its row. The other payments are read from the index paymentAmountsByDate.
-const PAYMENT_USER_ID = sql`iif(payments.reversedPaymentId IS NULL, payments.userId, ${TAKINGS_USER_ID})`;
+/** From this length, a period holds most of the history that a first sync downloads. */
+const LONG_PERIOD_DAYS = HISTORY_DAYS / 2;
 
 function matchFilter(
   table: 'documentStates' | 'payments' | 'visits',
-  {period, userId}: ActivityFilter,
+  {period: {startDate, endDate}, userId}: ActivityFilter,
 ): RawBuilder<SqlBool> {
-  const rowUserId = table === 'payments' ? PAYMENT_USER_ID : sql.ref(`${table}.userId`);
-  return sql<SqlBool>`${sql.ref(`${table}.date`)} BETWEEN ${period.startDate} AND ${period.endDate}
-    AND (${userId} IS NULL OR ${rowUserId} = ${userId})`;
+  const isInPeriod = sql`BETWEEN ${startDate} AND ${endDate}`;
+  if (userId === null) {
+    return sql<SqlBool>`${sql.ref(`${table}.date`)} ${isInPeriod}`;
+  }
+  // With a list of dates, SQLite seeks the user's rows in an index on (date, userId) and skips those of other users.
+  const dates = sql`SELECT value FROM ${selectDistinctValues(table, 'date')} WHERE value ${isInPeriod}`;
+  return sql<SqlBool>`${sql.ref(`${table}.date`)} IN (${dates}) AND ${sql.ref(`${table}.userId`)} = ${userId}`;
 }
 
 /** Sales, collections and visits by period and user. */
@@ -63,12 +74,16 @@ export class ActivityRepository extends Repository {
 
   /** Highest total first, without the customers whose total is zero. */
   async listCustomerSales(filter: ActivityFilter, {offset, limit}: PageRequest): Promise<CustomerSales[]> {
-    // The unary plus makes SQLite scan documentStatesByCustomer, which is faster than sorting the period by customer.
+    const isMatch = matchFilter('documentStates', filter);
+    const matchesMostRows =
+      filter.userId === null && countDaysBetween(filter.period.startDate, filter.period.endDate) >= LONG_PERIOD_DAYS;
+    // A unary plus hides its operand from the planner. SQLite thus either scans documentStatesByCustomer in order, or
+    // reads only the matches from salesByDate and sorts them.
     const totals = this.executor
       .selectFrom('documentStates')
       .select(['customerId', ...SALES_COLUMNS])
-      .where(sql<SqlBool>`+(${matchFilter('documentStates', filter)})`)
-      .groupBy('customerId')
+      .where(matchesMostRows ? sql<SqlBool>`+(${isMatch})` : isMatch)
+      .groupBy(matchesMostRows ? sql`customerId` : sql`+customerId`)
       .having(sql`cents`, '!=', 0)
       .orderBy('cents', 'desc')
       .offset(offset)
@@ -111,12 +126,16 @@ export class ActivityRepository extends Repository {
 
   /** Collections minus refunds and reversals. */
   async sumPayments(filter: ActivityFilter): Promise<string> {
-    const {cents} = await this.executor
-      .selectFrom('payments')
-      .select(sumCents('amount').as('cents'))
-      .where(matchFilter('payments', filter))
-      .executeTakeFirstOrThrow();
-    return convertFromCents(cents);
+    const {rows} = await sql<{cents: number}>`
+      SELECT (
+        SELECT ${sumCents('amount')} FROM payments INDEXED BY paymentAmountsByDate
+        WHERE reversedPaymentId IS NULL AND ${matchFilter('payments', filter)}
+      ) + (
+        SELECT ${sumCents('amount')} FROM payments INDEXED BY reversalsByPayment
+        WHERE reversedPaymentId IS NOT NULL AND ${matchFilter('payments', {...filter, userId: null})}
+          AND (${filter.userId} IS NULL OR ${TAKINGS_USER_ID} = ${filter.userId})
+      ) AS cents`.execute(this.executor);
+    return convertFromCents(rows[0].cents);
   }
 
   async countVisits(filter: ActivityFilter): Promise<number> {

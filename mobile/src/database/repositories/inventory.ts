@@ -1,17 +1,8 @@
 import {getStockLevelId, type StockMove, type StockOperation} from '@trajin/domain';
 import {sql} from 'kysely';
-import {convertFromThousandths, bindSqlList} from '../sqlFragments.ts';
+import {convertFromThousandths, bindSqlList, selectDistinctValues} from '../sqlFragments.ts';
 import type {PageRequest} from '../tables.ts';
 import {Repository} from './repository.ts';
-
-/** The distinct dates of the index stockMovesByDay, with one seek for each. SELECT DISTINCT would scan every move. */
-const MOVE_DATES = sql`(
-  WITH RECURSIVE dates (value) AS (
-    SELECT max(utcDate) FROM stockMoves
-    UNION ALL
-    SELECT (SELECT max(utcDate) FROM stockMoves WHERE utcDate < value) FROM dates WHERE value IS NOT NULL
-  )
-  SELECT value FROM dates)`;
 
 export interface MoveSummary extends Omit<StockMove, 'productId' | 'warehouseId' | 'operationId'> {
   rowId: number;
@@ -54,7 +45,7 @@ export class InventoryRepository extends Repository {
         sql<number>`stockMoves.rowid`.as('rowId'),
         sql<string | null>`coalesce(recipient ->> 'tradeName', recipient ->> 'name', users.name)`.as('partyName'),
       ])
-      .where(sql<boolean>`utcDate IN ${MOVE_DATES}`)
+      .where(sql<boolean>`utcDate IN ${selectDistinctValues('stockMoves', 'utcDate')}`)
       .where('productId', '=', productId)
       .where('stockMoves.warehouseId', 'in', bindSqlList(warehouseIds))
       .orderBy('stockMoves.at', 'desc')

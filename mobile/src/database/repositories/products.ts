@@ -7,7 +7,8 @@ import {
   type Versioned,
 } from '@trajin/domain';
 import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
-import {matchSearchText, bindSqlList} from '../sqlFragments.ts';
+import {matchSearchText, bindSqlList, selectDistinctValues} from '../sqlFragments.ts';
+import {sortByName} from '../sortByName.ts';
 import type {PageRequest, Tables} from '../tables.ts';
 import {Repository} from './repository.ts';
 
@@ -105,14 +106,10 @@ export class ProductRepository extends Repository {
   }
 
   async listFamilies(): Promise<string[]> {
-    const rows = await this.executor
-      .selectFrom('products')
-      .select('family')
-      .distinct()
-      .where('family', 'is not', null)
-      .where('deleted', '=', false)
-      .execute();
-    return rows.map(row => row.family!).sort((left, right) => left.localeCompare(right, 'es'));
+    const {rows} = await sql<{name: string}>`
+      SELECT value AS name FROM ${selectDistinctValues('products', 'family')}
+      WHERE (SELECT min(deleted) FROM products WHERE family = value) = 0`.execute(this.executor);
+    return sortByName(rows).map(family => family.name);
   }
 
   private filterProducts({

@@ -122,6 +122,26 @@ test('the seller filter excludes the sales of other users', async () => {
   expect((await getReport({userId: sellerDevice.context.userId})).salesTotal).toBe('0.00');
 });
 
+test("a seller's period includes its first and last day and no other", async () => {
+  for (const date of ['2026-12-31', '2027-01-01', '2027-01-31', '2027-02-01']) {
+    await confirmSaleOn(date);
+  }
+
+  expect(await getReport({userId: device.context.userId})).toMatchObject({salesTotal: '24.20', saleCount: 2});
+});
+
+test.each([
+  ['a month', '2027-01-01'],
+  ['a quarter', '2026-11-01'],
+])('the ranking of %s counts only the sales of that period', async (_description, startDate) => {
+  await confirmSaleOn('2026-10-31');
+  await confirmSaleOn('2027-01-04');
+
+  const {topCustomers} = await getReport({period: {startDate, endDate: '2027-01-31'}});
+
+  expect(topCustomers).toMatchObject([{salesTotal: '12.10', saleCount: 1}]);
+});
+
 test('documents from before the history of the device are not counted', async () => {
   await confirmSaleOn('2027-01-04');
   await confirmSaleOn('2027-01-05');
