@@ -13,8 +13,8 @@ export const CONNECTION_PRAGMAS = [
   'PRAGMA fullfsync = ON',
   // Android 12 and earlier give SQLite no temporary directory, so a large insert or sort would fail with an I/O error.
   'PRAGMA temp_store = MEMORY',
-  // 16 MB. With the default of 2 MB, a large company's indexes are read again for every screen.
-  'PRAGMA cache_size = -16000',
+  // 8 MB. With the default of 2 MB, a large company's indexes are read again for every screen.
+  'PRAGMA cache_size = -8000',
 ];
 
 export interface AppDatabase {
