@@ -9,7 +9,7 @@ import type {CellObject} from 'xlsx';
 import type {FileContent} from '../../platform/types.ts';
 
 /** xlsx holds every cell and the whole file in memory, and blocks the JavaScript thread while it writes. */
-const MAX_ROWS_PER_SHEET = 30_000;
+export const MAX_ROWS_PER_SHEET = 30_000;
 const DEFAULT_COLUMN_WIDTH = 16;
 const NUMBER_FORMATS = {
   number: 'General',
