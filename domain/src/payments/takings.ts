@@ -14,9 +14,9 @@ export function calculateTakings(payments: readonly Payment[]): Settlement['taki
 
 /** Checks `settlement` against the `payments` that it names. */
 export function verifySettlement(settlement: Settlement, payments: readonly Payment[]): void {
-  // Two users can reverse one payment at the same time, and the stored reversal names only the first.
+  // Two users can record one reversal or credit application at the same time, and the stored row names only the first.
   payments
-    .filter(payment => payment.kind !== 'reversal')
+    .filter(payment => payment.kind !== 'reversal' && payment.kind !== 'creditApplication')
     .forEach(payment => assertFieldsMatch('ownershipMismatch', payment, {userId: settlement.userId}));
   const takings = calculateTakings(payments);
   assertFieldsMatch('arithmeticMismatch', settlement, {

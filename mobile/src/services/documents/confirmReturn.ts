@@ -41,7 +41,7 @@ export async function confirmReturn(context: ServiceContext, request: ReturnRequ
       await recordTransaction(write, 'payments', {payment: createPayment(write, {customerId: null, ...refund})});
     }
     if (source.document.invoiceType === 'F3') {
-      await settleReplacedInvoice(write, source.document.sourceDocId!);
+      await settleReplacedInvoice(write, source.document.sourceDocId!, document.id);
     }
     return document;
   });

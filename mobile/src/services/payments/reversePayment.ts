@@ -41,7 +41,7 @@ export async function reversePayment(context: ServiceContext, {paymentId, note}:
     await recordTransaction(write, 'payments', {payment: reversal});
     if (original.customerId === null) {
       for (const {invoiceId} of original.allocations) {
-        await settleReplacedInvoice(write, invoiceId);
+        await settleReplacedInvoice(write, invoiceId, reversal.id);
       }
     }
     return reversal;

@@ -1,11 +1,14 @@
 import {replaceSimplifiedInvoice} from '@trajin/domain';
+import {buildDayClosingInput} from '../../../../dev/testing/paymentBuilders.ts';
 import {addCustomer, addProduct, confirmSale, payInvoice} from '../../../../dev/testing/deviceActions.ts';
 import {createFakeCompany} from '../../../../dev/testing/fakeCompany.ts';
 import {confirmDocument} from '../documents/confirmDocument.ts';
 import {confirmReturn} from '../documents/confirmReturn.ts';
 import {getDocumentDetail} from '../documents/getDocumentDetail.ts';
+import {closeDay} from '../settlement/closeDay.ts';
 import {getStatement} from '../statements/getStatement.ts';
 import {cancelInvoice} from '../verifactu/cancelInvoice.ts';
+import {getRefundSource} from './refundCredit.ts';
 import {reversePayment} from './reversePayment.ts';
 
 let company, device, customer, simplifiedInvoice, replacement;
@@ -82,6 +85,51 @@ test('cancelling one of two rectifications opens its part again, with no alert',
 
   expect(await getAmounts()).toEqual({openTotal: '24.20', creditAmount: '0.00'});
   expect(company.store.listRows('alerts')).toEqual([]);
+});
+
+describe('with a second admin', () => {
+  async function addOtherAdmin() {
+    await device.syncNow();
+    return company.addMember('admin');
+  }
+
+  async function reverseOnBothDevices() {
+    const payment = await payInvoice(device, simplifiedInvoice);
+    await rectifyReplacement('1');
+    const otherDevice = await addOtherAdmin();
+    await reversePayment(device.context, {paymentId: payment.id, note: 'Cheque devuelto'});
+    await reversePayment(otherDevice.context, {paymentId: payment.id, note: 'Sin fondos'});
+    await otherDevice.syncNow();
+  }
+
+  test('reversing one payment on both devices applies the credit once', async () => {
+    await reverseOnBothDevices();
+
+    await device.syncNow();
+
+    expect(await getAmounts()).toEqual({openTotal: '24.20', creditAmount: '0.00'});
+  });
+
+  test('the server accepts the items and the settlement of the device that applied the credit second', async () => {
+    await reverseOnBothDevices();
+    await closeDay(device.context, buildDayClosingInput());
+
+    await device.syncNow();
+
+    expect(await device.repositories.syncItems.getCounts()).toMatchObject({pendingCount: 0, failedCount: 0});
+  });
+
+  test('a collection made during the rectification leaves the overpayment refundable', async () => {
+    const otherDevice = await addOtherAdmin();
+    await payInvoice(otherDevice, simplifiedInvoice);
+    await otherDevice.syncNow();
+
+    await rectifyReplacement('1');
+    await device.syncNow();
+
+    const recipient = {customerId: null, invoiceId: simplifiedInvoice.id};
+    expect((await getRefundSource(device.repositories, recipient)).refundableAmount).toBe('12.10');
+  });
 });
 
 test('the server posts the same amounts', async () => {

@@ -1,4 +1,4 @@
-import {calculateReplacementOffset, createAllocation, getReversalFields, isPositive} from '@trajin/domain';
+import {calculateReplacementOffset, createAllocation, deriveId, getReversalFields, isPositive} from '@trajin/domain';
 import {recordTransaction} from '../recordTransaction.ts';
 import type {WriteContext} from '../runWrite.ts';
 import {createPayment} from './createPayment.ts';
@@ -6,8 +6,9 @@ import {createPayment} from './createPayment.ts';
 /**
  * Rectifying a replacement (F3) credits its customer, while the debt is on the simplified invoice `invoiceId`.
  * This applies that credit to the debt. It does nothing unless the invoice is open and replaced.
+ * `causeId` is the rectification, reversal or cancellation that makes the credit due.
  */
-export async function settleReplacedInvoice(write: WriteContext, invoiceId: string): Promise<void> {
+export async function settleReplacedInvoice(write: WriteContext, invoiceId: string, causeId: string): Promise<void> {
   const {balances, documentLists, documents, payments} = write.repositories;
   const [invoice] = await documents.findByIds([invoiceId]);
   if (!invoice?.state.isOpen) {
@@ -30,6 +31,8 @@ export async function settleReplacedInvoice(write: WriteContext, invoiceId: stri
   });
   if (isPositive(amount)) {
     const payment = createPayment(write, {
+      // Two devices that record the same reversal or cancellation produce one credit application.
+      id: deriveId('replacementOffset', causeId, replacement.id, amount),
       kind: 'creditApplication',
       customerId,
       amount: '0.00',

@@ -57,7 +57,7 @@ export async function cancelInvoice(
     }
     await recordTransaction(write, 'cancellations', {cancellation, record});
     if (replacedInvoiceId !== null) {
-      await settleReplacedInvoice(write, replacedInvoiceId);
+      await settleReplacedInvoice(write, replacedInvoiceId, cancellation.id);
     }
   });
 }

@@ -27,11 +27,19 @@ export function receiveTransaction(context: ItemContext, transaction: BusinessTr
   }
 }
 
-function assertSameAction(workingSet: WorkingSet, {table, row}: TableRow): void {
+function assertSameAction(workingSet: WorkingSet, tableRow: TableRow): void {
+  const {table, row} = tableRow;
   // Two devices derive one ID for a cancellation or a reversal. The first to arrive stands for both.
   const hasDerivedId = table === 'cancellations' || (table === 'payments' && row.kind === 'reversal');
   if (!hasDerivedId) {
-    const expectedFields = table === 'invoiceRecords' ? {hash: row.hash} : row;
-    assertFieldsMatch<object>('duplicateId', workingSet.getRow(table, row.id), expectedFields);
+    assertFieldsMatch<object>('duplicateId', workingSet.getRow(table, row.id), getIdentifyingFields(tableRow));
   }
+}
+
+function getIdentifyingFields({table, row}: TableRow): object {
+  if (table === 'payments' && row.kind === 'creditApplication') {
+    // Two devices derive one ID for the credit application that follows a cancellation or a reversal.
+    return {kind: row.kind, customerId: row.customerId, allocations: row.allocations};
+  }
+  return table === 'invoiceRecords' ? {hash: row.hash} : row;
 }
