@@ -12,9 +12,10 @@ test.each([
 
 test.each([
   ['8410000000016', true],
-  ['1001', true],
+  ['84100016', true],
   ['P1', true],
   ['120', false],
+  ['9999999', false],
   ['1250,75', false],
   ['', false],
 ])('isScannedCode of %j is %s', (text, expected) => {

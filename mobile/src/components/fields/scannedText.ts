@@ -1,5 +1,5 @@
-/** Numbers that a person can type on a hardware keypad with no pause. */
-const TYPED_NUMBER_PATTERN = /^(\d{0,3}|\d*[.,]\d*)$/;
+/** Any quantity. Timing cannot tell it from a code: it may be pasted, or delivered at once by a busy JavaScript thread. */
+const TYPED_NUMBER_PATTERN = /^(\d{0,7}|\d*[.,]\d*)$/;
 
 export function isScannedCode(text: string): boolean {
   return !TYPED_NUMBER_PATTERN.test(text);

@@ -57,7 +57,7 @@ test('keeps the quantity after an unknown code', async () => {
   expect(screen.getByLabelText('Agua mineral')).toHaveDisplayValue('1');
 });
 
-test.each(['120', '12.50'])('takes %s and Enter as a quantity', async text => {
+test.each(['120', '1000', '12.50'])('takes %s and Enter as a quantity', async text => {
   await focusField('Agua mineral');
 
   await typeWithEnter('Agua mineral', text);
