@@ -14,9 +14,12 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 
 const BOOK_FILE = {fileName: 'book.xlsx', mimeType: XLSX_MIME_TYPE};
 const SUCCESS = {statusCode: 200, headers: {'content-type': XLSX_MIME_TYPE}};
+const REFRESH_RESPONSE = {status: 200, data: {access_token: 'refreshed', refresh_token: 'next'}};
+const PENDING_RESULT = new Promise(() => {});
 
 function downloadBook(getResult) {
-  const api = new ApiClient({buildConfig: {serverUrl: 'http://localhost'}}, {accessToken: 'token'}, {});
+  const platform = {buildConfig: {serverUrl: 'http://localhost'}, httpAdapter: async () => REFRESH_RESPONSE};
+  const api = new ApiClient(platform, {accessToken: 'token'}, {onTokensRefreshed: jest.fn()});
   downloadFile.mockImplementation(() => ({jobId: 7, promise: Promise.resolve(api).then(getResult)}));
   const query = {startDate: '2027-01-01', endDate: '2027-03-31', language: 'es'};
   return downloadInvoiceBook(api, query, createDownloadAdapter(BOOK_FILE));
@@ -59,9 +62,24 @@ test("refuses a captive portal's page", async () => {
 test('stops the download when the requests are aborted', async () => {
   const download = downloadBook(api => {
     api.abortRequests();
-    throw new Error('Download has been aborted');
+    return PENDING_RESULT;
   });
 
   await expect(download).rejects.toMatchObject({code: 'offline'});
   expect(stopDownload).toHaveBeenCalledWith(7);
+});
+
+test('reports a download that iOS leaves resumable as offline', async () => {
+  const download = downloadBook(() => {
+    downloadFile.mock.lastCall[0].resumable?.();
+    return PENDING_RESULT;
+  });
+
+  await expect(download).rejects.toMatchObject({code: 'offline'});
+});
+
+test('repeats the download with a refreshed token after a 401', async () => {
+  await downloadBook(jest.fn(() => SUCCESS).mockReturnValueOnce({statusCode: 401}));
+
+  expect(downloadFile.mock.lastCall[0].headers.Authorization).toBe('Bearer refreshed');
 });
