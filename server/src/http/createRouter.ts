@@ -65,9 +65,9 @@ async function sendResult(response: Response, result: unknown): Promise<void> {
   }
 }
 
-async function sendStream(response: Response, {contentType, body}: StreamedResponse): Promise<void> {
+async function sendStream(response: Response, {contentType, body, byteCount}: StreamedResponse): Promise<void> {
   try {
-    await pipeline(body, response.type(contentType));
+    await pipeline(body, response.type(contentType).set('Content-Length', String(byteCount)));
   } catch (error) {
     // No error response can follow. pipeline leaves `body` open if the client disconnected before it started.
     body.destroy();

@@ -33,14 +33,21 @@ export class SerializedJson {
   }
 }
 
-/** A handler's result that is too large to hold in memory. */
+export interface SizedStream {
+  body: Readable;
+  byteCount: number;
+}
+
+/** A handler's result that is too large to hold in memory. `byteCount` lets the client detect a truncated response. */
 export class StreamedResponse {
   readonly contentType: string;
   readonly body: Readable;
+  readonly byteCount: number;
 
-  constructor(contentType: string, body: Readable) {
+  constructor(contentType: string, {body, byteCount}: SizedStream) {
     this.contentType = contentType;
     this.body = body;
+    this.byteCount = byteCount;
   }
 }
 

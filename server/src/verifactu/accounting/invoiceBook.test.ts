@@ -45,6 +45,14 @@ async function fetchSheets(query, admin = issuer.member) {
   return Object.fromEntries(workbook.map(({sheet, data}) => [sheet, data]));
 }
 
+test('declares the length of the file', async () => {
+  const path = '/accounting/invoice-book.xlsx?startDate=2027-01-01&endDate=2027-03-31';
+
+  const {headers, body} = await issuer.member.sendRequest('get', path);
+
+  expect(body).toHaveLength(Number(headers.get('Content-Length')));
+});
+
 test('writes one row for each tax rate of an invoice', () => {
   const invoiceCells = [new Date('2027-01-08'), null, 'A1-2027-000001', 'F1', '12345678Z', 'Bar Ejemplo', 'IVA', null];
 

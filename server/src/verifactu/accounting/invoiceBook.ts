@@ -1,8 +1,7 @@
 import {on} from 'node:events';
-import {mkdtemp, open, rm} from 'node:fs/promises';
+import {mkdtemp, open, rm, stat} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import type {Readable} from 'node:stream';
 import {Worker} from 'node:worker_threads';
 import type {InvoiceBookQuery} from '@trajin/domain';
 import pLimit from 'p-limit';
@@ -10,6 +9,7 @@ import {Transaction} from 'sequelize';
 import type {CompanyScope} from '../../database/companyScope.ts';
 import {findRows} from '../../database/syncedRows.ts';
 import type {ServerContext} from '../../dependencies.ts';
+import type {SizedStream} from '../../http/route.ts';
 import {assertBookRowCount, readInvoicePages, type BookFilter} from './bookInvoices.ts';
 
 /** A sheet holds 1,048,576 rows. The margin is for the invoices that arrive while a book waits in the queue. */
@@ -31,7 +31,7 @@ export async function exportInvoiceBook(
   {database, environment}: ServerContext,
   companyId: string,
   query: InvoiceBookQuery,
-): Promise<Readable> {
+): Promise<SizedStream> {
   const scope = {database, companyId};
   const filter = {startDate: query.startDate, endDate: query.endDate, environment};
   await assertBookRowCount(scope, filter, MAX_ROWS_PER_BOOK);
@@ -46,13 +46,14 @@ export async function exportInvoiceBook(
   );
 }
 
-async function streamTemporaryFile(writeFile: (outputPath: string) => Promise<void>): Promise<Readable> {
+async function streamTemporaryFile(writeFile: (outputPath: string) => Promise<void>): Promise<SizedStream> {
   const directory = await mkdtemp(join(tmpdir(), 'trajin-book-'));
   try {
     const outputPath = join(directory, 'book.xlsx');
     await writeFile(outputPath);
+    const {size: byteCount} = await stat(outputPath);
     // An open file stays readable after its removal.
-    return (await open(outputPath)).createReadStream();
+    return {body: (await open(outputPath)).createReadStream(), byteCount};
   } finally {
     await rm(directory, {recursive: true});
   }
