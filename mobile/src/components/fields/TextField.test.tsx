@@ -16,11 +16,11 @@ test('wraps text at a large text size', async () => {
   expect(screen.getByLabelText('Name')).toHaveProp('multiline', true);
 });
 
-test('replaces a line break that is pasted into wrapped text', async () => {
+test.each(['\n', '\r\n', '\t'])('replaces %j in wrapped text with a space', async separator => {
   const onChange = jest.fn();
   await renderComponent(<TextField label="Name" value="" onChange={onChange} />, LARGEST_TEXT);
 
-  await fillField('Name', 'Bar\nSol');
+  await fillField('Name', `Bar${separator}Sol`);
 
   expect(onChange).toHaveBeenCalledWith('Bar Sol');
 });

@@ -14,7 +14,9 @@ const MULTILINE_ROW_COUNT = 3;
 const FIELD_INSET = 104;
 const NUMBER_INPUT_MODES: InputProps['inputMode'][] = ['decimal', 'numeric', 'tel'];
 
-export interface TextFieldProps extends FieldProps, Omit<InputProps, 'onChange' | 'style' | 'onFocus' | 'onBlur'> {
+/** `keyboardType` is omitted because only `inputMode` marks the value as a number, which must not wrap. */
+export interface TextFieldProps
+  extends FieldProps, Omit<InputProps, 'keyboardType' | 'onChange' | 'style' | 'onFocus' | 'onBlur'> {
   value: string;
   onChange(text: string): void;
   onBlur?(): void;
@@ -50,7 +52,7 @@ export function TextField({
   const wrappingProps: InputProps = {
     multiline: true,
     submitBehavior: 'blurAndSubmit',
-    onChangeText: text => onChange(text.replace(/[\r\n]+/g, ' ')),
+    onChangeText: text => onChange(text.replace(/[\t\r\n]+/g, ' ')),
   };
 
   function handleBlur(): void {

@@ -70,10 +70,10 @@ export function CompanySettingsScreen({navigation}: ScreenProps<'CompanySettings
           </InvoicingFields>
           <SectionHeading icon="printer-outline" title={t('company.printedHeading')} />
           <Section>
-            <TextField label={t('company.phone')} keyboardType="phone-pad" {...form.bindField('phone')} />
+            <TextField label={t('company.phone')} inputMode="tel" {...form.bindField('phone')} />
             <TextField
               label={t('company.email')}
-              keyboardType="email-address"
+              inputMode="email"
               autoCapitalize="none"
               autoCorrect={false}
               {...form.bindField('email')}

@@ -35,7 +35,7 @@ export function InvitationDialog({onDismiss}: InvitationDialogProps): ReactNode 
       <OnlineOnlyNotice />
       <TextField
         label={t('users.email')}
-        keyboardType="email-address"
+        inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
         {...form.bindField('email')}
