@@ -3,9 +3,11 @@ import {pressButton, renderComponent} from '../../../../dev/testing/renderApp.ts
 import {ExpandableList} from './ExpandableList.tsx';
 import {ListRow} from './ListRow.tsx';
 
-function renderList(rowCount) {
+function renderList(rowCount, listProps) {
   const titles = Array.from({length: rowCount}, (_row, index) => `Row ${index}`);
-  return renderComponent(<ExpandableList rows={titles} renderRow={title => <ListRow key={title} title={title} />} />);
+  return renderComponent(
+    <ExpandableList {...listProps} rows={titles} renderRow={title => <ListRow key={title} title={title} />} />,
+  );
 }
 
 test('renders only the first rows of a long list', async () => {
@@ -28,4 +30,10 @@ test('has no button once every row is rendered', async () => {
   await pressButton('Show 3 more');
 
   expect(screen.queryByRole('button')).toBeNull();
+});
+
+test('expands up to a row that must stay visible', async () => {
+  await renderList(2000, {isAlwaysVisible: title => title === 'Row 24'});
+
+  expect(screen.getAllByText(/^Row/)).toHaveLength(25);
 });

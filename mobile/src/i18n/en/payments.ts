@@ -17,6 +17,8 @@ export const payments = {
     nothingToCollect: 'This invoice has nothing left to collect.',
     selectAll: 'Select all',
     selectNone: 'Select none',
+    hiddenSelection_one: '1 more invoice is selected.',
+    hiddenSelection_other: '{{count}} more invoices are selected.',
     resetAllocations: 'Oldest first',
     open: '{{amount, amount}} open',
     due: 'Due {{date, date}}',

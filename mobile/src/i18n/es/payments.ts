@@ -17,6 +17,8 @@ export const payments = {
     nothingToCollect: 'Esta factura no tiene nada pendiente de cobro.',
     selectAll: 'Marcar todas',
     selectNone: 'Desmarcar',
+    hiddenSelection_one: 'Hay 1 factura más marcada.',
+    hiddenSelection_other: 'Hay {{count}} facturas más marcadas.',
     resetAllocations: 'Por antigüedad',
     open: 'Pendiente {{amount, amount}}',
     due: 'Vence el {{date, date}}',

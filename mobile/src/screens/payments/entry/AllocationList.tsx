@@ -52,6 +52,12 @@ export function AllocationList({form, payer, invoiceId}: AllocationListProps): R
     return {label: t('entry.selectAll'), onPress: () => form.setValues({invoiceIds})};
   }
 
+  function renderHiddenSelection(hiddenInvoices: readonly OpenInvoice[]): ReactNode {
+    const selectedIds = new Set(form.values.invoiceIds);
+    const count = hiddenInvoices.filter(({id}) => selectedIds.has(id)).length;
+    return count > 0 && <Notice isBanner message={t('entry.hiddenSelection', {count})} />;
+  }
+
   const listedInvoices = [
     ...openInvoices.filter(({id}) => id === invoiceId),
     ...openInvoices.filter(({id}) => id !== invoiceId),
@@ -66,6 +72,8 @@ export function AllocationList({form, payer, invoiceId}: AllocationListProps): R
       <ExpandableList
         rows={listedInvoices}
         renderRow={invoice => <AllocationRow key={invoice.id} form={form} invoice={invoice} />}
+        isAlwaysVisible={({id}) => id in form.values.fixedAllocations}
+        renderHiddenSummary={renderHiddenSelection}
       />
     </>
   );

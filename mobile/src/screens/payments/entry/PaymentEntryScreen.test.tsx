@@ -143,3 +143,13 @@ test('lists the invoice that it was opened for before the older ones', async () 
 
   expect(screen.getAllByRole('checkbox')[0]).toBeChecked();
 });
+
+test('counts the selected invoices that the collapsed list hides', async () => {
+  for (let index = 0; index < 22; index++) {
+    await issueInvoice(device, customer, '10.00');
+  }
+
+  await renderEntry();
+
+  expect(screen.getByText('2 more invoices are selected.')).toBeVisible();
+});
