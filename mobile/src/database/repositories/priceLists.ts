@@ -1,5 +1,6 @@
 import type {PriceList, PriceListItem, Versioned} from '@trajin/domain';
 import {sql, type SelectQueryBuilder} from 'kysely';
+import {sortByName} from '../sortByName.ts';
 import {matchSearchText} from '../sqlFragments.ts';
 import type {PageRequest, Tables} from '../tables.ts';
 import {Repository} from './repository.ts';
@@ -30,7 +31,7 @@ export class PriceListRepository extends Repository {
       LEFT JOIN (SELECT priceListId, count(*) AS customerCount FROM customers WHERE deleted = 0 GROUP BY priceListId)
         ON priceListId = id
       WHERE deleted = 0`.execute(this.executor);
-    return rows.sort((left, right) => left.name.localeCompare(right.name, 'es'));
+    return sortByName(rows);
   }
 
   /** Sorted by product name, then by quantity tier. */

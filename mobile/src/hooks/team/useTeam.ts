@@ -8,15 +8,16 @@ import {
   postInstallationRevocation,
   postInvitation,
 } from '../../api/teamApi.ts';
+import {sortByName} from '../../database/sortByName.ts';
 import {saveVan, type VanEdit} from '../../services/team/saveVan.ts';
 import {useLocalQuery, useServerMutation, useServerQuery, useServiceMutation} from '../core/index.ts';
 
 /** The users who still have an account: active ones first, then by name. */
 export function useTeamUsers(): UseQueryResult<User[]> {
   return useLocalQuery(['teamUsers'], async ({rows}) =>
-    (await rows.listAll('users'))
+    sortByName(await rows.listAll('users'))
       .filter(user => user.email !== null)
-      .sort((left, right) => Number(right.active) - Number(left.active) || left.name.localeCompare(right.name)),
+      .sort((left, right) => Number(right.active) - Number(left.active)),
   );
 }
 
