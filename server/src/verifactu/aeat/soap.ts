@@ -1,4 +1,5 @@
 import type {WaitReason} from '@trajin/domain';
+import pLimit from 'p-limit';
 import {Tinypool} from 'tinypool';
 import * as v from 'valibot';
 
@@ -35,8 +36,14 @@ const xmlWorker = new Tinypool({
   maxThreads: 1,
   idleTimeout: WORKER_IDLE_TIMEOUT_MS,
 });
+// Tasks wait here, because Tinypool does not replace a crashed thread for the tasks in its own queue.
+const limitXmlTasks = pLimit(1);
 
 const faultSchema = v.object({Fault: v.object({faultcode: v.string(), faultstring: v.string()})});
+
+function runXmlTask<Result>(name: 'buildXml' | 'parseSoapBody', input: unknown): Promise<Result> {
+  return limitXmlTasks(() => xmlWorker.run(input, {name}));
+}
 
 /** In `body`, the prefix `request` stands for the namespace of `schemaName`. The default is that of the shared types. */
 export function buildEnvelope(schemaName: 'SuministroLR' | 'ConsultaLR', body: XmlContent): Promise<string> {
@@ -49,7 +56,7 @@ export function buildEnvelope(schemaName: 'SuministroLR' | 'ConsultaLR', body: X
       'soap:Body': body,
     },
   };
-  return xmlWorker.run(content, {name: 'buildXml'});
+  return runXmlTask('buildXml', content);
 }
 
 /** Returns the SOAP body of `xml`. Throws AeatRequestError for a fault or a body that does not fit `bodySchema`. */
@@ -57,7 +64,7 @@ export async function parseEnvelope<Schema extends v.GenericSchema>(
   bodySchema: Schema,
   xml: string,
 ): Promise<v.InferOutput<Schema>> {
-  const body: unknown = await xmlWorker.run(xml, {name: 'parseSoapBody'}).catch(error => {
+  const body = await runXmlTask('parseSoapBody', xml).catch(error => {
     throw new AeatRequestError('serviceUnavailable', `The response is not XML: ${error}`);
   });
   if (v.is(faultSchema, body)) {
