@@ -18,3 +18,8 @@ export function getSeriesYear(date: string): number {
 export function formatDocumentNumber(series: string, year: number, sequence: number): string {
   return `${series}-${year}-${String(sequence).padStart(6, '0')}`;
 }
+
+/** True for the number of a simplified invoice (F2) that an installation has issued. */
+export function isSimplifiedInvoiceNumber(number: string): boolean {
+  return /^[A-Z]+\d+S-\d{4}-\d{6,}$/.test(number);
+}

@@ -1,5 +1,4 @@
-import {negateAmount, sumAllocations, type InvoiceType, type Payment} from '@trajin/domain';
-import {sql} from 'kysely';
+import {isSimplifiedInvoiceNumber, negateAmount, sumAllocations, type InvoiceType, type Payment} from '@trajin/domain';
 import {Repository} from './repository.ts';
 
 interface MovementBase {
@@ -20,10 +19,13 @@ export type BalanceMovement =
     })
   | (MovementBase & {kind: 'payment'; paymentKind: Payment['kind']} & Pick<Payment, 'method' | 'allocations'>);
 
-/** 1 if the payment moves credit to or from a walk-in invoice, whose debt is outside the customer's balance. */
-const PAYS_WALK_IN_INVOICE = sql<number>`EXISTS (
-  SELECT 1 FROM documentStates AS states
-  WHERE states.id = payments.allocations ->> '$[0].invoiceId' AND states.customerId IS NULL)`;
+/**
+ * True if the payment moves credit to or from a walk-in invoice, whose debt is outside the customer's balance.
+ * The number decides, because the invoice can be older than the device's history.
+ */
+function paysWalkInInvoice({method, allocations}: Pick<Payment, 'method' | 'allocations'>): boolean {
+  return method === null && allocations.some(({invoiceNumber}) => isSimplifiedInvoiceNumber(invoiceNumber));
+}
 
 export class StatementRepository extends Repository {
   /** Returns every invoice and payment that has changed the customer's balance since `startDate`, oldest first. */
@@ -58,16 +60,15 @@ export class StatementRepository extends Repository {
     const payments = await this.executor
       .selectFrom('payments')
       .select(['id', 'date', 'at', 'amount', 'kind as paymentKind', 'method', 'allocations'])
-      .select(PAYS_WALK_IN_INVOICE.as('paysWalkInInvoice'))
       .where('customerId', '=', customerId)
       .where('date', '>=', startDate)
       .execute();
     return payments
-      .filter(({paymentKind, paysWalkInInvoice}) => paymentKind !== 'creditApplication' || paysWalkInInvoice)
-      .map(({paysWalkInInvoice, ...payment}) => ({
+      .filter(payment => payment.paymentKind !== 'creditApplication' || paysWalkInInvoice(payment))
+      .map(payment => ({
         ...payment,
         kind: 'payment',
-        amount: paysWalkInInvoice ? sumAllocations(payment.allocations) : negateAmount(payment.amount),
+        amount: paysWalkInInvoice(payment) ? sumAllocations(payment.allocations) : negateAmount(payment.amount),
       }));
   }
 }

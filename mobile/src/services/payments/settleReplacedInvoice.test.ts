@@ -149,6 +149,14 @@ test('the statement of the customer opens and closes at zero', async () => {
   ).toMatchObject({openingBalance: '0.00', entries: [{amount: '-12.10'}, {amount: '12.10'}], closingBalance: '0.00'});
 });
 
+test('a statement lists the applied credit on a device that lacks the simplified invoice', async () => {
+  await rectifyReplacement('1');
+  const {repositories} = (await createFakeCompany()).device;
+  await repositories.rows.upsertRows('payments', await device.repositories.payments.listByCustomer(customer.id));
+
+  expect(await repositories.statements.listMovements(customer.id, '2027-02-01')).toMatchObject([{amount: '12.10'}]);
+});
+
 test('the simplified invoice lists the applied credit', async () => {
   await rectifyReplacement('1');
 
