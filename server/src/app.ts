@@ -8,7 +8,7 @@ import {createSecurityHeaders} from './http/securityHeaders.ts';
 import {ROUTES, type AppDependencies} from './routes.ts';
 
 /** For a pull, this takes a quarter less time than the default of 6, and the result is 1% larger. */
-const GZIP_LEVEL = 5;
+export const GZIP_LEVEL = 5;
 
 export function createApp(dependencies: AppDependencies): Express {
   const app = express();

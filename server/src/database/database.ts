@@ -14,7 +14,8 @@ const POOL_SIZE = 15;
 const WRITERS_PER_COMPANY = 2;
 // PostgreSQL's defaults suit long queries on rotating disks. To read a few hundred rows by key, they scan the whole
 // table and start parallel workers, which takes several times as long as the index lookups.
-const PLANNER_SETTINGS_SQL = 'SET random_page_cost = 1.1; SET max_parallel_workers_per_gather = 0; SET jit = off';
+export const PLANNER_SETTINGS_SQL =
+  'SET random_page_cost = 1.1; SET max_parallel_workers_per_gather = 0; SET jit = off';
 
 export interface Database extends SyncStateModels, AccountModels, ErpModels, ImportModels, VerifactuModels {
   sequelize: Sequelize;

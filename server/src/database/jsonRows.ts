@@ -1,4 +1,4 @@
-import {groupByKey, listDistinct, type RowKey, type SyncedTable} from '@trajin/domain';
+import {listDistinct, type RowKey, type SyncedTable} from '@trajin/domain';
 import type {AbstractDataType, ModelAttributeColumnOptions} from 'sequelize';
 import {selectRows, type CompanyScope} from './companyScope.ts';
 import type {StoredRow} from './models/syncedModels.ts';
@@ -22,8 +22,9 @@ export function findRowsByKeys(scope: CompanyScope, keys: readonly RowKey[]): Pr
   const keysByTable = [...Map.groupBy(keys, key => key.table)];
   const selections = keysByTable.map(([table]) => {
     const model = scope.database.syncedModels[table];
-    const {companyId: _companyId, ...attributes} = model.getAttributes();
-    const columns = Object.entries(attributes).map(([name, attribute]) => `${selectJsonValue(attribute)} AS "${name}"`);
+    const columns = Object.entries(model.getAttributes())
+      .filter(([name]) => name !== 'companyId')
+      .map(([name, attribute]) => `${selectJsonValue(attribute)} AS "${name}"`);
     return `SELECT '${table}' AS "table", to_json(source) AS "row" FROM (
       SELECT ${columns.join()} FROM ${model.tableName} WHERE company_id = $companyId AND id = ANY($${table})
     ) AS source`;
