@@ -1,6 +1,5 @@
 import type {StoredInvoiceRecord} from '@trajin/domain';
 import {runCompanyTransaction} from '../../database/companyScope.ts';
-import {saveRows} from '../../database/syncedRows.ts';
 import {addSeconds} from '../../time.ts';
 import {AeatRequestError} from '../aeat/soap.ts';
 import {buildSubmissionRequest} from '../aeat/submissionRequest.ts';
@@ -9,6 +8,7 @@ import type {VerifactuContext} from '../context.ts';
 import type {IssuerState} from '../../database/models/verifactuModels.ts';
 import {applyFailure, applyResponse, MAX_BATCH_SIZE, MAX_RETRY_SECONDS} from './issuerState.ts';
 import type {PendingEntry} from './pendingRecords.ts';
+import {saveRecordResults, type RecordResult} from './recordResults.ts';
 import {getStoredOutcome, selectOwnDuplicates} from './resolveDuplicates.ts';
 import type {Sender} from './sender.ts';
 
@@ -67,8 +67,8 @@ async function saveResults(
   entries: PendingEntry[],
   response: SubmissionResponse,
 ): Promise<void> {
-  const saveRecords = (records: StoredInvoiceRecord[]): Promise<void> =>
-    runCompanyTransaction(context, sender.companyId, scope => saveRows(scope, 'invoiceRecords', records));
+  const saveRecords = (records: RecordResult[]): Promise<void> =>
+    runCompanyTransaction(context, sender.companyId, scope => saveRecordResults(scope, records));
   const linesByRecordId = new Map(response.lines.map(line => [line.recordId, line]));
   const answeredEntries = entries.flatMap(entry => {
     const line = linesByRecordId.get(entry.record.id);
@@ -81,7 +81,7 @@ async function saveResults(
   // Saved before the duplicates are resolved, which can fail: AEAT never repeats a receipt code.
   await saveRecords(
     results.map(({record, line: {outcome}}) => ({
-      ...record,
+      id: record.id,
       ...outcome,
       receiptCode: outcome.submitStatus === 'rejected' ? null : response.receiptCode,
     })),
@@ -90,8 +90,9 @@ async function saveResults(
     const ownDuplicates = new Set(await selectOwnDuplicates(context, sender, duplicates));
     await saveRecords(
       duplicates.map(entry => ({
-        ...entry.record,
-        ...(ownDuplicates.has(entry) ? getStoredOutcome(entry) : entry.line.outcome),
+        id: entry.record.id,
+        receiptCode: entry.record.receiptCode,
+        ...(ownDuplicates.has(entry) ? getStoredOutcome(entry)! : entry.line.outcome),
       })),
     );
   }
