@@ -44,7 +44,10 @@ export async function pullChanges(
   const context = {scope, actor, cursor, tableVersions: position.tableVersions};
   const steps = cursor.version === 0 ? FIRST_PULL_STEPS : CHANGE_STEPS;
   const isUpToDate = cursor.restrictedVersion === position.version;
-  const {rows, nextPass} = isUpToDate ? {rows: [], nextPass: null} : await readPage(context, pass, steps);
+  const [{rows, nextPass}, totalRowCount] = await Promise.all([
+    isUpToDate ? {rows: [], nextPass: null} : readPage(context, pass, steps),
+    since === undefined ? countFirstPullRows(context, pass) : null,
+  ]);
 
   const reachedVersions = nextPass ? {} : {version: pass.targetVersion, restrictedVersion: pass.targetVersion};
   // A resumed pass has read some tables before their latest changes, so another pass must follow.
@@ -53,7 +56,7 @@ export async function pullChanges(
     cursor: encodeCursor({...cursor, ...reachedVersions, pass: nextPass}),
     completeVersion: isComplete ? pass.targetVersion : null,
     phase: nextPass ? steps[nextPass.stepIndex].phase : 'changes',
-    totalRowCount: since === undefined ? await countFirstPullRows(context, pass) : null,
+    totalRowCount,
     serverTime: now.toISOString(),
     lastItem: position.lastItem,
   };
