@@ -1,12 +1,10 @@
 import type {WaitReason} from '@trajin/domain';
-import pLimit from 'p-limit';
-import {Tinypool} from 'tinypool';
 import * as v from 'valibot';
+import {runXmlTask} from './runXmlTask.ts';
 
 const SOAP_NAMESPACE = 'http://schemas.xmlsoap.org/soap/envelope/';
 const SCHEMA_BASE_URL =
   'https://www2.agenciatributaria.gob.es/static_files/common/internet/dep/aplicaciones/es/aeat/tike/cont/ws';
-const WORKER_IDLE_TIMEOUT_MS = 120_000;
 
 /** Child elements in schema order. An array repeats its element, and `undefined` omits it. */
 export interface XmlContent {
@@ -29,21 +27,7 @@ export class AeatRequestError extends Error {
   }
 }
 
-// The XML of a full batch takes over 100 ms, during which the main thread would serve no request.
-const xmlWorker = new Tinypool({
-  filename: new URL('./xmlWorker.ts', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: WORKER_IDLE_TIMEOUT_MS,
-});
-// Tasks wait here, because Tinypool does not replace a crashed thread for the tasks in its own queue.
-const limitXmlTasks = pLimit(1);
-
 const faultSchema = v.object({Fault: v.object({faultcode: v.string(), faultstring: v.string()})});
-
-function runXmlTask<Result>(name: 'buildXml' | 'parseSoapBody', input: unknown): Promise<Result> {
-  return limitXmlTasks(() => xmlWorker.run(input, {name}));
-}
 
 /** In `body`, the prefix `request` stands for the namespace of `schemaName`. The default is that of the shared types. */
 export function buildEnvelope(schemaName: 'SuministroLR' | 'ConsultaLR', body: XmlContent): Promise<string> {
@@ -56,7 +40,7 @@ export function buildEnvelope(schemaName: 'SuministroLR' | 'ConsultaLR', body: X
       'soap:Body': body,
     },
   };
-  return runXmlTask('buildXml', content);
+  return runXmlTask({kind: 'build', content});
 }
 
 /** Returns the SOAP body of `xml`. Throws AeatRequestError for a fault or a body that does not fit `bodySchema`. */
@@ -64,7 +48,7 @@ export async function parseEnvelope<Schema extends v.GenericSchema>(
   bodySchema: Schema,
   xml: string,
 ): Promise<v.InferOutput<Schema>> {
-  const body = await runXmlTask('parseSoapBody', xml).catch(error => {
+  const body = await runXmlTask({kind: 'parseSoapBody', xml}).catch(error => {
     throw new AeatRequestError('serviceUnavailable', `The response is not XML: ${error}`);
   });
   if (v.is(faultSchema, body)) {

@@ -1,6 +1,9 @@
-// Runs in the worker thread of soap.ts.
+// Runs in the worker thread of runXmlTask.ts.
+import {parentPort} from 'node:worker_threads';
 import XmlBuilder from 'fast-xml-builder';
 import {XMLParser} from 'fast-xml-parser';
+
+export type XmlTask = {kind: 'build'; content: object} | {kind: 'parseSoapBody'; xml: string};
 
 const REPEATED_ELEMENTS = ['RespuestaLinea', 'RegistroRespuestaConsultaFactuSistemaFacturacion'];
 
@@ -11,10 +14,7 @@ const parser = new XMLParser({
   isArray: name => REPEATED_ELEMENTS.includes(name),
 });
 
-export function buildXml(content: object): string {
-  return builder.build(content);
-}
-
-export function parseSoapBody(xml: string): unknown {
-  return parser.parse(xml).Envelope?.Body;
-}
+parentPort!.on('message', (task: XmlTask) => {
+  const result = task.kind === 'build' ? builder.build(task.content) : parser.parse(task.xml).Envelope?.Body;
+  parentPort!.postMessage(result);
+});

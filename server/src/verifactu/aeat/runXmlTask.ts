@@ -1,0 +1,26 @@
+import {once} from 'node:events';
+import {Worker} from 'node:worker_threads';
+import pLimit from 'p-limit';
+import type {XmlTask} from './xmlWorker.ts';
+
+// With one task at a time, the worker's next message or error belongs to that task.
+const limitTasks = pLimit(1);
+let idleWorker: Worker | null = null;
+
+/**
+ * Runs `task` in a worker thread, because the XML of a full batch would block the main thread for over 100 ms.
+ * A task that fails ends its worker, and the next task starts a new one.
+ */
+export function runXmlTask<Result>(task: XmlTask): Promise<Result> {
+  return limitTasks(async () => {
+    const worker = idleWorker ?? new Worker(new URL('./xmlWorker.ts', import.meta.url));
+    idleWorker = null;
+    worker.ref();
+    worker.postMessage(task);
+    const [result] = await once(worker, 'message');
+    // An idle worker must not keep the process alive.
+    worker.unref();
+    idleWorker = worker;
+    return result;
+  });
+}
