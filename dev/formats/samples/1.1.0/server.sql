@@ -153,7 +153,8 @@ CREATE TABLE public.customers (
     external_id text,
     version integer NOT NULL,
     writer_installation_id uuid
-);
+)
+WITH (autovacuum_analyze_scale_factor='0.001');
 
 CREATE TABLE public.document_states (
     company_id uuid NOT NULL,
@@ -172,7 +173,8 @@ CREATE TABLE public.document_states (
     consumed_quantities json NOT NULL,
     version integer NOT NULL,
     writer_installation_id uuid
-);
+)
+WITH (autovacuum_analyze_scale_factor='0.001');
 
 CREATE TABLE public.documents (
     company_id uuid NOT NULL,
@@ -210,7 +212,8 @@ CREATE TABLE public.documents (
     lines json NOT NULL,
     version integer NOT NULL,
     writer_installation_id uuid
-);
+)
+WITH (autovacuum_analyze_scale_factor='0.001');
 
 CREATE TABLE public.drafts (
     company_id uuid NOT NULL,
@@ -254,7 +257,8 @@ CREATE TABLE public.erp_exports (
     "position" bigint NOT NULL,
     status text NOT NULL,
     retry_at timestamp with time zone
-);
+)
+WITH (autovacuum_analyze_scale_factor='0.001');
 
 ALTER TABLE public.erp_exports ALTER COLUMN "position" ADD GENERATED ALWAYS AS IDENTITY (
     SEQUENCE NAME public.erp_exports_position_seq
@@ -272,7 +276,8 @@ CREATE TABLE public.erp_links (
     entity text NOT NULL,
     external_id text NOT NULL,
     imported_values json NOT NULL
-);
+)
+WITH (autovacuum_analyze_scale_factor='0.001');
 
 CREATE TABLE public.grants (
     id text NOT NULL,
@@ -348,7 +353,8 @@ CREATE TABLE public.invoice_records (
     attempts integer NOT NULL,
     version integer NOT NULL,
     writer_installation_id uuid
-);
+)
+WITH (autovacuum_analyze_scale_factor='0.001');
 
 CREATE TABLE public.invoicing_locks (
     company_id uuid NOT NULL,
@@ -383,7 +389,8 @@ CREATE TABLE public.payments (
     external_id text,
     version integer NOT NULL,
     writer_installation_id uuid
-);
+)
+WITH (autovacuum_analyze_scale_factor='0.001');
 
 CREATE TABLE public.price_list_items (
     company_id uuid NOT NULL,
@@ -401,7 +408,8 @@ CREATE TABLE public.price_list_items (
     free_qty numeric,
     version integer NOT NULL,
     writer_installation_id uuid
-);
+)
+WITH (autovacuum_analyze_scale_factor='0.001');
 
 CREATE TABLE public.price_lists (
     company_id uuid NOT NULL,
@@ -433,7 +441,8 @@ CREATE TABLE public.products (
     external_id text,
     version integer NOT NULL,
     writer_installation_id uuid
-);
+)
+WITH (autovacuum_analyze_scale_factor='0.001');
 
 CREATE TABLE public.rate_limits (
     key_hash text NOT NULL,
@@ -484,7 +493,8 @@ CREATE TABLE public.stock_levels (
     qty numeric NOT NULL,
     version integer NOT NULL,
     writer_installation_id uuid
-);
+)
+WITH (autovacuum_analyze_scale_factor='0.001');
 
 CREATE TABLE public.stock_moves (
     id bigint NOT NULL,
@@ -536,7 +546,8 @@ CREATE TABLE public.sync_items (
     error text,
     quarantined_payload text,
     received_at timestamp with time zone NOT NULL
-);
+)
+WITH (autovacuum_analyze_scale_factor='0.001');
 
 CREATE TABLE public.users (
     company_id uuid NOT NULL,
@@ -561,7 +572,8 @@ CREATE TABLE public.visits (
     note text,
     version integer NOT NULL,
     writer_installation_id uuid
-);
+)
+WITH (autovacuum_analyze_scale_factor='0.001');
 
 CREATE TABLE public.warehouses (
     company_id uuid NOT NULL,
@@ -575,28 +587,28 @@ CREATE TABLE public.warehouses (
     writer_installation_id uuid
 );
 
-INSERT INTO public.accounts VALUES ('01a2f429-004a-7160-ab50-bbf16cf8f075', '01a2f428-fff7-7573-9cdb-5d241538d4a5@trajin.test', 'Marta Ruiz', '$argon2id$v=19$m=65536,t=3,p=4$K4tu6m9VsCJ3pxEL4N421g$jgE3LhMJ9JX6wRKewPSGD6GKDhZtZrSnreS4TO4Aonk', '2027-01-08 09:00:00+00');
+INSERT INTO public.accounts VALUES ('01a2f51f-fcb5-7417-b660-63ff30c497f7', '01a2f51f-fc5e-74c9-be0b-6c20f864a961@trajin.test', 'Marta Ruiz', '$argon2id$v=19$m=65536,t=3,p=4$tWgfOW64/NR9a2T9hKEwew$vrX2z0b0zxBnmBa9EV8XSmSZQ+slz9KbF+624A1rSuc', '2027-01-08 09:00:00+00');
 
-INSERT INTO public.companies VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0061-72d8-8e01-6db22f3e1c34', '2027-01-08 09:00:00+00', false, 'Distribuciones La Vega, S.L.', 'B12345674', 'Calle del Mercado 12, 28045 Madrid', NULL, NULL, NULL, 'standalone', true, 'A', 21, 'mainland', 'Europe/Madrid', '2027-01-08 09:00:00+00', 1, NULL);
+INSERT INTO public.companies VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '2027-01-08 09:00:00+00', false, 'Distribuciones La Vega, S.L.', 'B12345674', 'Calle del Mercado 12, 28045 Madrid', NULL, NULL, NULL, 'standalone', true, 'A', 21, 'mainland', 'Europe/Madrid', '2027-01-08 09:00:00+00', 1, NULL);
 
-INSERT INTO public.company_versions VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0061-72d8-8e01-72ee2b629ccb', 4, 1, NULL);
+INSERT INTO public.company_versions VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fcc9-71db-bd8d-83a8f61f0235', 4, 1, NULL);
 
-INSERT INTO public.customers VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-012c-742c-b449-3f382993640c', '2027-01-08 09:00:00+00', false, 'C93640C', 'Bar Ejemplo', NULL, '12345678Z', 'Calle de Toledo 2
-28005 Madrid', NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, NULL, false, 'perDelivery', NULL, 3, '01a2f429-00cf-7388-8ef7-3c7e781dc8bf');
+INSERT INTO public.customers VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fd6b-71f8-9ad4-ffb603289646', '2027-01-08 09:00:00+00', false, 'C289646', 'Bar Ejemplo', NULL, '12345678Z', 'Calle de Toledo 2
+28005 Madrid', NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, NULL, false, 'perDelivery', NULL, 3, '01a2f51f-fd1f-70b4-8fad-76de0610f819');
 
-INSERT INTO public.document_states VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0175-72c2-ade1-5d701bd966bd', 'invoice', '01a2f429-012c-742c-b449-3f382993640c', '01a2f429-004a-7160-ab50-bbf16cf8f075', '2027-01-08', '2027-01-08 09:00:00+00', 'confirmed', true, 10.10, 2.00, 2.00, 12.10, '{}', 4, NULL);
+INSERT INTO public.document_states VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fdaf-742d-a888-e7ff00ef18a3', 'invoice', '01a2f51f-fd6b-71f8-9ad4-ffb603289646', '01a2f51f-fcb5-7417-b660-63ff30c497f7', '2027-01-08', '2027-01-08 09:00:00+00', 'confirmed', true, 10.10, 2.00, 2.00, 12.10, '{}', 4, NULL);
 
-INSERT INTO public.documents VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0175-72c2-ade1-5d701bd966bd', 'invoice', 'F1', '01a2f429-012c-742c-b449-3f382993640c', '01a2f429-004a-7160-ab50-bbf16cf8f075', '01a2f429-00cf-7388-8ef7-3c7e781dc8bf', NULL, 'test', 'A1', 1, 'A1-2027-000001', '2027-01-08', '2027-01-08 09:00:00+00', NULL, '2027-01-08', NULL, '01a2f429-0064-72f7-b774-bb11fb138893', NULL, NULL, NULL, 10.00, 2.10, 0.00, 12.10, 12.10, NULL, '[]', '{"name":"Distribuciones La Vega, S.L.","taxId":"B12345674","address":"Calle del Mercado 12, 28045 Madrid","phone":null,"email":null,"iban":null,"territory":"mainland","verifactu":true}', '{"code":"C93640C","name":"Bar Ejemplo","tradeName":null,"taxId":"12345678Z","address":"Calle de Toledo 2\n28005 Madrid","deliveryAddress":null}', '[{"vatRate":"21","surchargeRate":"0","exemptionCode":null,"netAmount":"10.00","vatAmount":"2.10","surchargeAmount":"0.00"}]', NULL, '[{"id":"01a2f429-0175-72c2-ade1-588486061edb","productId":"01a2f429-0135-742f-b4e9-a7713f1d2905","sku":"P1D2905","description":"Café molido","unit":"ud","packSize":null,"tracksStock":true,"qty":"1","unitPrice":"10","discountPct":"0","priceSource":"basePrice","vatRate":"21","surchargeRate":"0","exemptionCode":null,"lotNumber":null,"source":null,"lineNet":"10.00"}]', 4, NULL);
+INSERT INTO public.documents VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fdaf-742d-a888-e7ff00ef18a3', 'invoice', 'F1', '01a2f51f-fd6b-71f8-9ad4-ffb603289646', '01a2f51f-fcb5-7417-b660-63ff30c497f7', '01a2f51f-fd1f-70b4-8fad-76de0610f819', NULL, 'test', 'A1', 1, 'A1-2027-000001', '2027-01-08', '2027-01-08 09:00:00+00', NULL, '2027-01-08', NULL, '01a2f51f-fccc-746a-84c9-943a29991221', NULL, NULL, NULL, 10.00, 2.10, 0.00, 12.10, 12.10, NULL, '[]', '{"name":"Distribuciones La Vega, S.L.","taxId":"B12345674","address":"Calle del Mercado 12, 28045 Madrid","phone":null,"email":null,"iban":null,"territory":"mainland","verifactu":true}', '{"code":"C289646","name":"Bar Ejemplo","tradeName":null,"taxId":"12345678Z","address":"Calle de Toledo 2\n28005 Madrid","deliveryAddress":null}', '[{"vatRate":"21","surchargeRate":"0","exemptionCode":null,"netAmount":"10.00","vatAmount":"2.10","surchargeAmount":"0.00"}]', NULL, '[{"id":"01a2f51f-fdaf-742d-a888-e08cd70dbaa0","productId":"01a2f51f-fd71-75cc-bcc8-616c57d9c8d5","sku":"PD9C8D5","description":"Café molido","unit":"ud","packSize":null,"tracksStock":true,"qty":"1","unitPrice":"10","discountPct":"0","priceSource":"basePrice","vatRate":"21","surchargeRate":"0","exemptionCode":null,"lotNumber":null,"source":null,"lineNet":"10.00"}]', 4, NULL);
 
-INSERT INTO public.drafts VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-018e-7794-b0ef-746f7ef101e8', '2027-01-08 09:00:00+00', false, '01a2f429-004a-7160-ab50-bbf16cf8f075', '01a2f429-00cf-7388-8ef7-3c7e781dc8bf', '{"id":"01a2f429-018e-7794-b0ef-746f7ef101e8","type":"invoice","invoiceType":"F1","customerId":"01a2f429-012c-742c-b449-3f382993640c","sourceDocId":null,"deliveryDate":null,"rectificationReason":null,"returnCondition":null,"notes":null,"signature":null,"lines":[{"id":"01a2f429-018e-7794-b0ef-72caf4df8025","productId":"01a2f429-0135-742f-b4e9-a7713f1d2905","sku":"P1D2905","description":"Café molido","unit":"ud","packSize":null,"tracksStock":true,"qty":"1","unitPrice":"10","discountPct":"0","priceSource":"basePrice","vatRate":"21","surchargeRate":"0","exemptionCode":null,"lotNumber":null,"source":null}]}', 4, '01a2f429-00cf-7388-8ef7-3c7e781dc8bf');
+INSERT INTO public.drafts VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fdc2-7445-afa5-7c5998b51cf5', '2027-01-08 09:00:00+00', false, '01a2f51f-fcb5-7417-b660-63ff30c497f7', '01a2f51f-fd1f-70b4-8fad-76de0610f819', '{"id":"01a2f51f-fdc2-7445-afa5-7c5998b51cf5","type":"invoice","invoiceType":"F1","customerId":"01a2f51f-fd6b-71f8-9ad4-ffb603289646","sourceDocId":null,"deliveryDate":null,"rectificationReason":null,"returnCondition":null,"notes":null,"signature":null,"lines":[{"id":"01a2f51f-fdc2-7445-afa5-79297a29b51f","productId":"01a2f51f-fd71-75cc-bcc8-616c57d9c8d5","sku":"PD9C8D5","description":"Café molido","unit":"ud","packSize":null,"tracksStock":true,"qty":"1","unitPrice":"10","discountPct":"0","priceSource":"basePrice","vatRate":"21","surchargeRate":"0","exemptionCode":null,"lotNumber":null,"source":null}]}', 4, '01a2f51f-fd1f-70b4-8fad-76de0610f819');
 
-INSERT INTO public.installations VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-00cf-7388-8ef7-3c7e781dc8bf', 1, 'A1', 'test', 'Tablet', '01a2f429-004a-7160-ab50-bbf16cf8f075', '2027-01-08 09:00:00+00', '2027-01-08 09:00:00+00', NULL);
+INSERT INTO public.installations VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fd1f-70b4-8fad-76de0610f819', 1, 'A1', 'test', 'Tablet', '01a2f51f-fcb5-7417-b660-63ff30c497f7', '2027-01-08 09:00:00+00', '2027-01-08 09:00:00+00', NULL);
 
-INSERT INTO public.invoice_records VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-017e-725a-b398-44c02887e0d7', '01a2f429-0175-72c2-ade1-5d701bd966bd', 'registration', '01a2f429-00cf-7388-8ef7-3c7e781dc8bf', 1, 'B12345674', 'A1-2027-000001', '2027-01-08', 'F1', 2.10, 12.10, '{"name":"Bar Ejemplo","taxId":"12345678Z","isInCensus":true}', false, false, NULL, NULL, 'B028D48CCA7167C9E25F75F9529279289823DB7AEBE17FF96606453E99A395B5', '2027-01-08T10:00:00+01:00', 'https://prewww2.aeat.es/wlpl/TIKE-CONT/ValidarQR?nif=B12345674&numserie=A1-2027-000001&fecha=08-01-2027&importe=12.10', '1.0.0', 'pending', NULL, NULL, NULL, 0, 4, NULL);
+INSERT INTO public.invoice_records VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fdb5-74b1-9385-333b3ad4beec', '01a2f51f-fdaf-742d-a888-e7ff00ef18a3', 'registration', '01a2f51f-fd1f-70b4-8fad-76de0610f819', 1, 'B12345674', 'A1-2027-000001', '2027-01-08', 'F1', 2.10, 12.10, '{"name":"Bar Ejemplo","taxId":"12345678Z","isInCensus":true}', false, false, NULL, NULL, 'B028D48CCA7167C9E25F75F9529279289823DB7AEBE17FF96606453E99A395B5', '2027-01-08T10:00:00+01:00', 'https://prewww2.aeat.es/wlpl/TIKE-CONT/ValidarQR?nif=B12345674&numserie=A1-2027-000001&fecha=08-01-2027&importe=12.10', '1.0.0', 'pending', NULL, NULL, NULL, 0, 4, NULL);
 
-INSERT INTO public.payments VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0188-7772-94b6-331f01bb179e', 'collection', '01a2f429-012c-742c-b449-3f382993640c', '01a2f429-004a-7160-ab50-bbf16cf8f075', 2.00, 0.00, 'cash', '2027-01-08 09:00:00+00', '2027-01-08', '[{"invoiceId":"01a2f429-0175-72c2-ade1-5d701bd966bd","invoiceNumber":"A1-2027-000001","amount":"2.00"}]', NULL, NULL, NULL, 4, NULL);
+INSERT INTO public.payments VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fdbd-775b-874b-65a5cf8a932c', 'collection', '01a2f51f-fd6b-71f8-9ad4-ffb603289646', '01a2f51f-fcb5-7417-b660-63ff30c497f7', 2.00, 0.00, 'cash', '2027-01-08 09:00:00+00', '2027-01-08', '[{"invoiceId":"01a2f51f-fdaf-742d-a888-e7ff00ef18a3","invoiceNumber":"A1-2027-000001","amount":"2.00"}]', NULL, NULL, NULL, 4, NULL);
 
-INSERT INTO public.products VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0135-742f-b4e9-a7713f1d2905', '2027-01-08 09:00:00+00', false, 'P1D2905', 'Café molido', 'ud', 21, NULL, 10, true, true, NULL, NULL, NULL, NULL, 3, '01a2f429-00cf-7388-8ef7-3c7e781dc8bf');
+INSERT INTO public.products VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fd71-75cc-bcc8-616c57d9c8d5', '2027-01-08 09:00:00+00', false, 'PD9C8D5', 'Café molido', 'ud', 21, NULL, 10, true, true, NULL, NULL, NULL, NULL, 3, '01a2f51f-fd1f-70b4-8fad-76de0610f819');
 
 INSERT INTO public.schema_migrations VALUES ('001-sync-state');
 INSERT INTO public.schema_migrations VALUES ('002-master-data');
@@ -610,31 +622,32 @@ INSERT INTO public.schema_migrations VALUES ('009-restores');
 INSERT INTO public.schema_migrations VALUES ('010-erp-export-retries');
 INSERT INTO public.schema_migrations VALUES ('011-table-versions');
 INSERT INTO public.schema_migrations VALUES ('012-locks-and-product-codes');
+INSERT INTO public.schema_migrations VALUES ('013-planner-statistics');
 
-INSERT INTO public.settlements VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-019a-76cf-9192-39fb3459408d', '01a2f429-004a-7160-ab50-bbf16cf8f075', '2027-01-08 09:00:00+00', '2027-01-08', '["01a2f429-0188-7772-94b6-331f01bb179e"]', '{"cash":"2.00","card":"0.00","transfer":"0.00","cheque":"0.00"}', 2.00, 0.00, 12.10, '[]', false, NULL, 4, NULL);
+INSERT INTO public.settlements VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fdcc-736f-af72-b99dc154d10d', '01a2f51f-fcb5-7417-b660-63ff30c497f7', '2027-01-08 09:00:00+00', '2027-01-08', '["01a2f51f-fdbd-775b-874b-65a5cf8a932c"]', '{"cash":"2.00","card":"0.00","transfer":"0.00","cheque":"0.00"}', 2.00, 0.00, 12.10, '[]', false, NULL, 4, NULL);
 
-INSERT INTO public.stock_levels VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0064-72f7-b774-bb11fb138893:01a2f429-0135-742f-b4e9-a7713f1d2905', '01a2f429-0064-72f7-b774-bb11fb138893', '01a2f429-0135-742f-b4e9-a7713f1d2905', 9, 4, NULL);
+INSERT INTO public.stock_levels VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fccc-746a-84c9-943a29991221:01a2f51f-fd71-75cc-bcc8-616c57d9c8d5', '01a2f51f-fccc-746a-84c9-943a29991221', '01a2f51f-fd71-75cc-bcc8-616c57d9c8d5', 9, 4, NULL);
 
-INSERT INTO public.stock_moves OVERRIDING SYSTEM VALUE VALUES (1, '01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0064-72f7-b774-bb11fb138893', '01a2f429-0135-742f-b4e9-a7713f1d2905', 10, 'adjust', NULL, '01a2f429-016f-76b9-9ca8-4302796e22a5', '2027-01-08 09:00:00+00');
-INSERT INTO public.stock_moves OVERRIDING SYSTEM VALUE VALUES (2, '01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0064-72f7-b774-bb11fb138893', '01a2f429-0135-742f-b4e9-a7713f1d2905', -1, 'sale', '01a2f429-0175-72c2-ade1-5d701bd966bd', NULL, '2027-01-08 09:00:00+00');
+INSERT INTO public.stock_moves OVERRIDING SYSTEM VALUE VALUES (1, '01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fccc-746a-84c9-943a29991221', '01a2f51f-fd71-75cc-bcc8-616c57d9c8d5', 10, 'adjust', NULL, '01a2f51f-fdaa-7291-84c6-9cbbc0e87d06', '2027-01-08 09:00:00+00');
+INSERT INTO public.stock_moves OVERRIDING SYSTEM VALUE VALUES (2, '01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fccc-746a-84c9-943a29991221', '01a2f51f-fd71-75cc-bcc8-616c57d9c8d5', -1, 'sale', '01a2f51f-fdaf-742d-a888-e7ff00ef18a3', NULL, '2027-01-08 09:00:00+00');
 
-INSERT INTO public.stock_operations VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-016f-76b9-9ca8-4302796e22a5', 'adjust', '01a2f429-004a-7160-ab50-bbf16cf8f075', '2027-01-08 09:00:00+00', '2027-01-08', '01a2f429-0064-72f7-b774-bb11fb138893', NULL, 'Recuento', '[{"productId":"01a2f429-0135-742f-b4e9-a7713f1d2905","qty":"10"}]', 4, NULL);
+INSERT INTO public.stock_operations VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fdaa-7291-84c6-9cbbc0e87d06', 'adjust', '01a2f51f-fcb5-7417-b660-63ff30c497f7', '2027-01-08 09:00:00+00', '2027-01-08', '01a2f51f-fccc-746a-84c9-943a29991221', NULL, 'Recuento', '[{"productId":"01a2f51f-fd71-75cc-bcc8-616c57d9c8d5","qty":"10"}]', 4, NULL);
 
-INSERT INTO public.sync_items VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0130-750c-a1bb-d5e3c1a3c2de', '01a2f429-00cf-7388-8ef7-3c7e781dc8bf', 1, '01a2f429-004a-7160-ab50-bbf16cf8f075', 'customers', 'hGzS8REQ3ua3dGIEe/uwlZLFrwm6vR3EOPMm3Wgi0gI=', 'sent', 3, NULL, NULL, NULL, '2027-01-08 09:00:00+00');
-INSERT INTO public.sync_items VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0137-71b1-9ff5-eba77e4fee39', '01a2f429-00cf-7388-8ef7-3c7e781dc8bf', 2, '01a2f429-004a-7160-ab50-bbf16cf8f075', 'products', 'AOiTvSRkFO4cDNGtJHzz1ms5mZQLAw0mMZ/jT70UiVk=', 'sent', 3, NULL, NULL, NULL, '2027-01-08 09:00:00+00');
-INSERT INTO public.sync_items VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0171-7789-917b-2a16a951d0d2', '01a2f429-00cf-7388-8ef7-3c7e781dc8bf', 3, '01a2f429-004a-7160-ab50-bbf16cf8f075', 'stockOperations', 'KVjvSORoGxn8M7L6rxxz/rojFlheFYjqzGGmB5Y5u+o=', 'sent', 4, NULL, NULL, NULL, '2027-01-08 09:00:00+00');
-INSERT INTO public.sync_items VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0183-766a-b34c-625a3b37b42a', '01a2f429-00cf-7388-8ef7-3c7e781dc8bf', 4, '01a2f429-004a-7160-ab50-bbf16cf8f075', 'documents', '1iR6Ktigs1EdqjYWsoJNhgl+3os+fbbyBe4kJU31d54=', 'sent', 4, NULL, NULL, NULL, '2027-01-08 09:00:00+00');
-INSERT INTO public.sync_items VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-018b-71fc-92f2-81cf878a2876', '01a2f429-00cf-7388-8ef7-3c7e781dc8bf', 5, '01a2f429-004a-7160-ab50-bbf16cf8f075', 'payments', 'xLS1yRrLuvvSQX6KONfw8IPGRNlscCckPDEjO4MJr8U=', 'sent', 4, NULL, NULL, NULL, '2027-01-08 09:00:00+00');
-INSERT INTO public.sync_items VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0190-77f4-b7d6-3d7af4948364', '01a2f429-00cf-7388-8ef7-3c7e781dc8bf', 6, '01a2f429-004a-7160-ab50-bbf16cf8f075', 'drafts', 'TubNW7+TjLoBqqj4vkZ61lml39/xtly9O5AgxgKF41U=', 'sent', 4, NULL, NULL, NULL, '2027-01-08 09:00:00+00');
-INSERT INTO public.sync_items VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0194-7393-986a-4b71c1b1b022', '01a2f429-00cf-7388-8ef7-3c7e781dc8bf', 7, '01a2f429-004a-7160-ab50-bbf16cf8f075', 'visits', 'tNkIqv1JH9Kbw+iWvz68Gm9JH3V6UKe4aQWAdqJvgtI=', 'sent', 4, NULL, NULL, NULL, '2027-01-08 09:00:00+00');
-INSERT INTO public.sync_items VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-019b-73f1-ba9a-5e40420ec75e', '01a2f429-00cf-7388-8ef7-3c7e781dc8bf', 8, '01a2f429-004a-7160-ab50-bbf16cf8f075', 'settlements', 'Ad5K0oNly9DvOShfmuFF/bdePWM0vz3PCduwWmgmZwQ=', 'sent', 4, NULL, NULL, NULL, '2027-01-08 09:00:00+00');
+INSERT INTO public.sync_items VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fd6e-708e-a6a1-b2e88d6e006a', '01a2f51f-fd1f-70b4-8fad-76de0610f819', 1, '01a2f51f-fcb5-7417-b660-63ff30c497f7', 'customers', 'cdy9f+PSaCoKaW80P7QxcfnfrXUqoQkJjZ2wZ9vxBXQ=', 'sent', 3, NULL, NULL, NULL, '2027-01-08 09:00:00+00');
+INSERT INTO public.sync_items VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fd73-73c9-be51-117a53801589', '01a2f51f-fd1f-70b4-8fad-76de0610f819', 2, '01a2f51f-fcb5-7417-b660-63ff30c497f7', 'products', '7aFb+Vo1bT0CMJyJyhbQo2u/cIUckmtaIWAmEvSCSiU=', 'sent', 3, NULL, NULL, NULL, '2027-01-08 09:00:00+00');
+INSERT INTO public.sync_items VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fdac-763b-a30a-a9d9fd56ae65', '01a2f51f-fd1f-70b4-8fad-76de0610f819', 3, '01a2f51f-fcb5-7417-b660-63ff30c497f7', 'stockOperations', 'QBpWWr1So8Up8gA1RJdBm26G4/Alqmv/VHqD2lbdeRU=', 'sent', 4, NULL, NULL, NULL, '2027-01-08 09:00:00+00');
+INSERT INTO public.sync_items VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fdb9-72e3-9efc-d440856eaddc', '01a2f51f-fd1f-70b4-8fad-76de0610f819', 4, '01a2f51f-fcb5-7417-b660-63ff30c497f7', 'documents', 'TOn8yv6v2PVhjQHftZA29ZZ/VF3vJQo2aoJ18REP3TA=', 'sent', 4, NULL, NULL, NULL, '2027-01-08 09:00:00+00');
+INSERT INTO public.sync_items VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fdc0-7751-9fa2-fdf759bddba9', '01a2f51f-fd1f-70b4-8fad-76de0610f819', 5, '01a2f51f-fcb5-7417-b660-63ff30c497f7', 'payments', '8LDUncKIwK8Ulgu3ovYmKM87663MuIfuS6S0qJotwuQ=', 'sent', 4, NULL, NULL, NULL, '2027-01-08 09:00:00+00');
+INSERT INTO public.sync_items VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fdc4-7795-9f40-20d753a6de9a', '01a2f51f-fd1f-70b4-8fad-76de0610f819', 6, '01a2f51f-fcb5-7417-b660-63ff30c497f7', 'drafts', '72ibrVtgzXNKyp1a8Zv7pTLhWnszRMU2Di1wGBMhuVI=', 'sent', 4, NULL, NULL, NULL, '2027-01-08 09:00:00+00');
+INSERT INTO public.sync_items VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fdc7-72d9-927f-0a5995a3358a', '01a2f51f-fd1f-70b4-8fad-76de0610f819', 7, '01a2f51f-fcb5-7417-b660-63ff30c497f7', 'visits', 'M2Dwv8xRl9PQmLPGa+Fo3HxMfwlbQRZ8RJUKpzJXv90=', 'sent', 4, NULL, NULL, NULL, '2027-01-08 09:00:00+00');
+INSERT INTO public.sync_items VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fdcc-736f-af72-bf770cf3ef24', '01a2f51f-fd1f-70b4-8fad-76de0610f819', 8, '01a2f51f-fcb5-7417-b660-63ff30c497f7', 'settlements', '/oXnd2wLGIrNQu389lU0CLlX+pUmfbk65Y/fmU/wld4=', 'sent', 4, NULL, NULL, NULL, '2027-01-08 09:00:00+00');
 
-INSERT INTO public.users VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-004a-7160-ab50-bbf16cf8f075', '01a2f428-fff7-7573-9cdb-5d241538d4a5@trajin.test', 'Marta Ruiz', 'admin', '01a2f429-0064-72f7-b774-bb11fb138893', true, 1, NULL);
+INSERT INTO public.users VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fcb5-7417-b660-63ff30c497f7', '01a2f51f-fc5e-74c9-be0b-6c20f864a961@trajin.test', 'Marta Ruiz', 'admin', '01a2f51f-fccc-746a-84c9-943a29991221', true, 1, NULL);
 
-INSERT INTO public.visits VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0194-7393-986a-45713c4470be', '01a2f429-012c-742c-b449-3f382993640c', '01a2f429-004a-7160-ab50-bbf16cf8f075', '2027-01-08 09:00:00+00', '2027-01-08', 'order', NULL, 4, NULL);
+INSERT INTO public.visits VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fdc7-72d9-927f-0534f1f8a012', '01a2f51f-fd6b-71f8-9ad4-ffb603289646', '01a2f51f-fcb5-7417-b660-63ff30c497f7', '2027-01-08 09:00:00+00', '2027-01-08', 'order', NULL, 4, NULL);
 
-INSERT INTO public.warehouses VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0067-70b2-b3dd-4ae8eef8d45e', '2027-01-08 09:00:00+00', false, 'Almacén central', 'central', NULL, 1, NULL);
-INSERT INTO public.warehouses VALUES ('01a2f429-0061-72d8-8e01-6db22f3e1c34', '01a2f429-0064-72f7-b774-bb11fb138893', '2027-01-08 09:00:00+00', false, 'Furgoneta 1', 'van', NULL, 1, NULL);
+INSERT INTO public.warehouses VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fccf-75f6-8221-5f6ef3a6a1e4', '2027-01-08 09:00:00+00', false, 'Almacén central', 'central', NULL, 1, NULL);
+INSERT INTO public.warehouses VALUES ('01a2f51f-fcc9-71db-bd8d-7e0e9c2ca8d8', '01a2f51f-fccc-746a-84c9-943a29991221', '2027-01-08 09:00:00+00', false, 'Furgoneta 1', 'van', NULL, 1, NULL);
 
 SELECT pg_catalog.setval('public.erp_exports_position_seq', 1, false);
 

@@ -10,6 +10,7 @@ import {RESTORES_SQL} from './009-restores.ts';
 import {ERP_EXPORT_RETRIES_SQL} from './010-erp-export-retries.ts';
 import {TABLE_VERSIONS_SQL} from './011-table-versions.ts';
 import {LOCKS_AND_PRODUCT_CODES_SQL} from './012-locks-and-product-codes.ts';
+import {PLANNER_STATISTICS_SQL} from './013-planner-statistics.ts';
 
 /** The name of the last entry is the version of the database format. A released entry never changes. */
 export const MIGRATIONS = [
@@ -25,4 +26,5 @@ export const MIGRATIONS = [
   {name: '010-erp-export-retries', sql: ERP_EXPORT_RETRIES_SQL},
   {name: '011-table-versions', sql: TABLE_VERSIONS_SQL},
   {name: '012-locks-and-product-codes', sql: LOCKS_AND_PRODUCT_CODES_SQL},
+  {name: '013-planner-statistics', sql: PLANNER_STATISTICS_SQL},
 ];
