@@ -15,6 +15,7 @@ import {WALK_IN_CUSTOMER} from '../connectors/accounting.ts';
 import type {ExportedDocument} from '../connectors/connector.ts';
 import {getReference} from '../connectors/reference.ts';
 import type {RunScope} from '../context.ts';
+import {createExcessCreditValues} from '../excessCredits.ts';
 import {findDocuments} from '../findDocuments.ts';
 import {findExternalIds, saveLinks} from '../links.ts';
 import {
@@ -101,9 +102,9 @@ async function exportDocument(run: RunScope, document: SalesDocument): Promise<v
   const {externalId, grossTotal: erpGrossTotal} = await run.connector.exportDocument(
     await loadExportedDocument(run, document),
   );
-  await saveLinks(run, [
-    {entity: document.type === 'invoice' ? 'invoices' : 'otherDocuments', recordId: id, externalId, importedValues: {}},
-  ]);
+  const entity = document.type === 'invoice' ? 'invoices' : 'otherDocuments';
+  const importedValues = createExcessCreditValues(document, erpGrossTotal);
+  await saveLinks(run, [{entity, recordId: id, externalId, importedValues}]);
   if (erpGrossTotal !== null && erpGrossTotal !== grossTotal) {
     await runCompanyTransaction(run, run.companyId, scope =>
       saveRows(scope, 'alerts', [createAlert('erpTotalMismatch', id, {number, grossTotal, erpGrossTotal}, scope.now)]),

@@ -1,7 +1,10 @@
+import {roundCents} from '../../../../dev/erp/fakeErp.ts';
 import {startFakeRestErp} from '../../../../dev/erp/fakeRestErp.ts';
 import {createLinkedCompany} from '../../../../dev/erp/linkedCompany.ts';
 import {confirmSale, payInvoice} from '../../../../dev/testing/deviceActions.ts';
 import {startTestServer} from '../../../../dev/testing/testServer.ts';
+import {confirmReturn} from '../../../../mobile/src/services/documents/confirmReturn.ts';
+import {cancelInvoice} from '../../../../mobile/src/services/verifactu/cancelInvoice.ts';
 
 let server, erp, company, device;
 
@@ -159,6 +162,50 @@ describe("a seller's invoice of 12.10", () => {
     Object.assign(erp.tables.invoices[1], {grossTotal: 12.09, openTotal: 12.09});
 
     expect(await syncAndGetState(invoice)).toMatchObject({openTotal: '12.10'});
+  });
+
+  describe.each([-6.06, -6.04])('with a rectification of -6.05 that the ERP rounds to %d', erpGrossTotal => {
+    let rectification;
+
+    beforeEach(async () => {
+      await syncAndGetState(invoice);
+      erp.server.interceptRequest = async ({method, path}, processRequest) => {
+        const response = await processRequest();
+        if (method === 'POST' && path === '/invoices') {
+          erp.tables.invoices[2].grossTotal = erpGrossTotal;
+          erp.tables.invoices[1].openTotal = roundCents(12.1 + erpGrossTotal);
+        }
+        return response;
+      };
+      rectification = await confirmReturn(device.context, {
+        documentId: invoice.id,
+        reason: 'returnedGoods',
+        returnCondition: 'saleable',
+        quantities: {[invoice.lines[0].id]: String(invoice.lines[0].qty / 2)},
+        notes: null,
+        refundMethod: 'cash',
+      });
+    });
+
+    test('gets no payment from the difference', async () => {
+      expect(await syncAndGetState(invoice)).toMatchObject({openTotal: '6.05'});
+    });
+
+    test('gets the exact amount of a later payment at the office', async () => {
+      await syncAndGetState(invoice);
+      erp.tables.invoices[1].openTotal = roundCents(erp.tables.invoices[1].openTotal - 2);
+
+      expect(await syncAndGetState(invoice)).toMatchObject({openTotal: '4.05'});
+    });
+
+    test('ignores the difference once the rectification is cancelled', async () => {
+      await syncAndGetState(invoice);
+      await cancelInvoice(device.context, {invoiceId: rectification.id, note: null});
+      await syncAndGetState(invoice);
+      erp.tables.invoices[1].openTotal = 10.1;
+
+      expect(await syncAndGetState(invoice)).toMatchObject({openTotal: '10.10'});
+    });
   });
 
   test('is reported, not cancelled, when the office cancels it', async () => {

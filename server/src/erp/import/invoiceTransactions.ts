@@ -7,6 +7,7 @@ import {
   getMaximum,
   getMinimum,
   isPositive,
+  isZero,
   negateAmount,
   parseInput,
   salesDocumentSchema,
@@ -71,11 +72,14 @@ export function calculateReceivedAmount(
   {document, state}: DocumentWithState,
   erpInvoice: ErpInvoice,
   importedAmount: string,
+  excessCredit: string,
 ): string {
   // The paid part is compared, so that a total that differs by a cent does not read as a payment.
   const erpPaidTotal = subtractAmounts(erpInvoice.grossTotal, erpInvoice.openTotal);
+  // With nothing paid, the ERP has applied no rectification to the invoice.
+  const comparablePaidTotal = isZero(erpPaidTotal) ? erpPaidTotal : subtractAmounts(erpPaidTotal, excessCredit);
   const receivedAmount = isPositive(erpInvoice.openTotal)
-    ? subtractAmounts(getMinimum(erpPaidTotal, document.grossTotal), state.paidTotal)
+    ? subtractAmounts(getMinimum(comparablePaidTotal, document.grossTotal), state.paidTotal)
     : state.openTotal;
   return getMaximum(getMinimum(receivedAmount, state.openTotal), negateAmount(importedAmount));
 }

@@ -13,6 +13,7 @@ import {saveRows} from '../../database/syncedRows.ts';
 import {storeServerTransactions} from '../../sync/workingSetStorage.ts';
 import type {ErpInvoice, RecordProblem} from '../connectors/connector.ts';
 import type {RunScope} from '../context.ts';
+import {findExcessCredits} from '../excessCredits.ts';
 import {findUnexportedEffects} from '../export/exportQueue.ts';
 import {findDocuments} from '../findDocuments.ts';
 import {findLinks, saveLinks} from '../links.ts';
@@ -86,6 +87,7 @@ function updateLink({link, receivedAmount, editedGrossTotal}: InvoiceChange): Er
   return {
     ...link,
     importedValues: {
+      ...link.importedValues,
       receivedTotal: sumAmounts([receivedTotal, receivedAmount]),
       alertedGrossTotal: editedGrossTotal ?? alertedGrossTotal,
     },
@@ -101,15 +103,19 @@ async function listChanges(scope: RunScope, invoices: InvoicesByExternalId): Pro
     scope,
     links.map(link => link.recordId),
   );
-  return links.flatMap(
-    link => compareInvoice(link, documents.get(link.recordId)!, invoices.get(link.externalId) ?? null) ?? [],
-  );
+  const excessCredits = await findExcessCredits(scope);
+  return links.flatMap(link => {
+    const erpInvoice = invoices.get(link.externalId) ?? null;
+    const excessCredit = excessCredits.get(link.recordId) ?? '0.00';
+    return compareInvoice(link, documents.get(link.recordId)!, erpInvoice, excessCredit) ?? [];
+  });
 }
 
 function compareInvoice(
   link: ErpLink,
   {document, state}: DocumentWithState,
   erpInvoice: ErpInvoice | null,
+  excessCredit: string,
 ): InvoiceChange | null {
   const {receivedTotal = '0.00', alertedGrossTotal = document.grossTotal}: ImportedTotals = link.importedValues;
   const isImported = document.installationId === null;
@@ -124,7 +130,7 @@ function compareInvoice(
     // Only its device can cancel an invoice of Trajín, because that takes a record for AEAT.
     return isImported ? {link, document, receivedAmount: negateAmount(receivedTotal), isCancelled: true} : conflict;
   }
-  const receivedAmount = calculateReceivedAmount({document, state}, erpInvoice, receivedTotal);
+  const receivedAmount = calculateReceivedAmount({document, state}, erpInvoice, receivedTotal, excessCredit);
   const editedGrossTotal =
     isImported && erpInvoice.grossTotal !== alertedGrossTotal ? erpInvoice.grossTotal : undefined;
   return isZero(receivedAmount) && !editedGrossTotal ? null : {link, document, receivedAmount, editedGrossTotal};
